@@ -1,0 +1,25 @@
+// ISO 4217 minor units. Intl reports everyday rounding instead, and differs between engines.
+const CODES_BY_MINOR_UNIT: Record<number, string> = {
+  0: 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF',
+  2: `AED AFN ALL AMD AOA ARS AUD AWG AZN BAM BBD BDT BMD BND BOB BRL BSD BTN BWP BYN BZD CAD CDF
+      CHF CNY COP CRC CUP CVE CZK DKK DOP DZD EGP ERN ETB EUR FJD FKP GBP GEL GHS GIP GMD GTQ GYD
+      HKD HNL HTG HUF IDR ILS INR IRR JMD KES KGS KHR KPW KYD KZT LAK LBP LKR LRD LSL MAD MDL MGA
+      MKD MMK MNT MOP MRU MUR MVR MWK MXN MYR MZN NAD NGN NIO NOK NPR NZD PAB PEN PGK PHP PKR PLN
+      QAR RON RSD RUB SAR SBD SCR SDG SEK SGD SHP SLE SOS SRD SSP STN SVC SYP SZL THB TJS TMT TOP
+      TRY TTD TWD TZS UAH USD UYU UZS VES WST XCD XCG YER ZAR ZMW ZWG`,
+  3: 'BHD IQD JOD KWD LYD OMR TND',
+};
+
+const MINOR_UNITS = new Map<string, number>(
+  Object.entries(CODES_BY_MINOR_UNIT).flatMap(([places, codes]) =>
+    codes.split(/\s+/).map((code): [string, number] => [code, Number(places)]),
+  ),
+);
+
+export const CURRENCIES: readonly string[] = [...MINOR_UNITS.keys()].sort();
+
+export function minorUnitOf(currency: string): number {
+  const places = MINOR_UNITS.get(currency);
+  if (places === undefined) throw new RangeError(`Unknown currency ${currency}`);
+  return places;
+}

@@ -1,0 +1,18 @@
+export * from './currencies';
+export * from './dates';
+export * from './decimal';
+export * from './document';
+export * from './endpoint';
+export * as field from './field';
+export * from './format';
+export * from './html';
+export * from './languages';
+export * from './messages';
+export { withMinorUnit } from './minor-unit';
+export * as out from './out';
+export * from './paging';
+export * from './permissions';
+export * from './report';
+export * from './transitions';
+export * from './typed-numbers';
+export * from './validation';

@@ -1,0 +1,15 @@
+export const institution = {
+  notACurrency: 'Choose a three-letter currency code, such as USD.',
+  notATimeZone: 'Choose a time zone by its name, such as Europe/London.',
+  departmentNameTaken: 'Another department already has this name.',
+  alreadyInvited: 'This address is already a member, or has been invited.',
+  badInvitation: "This invitation isn't valid for your address. Ask for a new one.",
+  'invitation.subject': 'Join {{institution}} on Stewardry',
+  'invitation.body': '{{inviter}} has invited you to {{institution}} as {{role, message}}.',
+  'invitation.action': 'Accept the invitation',
+  'log.created': 'Created {{name}}',
+  'log.invited': 'Invited {{email}} as {{role, message}}',
+  'log.joined': 'Joined as {{role, message}}',
+  'log.departmentAdded': 'Added the department {{name}}',
+  'log.departmentChanged': 'Changed the department {{name}}',
+};

@@ -1,0 +1,124 @@
+import { errorReply, fillPath, type Endpoint, type ReplyOf } from '@stewardry/contract';
+import { signInApi, tokens, type Tokens } from '@stewardry/contract/identity';
+import { AxiosError, create, isAxiosError } from 'axios';
+import { fileForUpload } from '@/device/files';
+import { serverAddress } from '@/device/server-address';
+import { tokenStore } from '@/device/token-store';
+import { usePreferences } from '@/stores/preferences';
+import { endSession, useSession } from '@/stores/session';
+import { ApiError, type ApiClient, type ApiRequest } from './client';
+
+const TIMEOUT_MS = 15_000;
+const SERVER_DOWN = [502, 503, 504];
+
+function toApiError(error: unknown): never {
+  if (!isAxiosError(error)) throw error;
+  const { response, code } = error;
+  if (code === AxiosError.ETIMEDOUT) throw new ApiError('timeout');
+  if (!response || SERVER_DOWN.includes(response.status)) throw new ApiError('unreachable');
+  throw new ApiError('refused', response.status, errorReply.safeParse(response.data).data);
+}
+
+function isUnauthorized(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 401;
+}
+
+async function payloadOf(
+  { upload, method }: Endpoint,
+  { file, body }: ApiRequest,
+): Promise<unknown> {
+  if (!upload || !file) return method === 'POST' ? (body ?? {}) : body;
+  const form = new FormData();
+  form.append(upload, await fileForUpload(file), file.name);
+  return form;
+}
+
+export function createAxiosClient(): ApiClient {
+  const http = create({
+    timeout: TIMEOUT_MS,
+    withCredentials: true,
+    transitional: { clarifyTimeoutError: true },
+  });
+  http.interceptors.request.use((config) => {
+    config.baseURL = serverAddress();
+    config.headers.set({
+      ...tokenStore.headers,
+      'Accept-Language': usePreferences.getState().language,
+    });
+    return config;
+  });
+  http.interceptors.response.use(undefined, toApiError);
+
+  async function send(endpoint: Endpoint, request: ApiRequest, token?: string): Promise<unknown> {
+    const { onUploadProgress } = request;
+    const { data } = await http.request<unknown>({
+      method: endpoint.method,
+      url: fillPath(endpoint.path, request.params ?? {}),
+      params: request.query,
+      data: await payloadOf(endpoint, request),
+      responseType: endpoint.download ? 'arraybuffer' : 'json',
+      timeout: request.timeoutMs ?? TIMEOUT_MS,
+      onUploadProgress: onUploadProgress && (({ progress = 0 }) => onUploadProgress(progress)),
+      headers: {
+        Authorization: token && `Bearer ${token}`,
+        'Idempotency-Key': request.idempotencyKey,
+        ...(request.file && { 'Content-Type': 'multipart/form-data' }),
+      },
+    });
+    const issued = endpoint.access === 'public' ? tokens.safeParse(data).data : undefined;
+    if (issued) await tokenStore.save(issued);
+    return data;
+  }
+
+  async function refresh(): Promise<string> {
+    try {
+      const body = { refreshToken: (await tokenStore.read())?.refreshToken };
+      const fresh = (await send(signInApi.refresh, { body })) as Tokens;
+      // Another tab of this browser may have signed in as someone else.
+      if (fresh.userId !== useSession.getState().userId) throw new ApiError('refused', 401);
+      return fresh.token;
+    } catch (error) {
+      if (isUnauthorized(error)) {
+        await tokenStore.clear();
+        endSession();
+      }
+      throw error;
+    }
+  }
+
+  // Calls that are refused together wait for one refresh.
+  let refreshing: Promise<string> | undefined;
+  async function tokenOtherThan(refused?: string): Promise<string> {
+    const stored = (await tokenStore.read())?.token;
+    if (stored !== undefined && stored !== refused) return stored;
+    refreshing ??= refresh().finally(() => (refreshing = undefined));
+    return refreshing;
+  }
+
+  async function sendSignedIn(endpoint: Endpoint, request: ApiRequest): Promise<unknown> {
+    if (endpoint.access === 'public') return send(endpoint, request);
+    const token = await tokenOtherThan();
+    try {
+      return await send(endpoint, request, token);
+    } catch (error) {
+      if (!isUnauthorized(error)) throw error;
+      return send(endpoint, request, await tokenOtherThan(token));
+    }
+  }
+
+  return {
+    call: (endpoint, request) =>
+      sendSignedIn(endpoint, request) as Promise<ReplyOf<typeof endpoint>>,
+    download: (endpoint, request) => sendSignedIn(endpoint, request) as Promise<ArrayBuffer>,
+    isReachable: () =>
+      http.get('/health').then(
+        () => true,
+        () => false,
+      ),
+    async signOut() {
+      const body = { refreshToken: (await tokenStore.read())?.refreshToken };
+      await tokenStore.clear();
+      await send(signInApi.signOut, { body }).catch(() => undefined);
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SideBar } from '@/components/navigation/SideBar';
+import { ActiveInstitution } from '@/features/institution/ActiveInstitution';
+import { useIsDesk } from '@/hooks';
+
+export default function InstitutionLayout(): ReactNode {
+  const isDesk = useIsDesk();
+  return (
+    <ActiveInstitution>
+      <View style={styles.frame}>
+        {isDesk && <SideBar />}
+        <View style={styles.screens}>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+          </Stack>
+        </View>
+      </View>
+    </ActiveInstitution>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
+  screens: { flex: 1 },
+});

@@ -1,0 +1,1 @@
+export { InstitutionPickerScreen as default } from '@/features/institution/InstitutionPickerScreen';

@@ -1,0 +1,1 @@
+export { NewInstitutionScreen as default } from '@/features/institution/NewInstitutionScreen';

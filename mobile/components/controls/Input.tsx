@@ -1,0 +1,91 @@
+import { useState, type ComponentProps, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { colors, radius, size, space, surfaces } from '@/constants/theme';
+import { useLettering } from '../text/AppText';
+import { Surface } from '../text/surface';
+import { useInputFrame } from './input-frame';
+
+export interface InputProps extends Omit<
+  TextInputProps,
+  'style' | 'selectionColor' | 'cursorColor' | 'placeholderTextColor'
+> {
+  /** For screen readers. */
+  label: string;
+  invalid?: boolean;
+  figure?: boolean;
+  round?: boolean;
+  /** An icon or icon button at the end. */
+  trailing?: ReactNode;
+  ref?: Ref<NativeInput>;
+}
+
+/** The bare text box. Forms use it through `TextField` and `NumberField`. */
+export function Input({
+  label,
+  invalid,
+  figure,
+  round,
+  trailing,
+  ref,
+  ...input
+}: InputProps): ReactNode {
+  const [focused, setFocused] = useState(false);
+  const frame = useInputFrame({ invalid, focused });
+  const holdsFigure = figure === true && Boolean(input.value);
+  const { fontFamily, textAlign } = useLettering({
+    figure: holdsFigure,
+    align: holdsFigure ? 'end' : 'start',
+  });
+  return (
+    <View>
+      <TextInput
+        {...input}
+        ref={ref as ComponentProps<typeof TextInput>['ref']}
+        mode="outlined"
+        aria-label={label}
+        aria-invalid={invalid}
+        placeholderTextColor={surfaces.card.quiet}
+        onFocus={(event) => {
+          setFocused(true);
+          input.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          input.onBlur?.(event);
+        }}
+        style={input.multiline ? styles.area : styles.line}
+        outlineStyle={[frame, round && styles.round, input.readOnly && styles.readOnly]}
+        contentStyle={[
+          styles.text,
+          { fontFamily, textAlign },
+          trailing !== undefined && styles.beforeTrailing,
+        ]}
+      />
+      {trailing !== undefined && (
+        <View style={styles.trailing}>
+          <Surface value="card">{trailing}</Surface>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { height: size.input },
+  area: { minHeight: size.textArea },
+  round: { borderRadius: radius.pill },
+  readOnly: { backgroundColor: colors.disabled },
+  text: { width: '100%', paddingStart: space.lg, paddingEnd: space.md },
+  beforeTrailing: { paddingEnd: size.target + space.xs },
+  trailing: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    end: space.xs,
+    width: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,84 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { use, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { describeFailure, isRefusal } from '@/api';
+import { colors, radius, size, space } from '@/constants/theme';
+import { useOnline } from '@/stores/connection';
+import { Surface } from '../text/surface';
+import { EmptyState } from './EmptyState';
+
+type Query<Data> = Pick<
+  UseQueryResult<Data>,
+  'data' | 'error' | 'isFetching' | 'isFetchedAfterMount'
+> & {
+  refetch: () => unknown;
+};
+
+export function Skeleton(): ReactNode {
+  const { t } = useTranslation();
+  const backgroundColor = use(Surface) === 'card' ? colors.disabled : colors.skeleton;
+  return (
+    <View role="progressbar" aria-label={t('loading')} style={styles.skeleton}>
+      {[size.field, size.raisedTab, size.raisedTab].map((height, index) => (
+        <View key={index} style={[styles.block, { height, backgroundColor }]} />
+      ))}
+    </View>
+  );
+}
+
+/** What stands in for a reply that isn't there: loading, offline, or failed with Retry. */
+export function Pending({ query }: { query: Query<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  if (!online) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={t('offline.notStored.title')}
+        message={t('offline.notStored.message')}
+      />
+    );
+  }
+  if (!query.error || query.isFetching) return <Skeleton />;
+  const retry = { label: t('retry'), onPress: () => query.refetch() };
+  return (
+    <EmptyState
+      icon="alert-outline"
+      title={t('failure.title')}
+      message={describeFailure(query.error)}
+      action={retry}
+    />
+  );
+}
+
+interface LoadedProps<Data> {
+  query: Query<Data>;
+  /** Waits for the server's current copy. A form that edits a record needs that. */
+  fresh?: boolean;
+  /** Wraps the waiting states, where `children` brings its own screen. */
+  frame?: (waiting: ReactNode) => ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+export function Loaded<Data>({
+  query,
+  fresh = false,
+  frame = (waiting) => waiting,
+  children,
+}: LoadedProps<Data>): ReactNode {
+  const online = useOnline();
+  // Once a form is shown it stays, whatever later reads bring: it holds the user's input.
+  const [shown, setShown] = useState(false);
+  const { data, error } = query;
+  const current = fresh ? (query.isFetchedAfterMount && !error) || !online : !isRefusal(error);
+  if (fresh && current && data !== undefined && !shown) setShown(true);
+  return data !== undefined && (current || shown)
+    ? children(data)
+    : frame(<Pending query={query} />);
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: space.md },
+  block: { borderRadius: radius.card },
+});

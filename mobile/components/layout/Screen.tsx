@@ -1,0 +1,121 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { DestinationName } from '@/constants/destinations';
+import { size, space } from '@/constants/theme';
+import { usePageTitle } from '@/device/page';
+import { useIsDesk } from '@/hooks';
+import { Button } from '../controls/Button';
+import { OfflineBanner } from '../feedback/OfflineBanner';
+import { usePullToRefresh } from '../list/usePullToRefresh';
+import { GroupChips, useGroupOf } from '../navigation/GroupChips';
+import { Ground } from './Ground';
+import { ScreenHeader, type HeaderActions } from './ScreenHeader';
+import { SplitContext } from './SplitView';
+
+export interface ScreenProps extends HeaderActions {
+  title?: string;
+  /** For a top-level screen. It gives the title, and on a phone the chips to its neighbours. */
+  destination?: DestinationName;
+  /** In place of the usual header; null for none. */
+  header?: ReactNode;
+  /** Where there is nothing to go back to. */
+  withoutBack?: boolean;
+  width?: 'narrowPage' | 'page' | 'widePage';
+  /** Fixed at the bottom: the screen's main action. */
+  footer?: ReactNode;
+  /** False where the content scrolls by itself. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+/** Every screen's frame: ground, safe areas, header, offline banner, content and footer. */
+export function Screen(props: ScreenProps): ReactNode {
+  const {
+    title,
+    destination,
+    header,
+    withoutBack,
+    width = 'page',
+    footer,
+    scroll = true,
+    children,
+    ...actions
+  } = props;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isDesk = useIsDesk();
+  const inPane = use(SplitContext)?.pane === 'detail';
+  const aboveTabs = use(BottomTabBarHeightContext) !== undefined && !isDesk;
+  const refreshControl = usePullToRefresh();
+  const group = useGroupOf(destination);
+  const ownTitle = title ?? (destination ? t(`nav.${destination}`) : '');
+  usePageTitle(inPane ? undefined : ownTitle);
+
+  const column = [
+    styles.column,
+    { maxWidth: size[width] },
+    isDesk && styles.deskColumn,
+    inPane && styles.paneColumn,
+  ];
+  const bottom =
+    footer ?? (actions.create && !isDesk ? <Button writes icon="add" {...actions.create} /> : null);
+  const safeArea = {
+    paddingTop: insets.top + (isDesk ? space.xl : space.md),
+    paddingLeft: isDesk ? 0 : insets.left,
+    paddingRight: isDesk ? 0 : insets.right,
+    paddingBottom: aboveTabs ? 0 : insets.bottom,
+  };
+
+  return (
+    <Ground>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View role={inPane ? 'complementary' : 'main'} style={[styles.fill, safeArea]}>
+          <View style={[column, styles.top]}>
+            {header === undefined ? (
+              <ScreenHeader
+                {...actions}
+                title={group ? t(`nav.${group}`) : ownTitle}
+                canLeave={!destination && !withoutBack}
+              />
+            ) : (
+              header
+            )}
+            {!inPane && <OfflineBanner />}
+            {group && destination && <GroupChips group={group} current={destination} />}
+          </View>
+          {scroll ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerStyle={[column, styles.content]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[column, styles.fill]}>{children}</View>
+          )}
+          {bottom ? (
+            <View style={[column, styles.footer, aboveTabs && styles.footerAboveTabs]}>
+              {bottom}
+            </View>
+          ) : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Ground>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center', gap: space.sm, paddingHorizontal: space.lg },
+  deskColumn: { gap: space.md, paddingHorizontal: space.xl },
+  paneColumn: { paddingStart: space.xxs },
+  top: { paddingBottom: space.sm },
+  content: { flexGrow: 1, gap: space.md, paddingTop: space.xxs, paddingBottom: space.xl },
+  footer: { paddingTop: space.sm, paddingBottom: space.lg },
+  footerAboveTabs: { paddingBottom: space.xs },
+});

@@ -1,0 +1,82 @@
+import { usePathname } from 'expo-router';
+import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { destinationAt, DESTINATIONS } from '@/constants/destinations';
+import { size, space } from '@/constants/theme';
+import { useIsDesk } from '@/hooks';
+import { Button } from '../controls/Button';
+import { offered, type Command, type Offered } from '../controls/command';
+import { IconButton } from '../controls/IconButton';
+import { goBack } from '../navigation/navigate';
+import { ActionMenu } from '../overlay/ActionMenu';
+import { AppText } from '../text/AppText';
+import type { IconName } from '../text/Icon';
+import { SplitContext } from './SplitView';
+
+export interface HeaderActions {
+  /** Icon buttons, such as Edit. */
+  actions?: Offered<Command & { icon: IconName }>;
+  /** Lesser actions, behind "More actions". */
+  menu?: Offered<Command>;
+  /** A control beside the title, such as the fiscal year. */
+  accessory?: ReactNode;
+  /** A list's main action: in the header at a desk, at the bottom on a phone. */
+  create?: Command | false;
+}
+
+interface ScreenHeaderProps extends HeaderActions {
+  title: string;
+  canLeave: boolean;
+}
+
+export function ScreenHeader({
+  title,
+  canLeave,
+  actions,
+  menu,
+  accessory,
+  create,
+}: ScreenHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const isDesk = useIsDesk();
+  const split = use(SplitContext);
+  const pathname = usePathname();
+  const inPane = split?.pane === 'detail';
+  const leave = (): void => {
+    const list = DESTINATIONS[destinationAt(pathname) ?? 'home'].href;
+    if (inPane && pathname === list) split.open(undefined);
+    else goBack(list);
+  };
+  return (
+    <View style={styles.header}>
+      {canLeave && !inPane && (
+        <View style={styles.back}>
+          <IconButton icon="arrow-back" label={t('back')} onPress={leave} />
+        </View>
+      )}
+      <AppText
+        role="heading"
+        aria-level={inPane ? 2 : 1}
+        variant={inPane ? 'heading' : 'title'}
+        numberOfLines={2}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {accessory}
+      {offered(actions).map((action) => (
+        <IconButton key={action.label} {...action} />
+      ))}
+      <ActionMenu commands={offered(menu)} />
+      {create && isDesk && <Button writes icon="add" {...create} />}
+      {inPane && <IconButton icon="close" label={t('close')} onPress={leave} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: size.button },
+  back: { marginStart: -space.md },
+  title: { flex: 1 },
+});

@@ -1,0 +1,108 @@
+import { FlashList } from '@shopify/flash-list';
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, size, space } from '@/constants/theme';
+import { offered, type Command, type Offered } from '../controls/command';
+import { SplitContext } from '../layout/SplitView';
+import { Surface } from '../text/surface';
+import { RecordRow, TableHead, useTableLayout } from './RecordRow';
+import { openerOf, type RecordsProps } from './RecordTable';
+import { RowDivider } from './Row';
+import { SwipeActions } from './SwipeActions';
+import { usePullToRefresh } from './usePullToRefresh';
+
+export interface RecordListProps<Item> extends RecordsProps<Item> {
+  /** Above the rows, scrolling with them. */
+  lead?: ReactNode;
+  /** Under the rows, or in their place when there are none. */
+  tail?: ReactNode;
+  /** Shortcuts on a phone. Each must also be offered on the record's own page. */
+  swipeActions?: (item: Item) => Offered<Command>;
+  onEndReached?: () => void;
+}
+
+function idOf(item: unknown): string | undefined {
+  return (item as { id?: string }).id;
+}
+
+/** Any number of records as one card. It scrolls by itself and mounts only the rows in view. */
+export function RecordList<Item>(props: RecordListProps<Item>): ReactNode {
+  const { items, href, isStrong, lead, tail, swipeActions, onEndReached } = props;
+  const columns = offered(props.columns);
+  const [asTable, measure] = useTableLayout();
+  const refreshControl = usePullToRefresh();
+  const split = use(SplitContext);
+  const beside = split?.pane === 'list' ? split : null;
+
+  const renderItem = ({ item, index }: { item: Item; index: number }): React.JSX.Element => (
+    <Surface value="card">
+      <View
+        style={[
+          styles.slice,
+          index === 0 && styles.first,
+          index === items.length - 1 && styles.last,
+        ]}
+      >
+        {index > 0 ? <RowDivider /> : asTable && <TableHead columns={columns} />}
+        <SwipeActions
+          key={swipeActions && idOf(item)}
+          commands={asTable ? [] : offered(swipeActions?.(item))}
+        >
+          <RecordRow
+            item={item}
+            columns={columns}
+            asTable={asTable}
+            strong={isStrong?.(item)}
+            selected={beside?.openId !== undefined && beside.openId === idOf(item)}
+            onPress={beside && href?.(item) ? () => beside.open(idOf(item)) : openerOf(props, item)}
+          />
+        </SwipeActions>
+      </View>
+    </Surface>
+  );
+
+  return (
+    <View style={styles.list} onLayout={measure}>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item, index) => idOf(item) ?? String(index)}
+        ListHeaderComponent={lead ? <View style={styles.lead}>{lead}</View> : null}
+        ListFooterComponent={
+          <View style={[styles.tail, items.length > 0 && styles.afterRows]}>{tail}</View>
+        }
+        // A record that was just added must come into view at the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  lead: { gap: space.md, paddingBottom: space.md },
+  tail: { gap: space.md, paddingBottom: space.sm },
+  afterRows: { paddingTop: space.md },
+  slice: {
+    overflow: 'hidden',
+    borderLeftWidth: size.outline,
+    borderRightWidth: size.outline,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  first: {
+    borderTopWidth: size.outline,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  last: {
+    borderBottomWidth: size.outline,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+});

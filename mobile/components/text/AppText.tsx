@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+import { fontFamilies, typeScale, type TextVariant } from '@/constants/theme';
+import { textEdge } from '@/device/page';
+import { useRightToLeft } from '@/stores/preferences';
+import { useSurface } from './surface';
+
+export type Ink = 'text' | 'quiet' | 'link' | 'error';
+
+interface Lettering {
+  variant?: TextVariant;
+  /** Digits of one width, for figures that stand in a column. */
+  figure?: boolean;
+  align?: 'start' | 'center' | 'end';
+}
+
+export interface AppTextProps extends TextProps, Lettering {
+  ink?: Ink;
+  /** For text on a fill of its own, such as a pill or a button. */
+  color?: string;
+}
+
+export function useLettering({ variant = 'body', figure, align = 'start' }: Lettering): TextStyle {
+  const rightToLeft = useRightToLeft();
+  const { weight, fontSize, lineHeight } = typeScale[variant];
+  const plex = figure === true || rightToLeft;
+  return {
+    fontFamily: fontFamilies[plex ? 'plex' : 'urbanist'][weight],
+    // Plex looks larger than Urbanist at one size, and Arabic needs taller lines.
+    fontSize: plex ? fontSize - 1 : fontSize,
+    lineHeight: rightToLeft ? lineHeight + 3 : lineHeight,
+    textAlign: align === 'center' ? align : textEdge(align, rightToLeft),
+  };
+}
+
+export function AppText({
+  variant,
+  figure,
+  align,
+  ink = 'text',
+  color,
+  style,
+  ...text
+}: AppTextProps): ReactNode {
+  const lettering = useLettering({ variant, figure, align });
+  const surface = useSurface();
+  return <Text {...text} style={[lettering, { color: color ?? surface[ink] }, style]} />;
+}
+
+/** Sets plain text as given, and leaves anything else as it is. */
+export function TextOrNode({ children, ...text }: AppTextProps): ReactNode {
+  if (children === '') return null;
+  const isText = typeof children === 'string' || typeof children === 'number';
+  return isText ? <AppText {...text}>{children}</AppText> : children;
+}
+
+/** Joins the parts of a subtitle, leaving out the blank ones. */
+export function dotted(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,39 @@
+import { DarkTheme, type Theme } from '@react-navigation/native';
+import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { colors, fontFamilies, surfaces, tones } from './theme';
+
+export const paperTheme: MD3Theme = {
+  ...MD3LightTheme,
+  fonts: configureFonts({
+    config: { fontFamily: fontFamilies.urbanist.regular, letterSpacing: 0 },
+  }),
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colors.green,
+    onPrimary: colors.white,
+    primaryContainer: tones.good.fill,
+    secondary: colors.gold,
+    secondaryContainer: colors.gold,
+    background: colors.input,
+    surface: colors.card,
+    surfaceVariant: colors.rule,
+    onSurface: colors.ink,
+    onSurfaceVariant: surfaces.card.quiet,
+    outline: colors.outline,
+    outlineVariant: colors.rule,
+    error: surfaces.card.error,
+    inverseSurface: colors.outline,
+    inverseOnSurface: colors.white,
+    inversePrimary: colors.paleGold,
+  },
+};
+
+export const navigationTheme: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.gold,
+    background: colors.deepGreen,
+    card: colors.green,
+  },
+};

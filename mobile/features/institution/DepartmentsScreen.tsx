@@ -1,0 +1,51 @@
+import { departmentsApi, type Department } from '@stewardry/contract/institution';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, ListScreen, Sheet } from '@/components';
+import { DepartmentForm } from './DepartmentForm';
+
+export function DepartmentsScreen(): ReactNode {
+  const { t } = useTranslation(['institution', 'common']);
+  const [archived, setArchived] = useState(false);
+  const [editing, setEditing] = useState<{ department?: Department }>();
+  const close = (): void => setEditing(undefined);
+  return (
+    <>
+      <ListScreen
+        destination="departments"
+        endpoint={departmentsApi.list}
+        query={{ archived }}
+        searchHint={t('department.search')}
+        filters={
+          <Chip
+            role="checkbox"
+            label={t('common:archived')}
+            selected={archived}
+            onPress={() => setArchived(!archived)}
+          />
+        }
+        filtered={archived}
+        columns={[
+          { title: t('common:name'), slot: 'title', cell: ({ name }) => name },
+          {
+            title: t('department.manager'),
+            slot: 'subtitle',
+            cell: ({ managerName }) => managerName ?? t('department.noManager'),
+          },
+        ]}
+        onPress={(department) => setEditing({ department })}
+        create={{ label: t('department.add'), onPress: () => setEditing({}) }}
+        empty={{
+          icon: 'grid-outline',
+          title: t('department.empty.title'),
+          message: t('department.empty.message'),
+        }}
+      />
+      {editing && (
+        <Sheet title={t(editing.department ? 'department.edit' : 'department.add')} onClose={close}>
+          <DepartmentForm department={editing.department} onSaved={close} />
+        </Sheet>
+      )}
+    </>
+  );
+}

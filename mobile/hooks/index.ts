@@ -1,0 +1,6 @@
+export * from './useDebounced';
+export * from './useFormat';
+export * from './useIsDesk';
+export * from './useMinute';
+export * from './useOrg';
+export * from './useWidth';

@@ -1,0 +1,61 @@
+import { fileURLToPath } from 'node:url';
+import type { FastifyRequest } from 'fastify';
+import { openDatabase, smtpMailer, startJobs, type Dependencies } from '#platform';
+import { createApp } from './app';
+import { migrate, NewerDatabaseError } from './migrate';
+import { readSettings, SettingError } from './settings';
+
+/** For `.catch`: names the settings that a failed step of the start depends on. */
+function blame(advice: string): (cause: NodeJS.ErrnoException) => never {
+  return (cause) => {
+    if (cause instanceof NewerDatabaseError) throw new SettingError(cause.message);
+    throw new SettingError(`${advice}: ${cause.message || cause.code}.`);
+  };
+}
+
+// Queries can hold an invitation's code, and a database error the values of a row.
+const serializers = {
+  req: ({ method, url, ip }: FastifyRequest) => ({ method, url: url.split('?')[0], ip }),
+  err: ({ name, message, stack = '', cause }: Error) => {
+    return {
+      type: name,
+      message,
+      stack,
+      cause: cause instanceof Error ? cause.message : undefined,
+    };
+  },
+};
+
+async function start(): Promise<void> {
+  const settings = readSettings(process.env);
+  const dependencies: Dependencies = {
+    db: openDatabase(settings.DATABASE_URL, settings.DATABASE_CONNECTIONS),
+    mail: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    clock: { now: () => new Date() },
+    publicUrl: settings.PUBLIC_URL,
+  };
+  await migrate(dependencies.db).catch(blame("The database at DATABASE_URL can't be used"));
+
+  const app = await createApp({
+    ...dependencies,
+    webFolder: fileURLToPath(new URL('../web/', import.meta.url)),
+    trustProxy: settings.TRUSTED_PROXIES,
+    logger: { level: settings.LOG_LEVEL, serializers },
+  });
+  await app
+    .listen({ host: settings.HOST, port: settings.PORT })
+    .catch(blame("HOST and PORT can't be used"));
+  const jobs = await startJobs(dependencies, app.log);
+
+  const stop = async (): Promise<void> => {
+    await Promise.all([app.close(), jobs.stop()]);
+    await dependencies.db.close();
+  };
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= stop()));
+}
+
+await start().catch((error: unknown) => {
+  console.error(error instanceof SettingError ? error.message : error);
+  process.exit(1);
+});

@@ -1,0 +1,1 @@
+export { barcodesRoutes } from './routes';

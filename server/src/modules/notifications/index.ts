@@ -1,0 +1,3 @@
+export { countUnread } from './inbox';
+export * from './notify';
+export { notificationsRoutes } from './routes';

@@ -1,0 +1,26 @@
+import { documentPage, html, type Language } from '@stewardry/contract';
+import type { Mail } from './mailer';
+
+const BUTTON =
+  'display:inline-block;padding:12px 24px;border-radius:24px;background:#DABC4E;color:#16241B;font-weight:700;text-decoration:none';
+
+interface Letter {
+  to: string;
+  language: Language;
+  subject: string;
+  paragraphs: readonly string[];
+  action?: { label: string; url: string };
+}
+
+/** A short mail, as plain text and as HTML. */
+export function writeLetter({ to, language, subject, paragraphs, action }: Letter): Mail {
+  const content = html`${paragraphs.map((text) => html`<p style="font-size:16px">${text}</p>`)}
+  ${action && html`<p><a href="${action.url}" style="${BUTTON}">${action.label}</a></p>`}`;
+  const institution = { name: 'Stewardry', address: null };
+  return {
+    to,
+    subject,
+    text: [...paragraphs, ...(action ? [`${action.label}:\n${action.url}`] : [])].join('\n\n'),
+    html: documentPage({ language, institution, title: subject }, content).markup,
+  };
+}

@@ -1,0 +1,88 @@
+import { allEndpoints } from '@stewardry/contract/api';
+import { describe, expect, test } from 'vitest';
+import { routes } from '../../../server/src/routes';
+import { httpClient } from '../../support/http-client';
+import { createInstitution } from '../../support/institution';
+import { testServer } from '../../support/server';
+
+const server = testServer();
+
+test('every endpoint of the contract is served and described', async () => {
+  const name = ({ method, path }) => `${method} ${path}`;
+  expect(routes.map(({ endpoint }) => name(endpoint)).sort()).toEqual(
+    allEndpoints.map(name).sort(),
+  );
+  const { paths } = await httpClient(server.url).get('/openapi.json');
+  for (const { method, path } of allEndpoints) {
+    expect(paths[path.replace(/:(\w+)/g, '{$1}')]).toHaveProperty(method.toLowerCase());
+  }
+});
+
+describe('an Idempotency-Key', () => {
+  test('saves once, also when the tries race on two processes', async () => {
+    const { admin } = await createInstitution(server);
+    const clients = [admin, admin.via(await server.startAnother())];
+    const tries = Array.from({ length: 8 }, (_, index) =>
+      clients[index % 2].post('/departments', { name: 'Science' }, { 'idempotency-key': 'one' }),
+    );
+    expect(new Set((await Promise.all(tries)).map(({ id }) => id)).size).toBe(1);
+    expect((await admin.get('/departments')).items).toHaveLength(1);
+  });
+
+  test('is refused for another request, and is not used up by a refusal', async () => {
+    const { admin } = await createInstitution(server);
+    const post = (name) => admin.try.post('/departments', { name }, { 'idempotency-key': 'two' });
+    expect((await post('')).status).toBe(422);
+    expect((await post('Science')).status).toBe(201);
+    expect((await post('Library')).status).toBe(409);
+  });
+});
+
+test('an edit of a stale copy is refused and changes nothing', async () => {
+  const { admin } = await createInstitution(server);
+  const { id, version } = await admin.post('/departments', { name: 'Science' });
+  await admin.patch(`/departments/${id}`, { name: 'Physics', version });
+  expect((await admin.try.patch(`/departments/${id}`, { name: 'Biology', version })).status).toBe(
+    409,
+  );
+  expect((await admin.get(`/departments/${id}`)).name).toBe('Physics');
+});
+
+describe('a list', () => {
+  test('pages by cursor without gaps or repeats', async () => {
+    const { admin } = await createInstitution(server);
+    for (const name of ['e', 'B', 'd', 'A', 'c']) await admin.post('/departments', { name });
+    const seen = [];
+    for (let cursor = ''; cursor !== null;) {
+      const page = await admin.get(`/departments?limit=2&cursor=${cursor}`);
+      seen.push(page.items.map(({ name }) => name));
+      cursor = page.nextCursor;
+    }
+    expect(seen).toEqual([['A', 'B'], ['c', 'd'], ['e']]);
+  });
+
+  test('searches for the words as typed, wildcards included', async () => {
+    const { admin } = await createInstitution(server);
+    for (const name of ['100% Science', '100 Sciences']) await admin.post('/departments', { name });
+    const { items } = await admin.get(`/departments?q=${encodeURIComponent('SCIENCE 100%')}`);
+    expect(items.map(({ name }) => name)).toEqual(['100% Science']);
+  });
+
+  test.each(['limit=201', 'limit=0', 'cursor=broken'])('refuses %s by name', async (query) => {
+    const { admin } = await createInstitution(server);
+    expect(await admin.try.get(`/departments?${query}`)).toMatchObject({
+      status: 400,
+      body: { field: query.split('=')[0] },
+    });
+  });
+});
+
+test('a refusal is in the language asked for', async () => {
+  const { admin } = await createInstitution(server);
+  const { body } = await admin.try.post(
+    '/departments',
+    {},
+    { 'accept-language': 'ar-EG,en;q=0.5' },
+  );
+  expect(body).toEqual({ code: 'common.required', field: 'name', message: 'هذا الحقل مطلوب.' });
+});

@@ -1,0 +1,40 @@
+import {
+  check,
+  dayIn,
+  field,
+  fiscalYearOf,
+  fiscalYearRange,
+  html,
+  translate,
+} from '@stewardry/contract';
+import { expect, test } from 'vitest';
+
+test('a fiscal year is named by the year in which it starts', () => {
+  expect(fiscalYearOf('2027-08-31', 9)).toBe(2026);
+  expect(fiscalYearOf('2027-09-01', 9)).toBe(2027);
+  expect(fiscalYearRange(2027, 3)).toEqual({ from: '2027-03-01', to: '2028-02-29' });
+});
+
+test("today is the day in the institution's time zone", () => {
+  const instant = new Date('2027-09-01T03:00:00Z');
+  expect(dayIn('America/Los_Angeles', instant)).toBe('2027-08-31');
+  expect(dayIn('Pacific/Auckland', instant)).toBe('2027-09-01');
+});
+
+test.each(['2027-02-29', '0000-01-01', '2027-1-1', '2027-01-01T00:00'])('%s is no day', (day) => {
+  expect(check(field.day, day).ok).toBe(false);
+});
+
+test('text that PostgreSQL could not store is refused, and emoji are not', () => {
+  expect(['a\0b', 'a\uD800', 'a😀'].map((text) => check(field.text(), text).ok)).toEqual([
+    false,
+    false,
+    true,
+  ]);
+});
+
+test("people's text stays text in documents and messages", () => {
+  expect(html`<p>${'<b a="1">'}</p>`.markup).toBe('<p>&#60;b a=&#34;1&#34;&#62;</p>');
+  const name = '{{name}} $t(common.required) $& $1';
+  expect(translate('en', 'institution.log.created', { name })).toBe(`Created ${name}`);
+});

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { fillPath } from '@stewardry/contract';
+import { ApiError } from '@/api/client';
+
+/**
+ * The API client over an in-memory store. It keeps rows and knows no rule of the business.
+ * `stored` maps a path, without `/orgs/<id>`, to an array (a collection) or to any other reply.
+ */
+export function memoryApi(stored = {}) {
+  const calls = [];
+  const plans = [];
+  let reachable = true;
+
+  function answer(method, path, body) {
+    const exact = stored[path];
+    if (Array.isArray(exact) && method === 'GET') return { items: exact, nextCursor: null };
+    if (Array.isArray(exact))
+      return exact[exact.push({ id: randomUUID(), version: 1, ...body }) - 1];
+    if (exact) return exact;
+    const [, collection, id] = /^(.*)\/([^/]*)$/.exec(path) ?? [];
+    const rows = Array.isArray(stored[collection]) ? stored[collection] : [];
+    const row = rows.find((candidate) => candidate.id === id);
+    if (!row)
+      throw new ApiError('refused', 404, { code: 'common.notFound', message: 'Not stored' });
+    if (method === 'DELETE') rows.splice(rows.indexOf(row), 1);
+    return method === 'PATCH' ? Object.assign(row, body, { version: row.version + 1 }) : row;
+  }
+
+  async function call({ method, path: pattern }, request) {
+    const path = fillPath(pattern.replace('/orgs/:orgId', ''), request.params ?? {}) || '/';
+    calls.push({ method, path, ...request });
+    if (!reachable) throw new ApiError('unreachable');
+    const planned = plans.findIndex(({ only }) => !only || only === `${method} ${path}`);
+    if (planned >= 0) await plans.splice(planned, 1)[0].happen();
+    return JSON.parse(JSON.stringify(answer(method, path, request.body)));
+  }
+
+  // `only`, such as 'POST /departments', makes a plan wait for that call.
+  const plan = (only, happen) => void plans.push({ only, happen });
+  return {
+    call,
+    download: async () => new ArrayBuffer(0),
+    isReachable: async () => reachable,
+    signOut: async () => {},
+    calls,
+    setReachable: (value) => void (reachable = value),
+    delayNext: (ms, only?) => plan(only, () => new Promise((resolve) => setTimeout(resolve, ms))),
+    failNext: (kind, only?) => plan(only, () => Promise.reject(new ApiError(kind))),
+    refuseNext: (status, reply, only?) =>
+      plan(only, () => Promise.reject(new ApiError('refused', status, reply))),
+  };
+}
