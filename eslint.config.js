@@ -12,6 +12,7 @@ const MODULE_ORDER = [
   'books',
   'stock',
   'barcodes',
+  'suppliers',
   'purchases',
   'payables',
   'budget',

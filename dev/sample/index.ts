@@ -10,9 +10,28 @@ import { inProcess } from '../api-caller';
 import { sampleCalendar } from './calendar';
 import { FISCAL_START_MONTH, type College } from './college';
 import { foundCollege, signEveryoneUp } from './institution';
+import { addBooks } from './books';
+import { addBudget } from './budget';
+import { addPayables } from './payables';
+import { addPeople } from './people';
+import { addPerformance } from './performance';
+import { addPurchases } from './purchases';
+import { addStock } from './stock';
+import { addSuppliers } from './suppliers';
+import { addTickets } from './tickets';
 
 /** Each module's part. A part may read what earlier ones have set up. */
-const PARTS: ((college: College) => Promise<void>)[] = [];
+const PARTS: ((college: College) => Promise<void>)[] = [
+  addBooks,
+  addStock,
+  addSuppliers,
+  addBudget,
+  addPurchases,
+  addPayables,
+  addPeople,
+  addPerformance,
+  addTickets,
+];
 
 /** Makes Riverside College through the API, as its staff would have over the past year and more. */
 export async function fillSample(db: Database): Promise<void> {

@@ -1,9 +1,12 @@
+import { alertOnSpending } from '#modules/budget';
+import { voidReversedPayables } from '#modules/payables';
+import { markReversedPostings } from '#modules/purchases';
 import type { Hooks } from '#platform';
-
-const postingListeners: Hooks['afterPosting'][] = [];
 
 export const hooks: Hooks = {
   async afterPosting(ctx, postings) {
-    for (const listener of postingListeners) await listener(ctx, postings);
+    await markReversedPostings(ctx, postings);
+    await voidReversedPayables(ctx, postings);
+    await alertOnSpending(ctx, postings);
   },
 };

@@ -11,6 +11,7 @@ import { peopleRoutes } from '#modules/people';
 import { performanceRoutes } from '#modules/performance';
 import { purchasesRoutes } from '#modules/purchases';
 import { stockRoutes } from '#modules/stock';
+import { suppliersRoutes } from '#modules/suppliers';
 import { ticketsRoutes } from '#modules/tickets';
 import type { Route } from '#platform';
 
@@ -28,5 +29,6 @@ export const routes: Route[] = [
   ...performanceRoutes,
   ...purchasesRoutes,
   ...stockRoutes,
+  ...suppliersRoutes,
   ...ticketsRoutes,
 ];

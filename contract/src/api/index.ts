@@ -11,6 +11,7 @@ import * as people from '../people';
 import * as performance from '../performance';
 import * as purchases from '../purchases';
 import * as stock from '../stock';
+import * as suppliers from '../suppliers';
 import * as tickets from '../tickets';
 import type { Endpoint } from '../core';
 
@@ -28,6 +29,7 @@ const modules: Record<string, Record<string, unknown>> = {
   performance,
   purchases,
   stock,
+  suppliers,
   tickets,
 };
 

@@ -1,3 +1,5 @@
+import { decimal, type Decimal } from './decimal';
+
 const TYPED_NUMBER = /^([+-]?)([1-9]\d{0,2}(?:,\d{3})+|\d*)(?:\.(\d*))?$/;
 
 export function toLatinDigits(text: string): string {
@@ -18,4 +20,9 @@ export function readTypedNumber(typed: string): string | null {
   if (whole === '' && fraction === '') return null;
   const digits = whole.replace(/,/g, '') || '0';
   return `${sign === '-' ? '-' : ''}${digits}${fraction === '' ? '' : `.${fraction}`}`;
+}
+
+/** For live totals, in which a blank or half-typed field counts as nothing. */
+export function typedOrZero(typed: string | null | undefined): Decimal {
+  return decimal(readTypedNumber(typed ?? '') ?? 0);
 }

@@ -1,5 +1,12 @@
-import { useState, type ComponentProps, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import {
+  StyleSheet,
+  View,
+  type BlurEvent,
+  type FocusEvent,
+  type TextInput as NativeInput,
+  type TextInputProps,
+} from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { colors, radius, size, space, surfaces } from '@/constants/theme';
 import { useLettering } from '../text/AppText';
@@ -41,16 +48,16 @@ export function Input({
     <View>
       <TextInput
         {...input}
-        ref={ref as ComponentProps<typeof TextInput>['ref']}
+        ref={ref}
         mode="outlined"
         aria-label={label}
         aria-invalid={invalid}
         placeholderTextColor={surfaces.card.quiet}
-        onFocus={(event) => {
+        onFocus={(event: FocusEvent) => {
           setFocused(true);
           input.onFocus?.(event);
         }}
-        onBlur={(event) => {
+        onBlur={(event: BlurEvent) => {
           setFocused(false);
           input.onBlur?.(event);
         }}

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
@@ -33,11 +33,10 @@ export function OptionList<Value>({
   const [entered, setEntered] = useState(false);
 
   // Enter may come before the search has answered, and then waits for it.
-  const chooseAtCursor = useEffectEvent(() => options[cursor] && onChoose(options[cursor].value));
-  const ready = entered && search?.settled === true;
+  const chosen = entered && search?.settled ? options[cursor] : undefined;
   useEffect(() => {
-    if (ready) chooseAtCursor();
-  }, [ready]);
+    if (chosen) onChoose(chosen.value);
+  }, [chosen, onChoose]);
 
   return (
     <>

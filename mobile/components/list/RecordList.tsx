@@ -88,7 +88,10 @@ const styles = StyleSheet.create({
   lead: { gap: space.md, paddingBottom: space.md },
   tail: { gap: space.md, paddingBottom: space.sm },
   afterRows: { paddingTop: space.md },
+  // The list places rows only to within a pixel, so each reaches one pixel under the next.
   slice: {
+    marginBottom: -size.hairline,
+    paddingBottom: size.hairline,
     overflow: 'hidden',
     borderLeftWidth: size.outline,
     borderRightWidth: size.outline,

@@ -12,6 +12,7 @@ import { people } from './people';
 import { performance } from './performance';
 import { purchases } from './purchases';
 import { stock } from './stock';
+import { suppliers } from './suppliers';
 import { tickets } from './tickets';
 
 export const en = {
@@ -29,5 +30,6 @@ export const en = {
   performance,
   purchases,
   stock,
+  suppliers,
   tickets,
 };

@@ -13,6 +13,13 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'UTC' }],
 }));
 
+for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${dialog}Picker`,
+    () => ({ open: jest.fn(), dismiss: jest.fn() }),
+  );
+}
+
 // Nothing has a size here, so the list is told one.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });

@@ -31,6 +31,7 @@ export const common: ArabicFor<typeof english> = {
   requestTooLarge: 'حجم الطلب أكبر من المسموح.',
   unknownRecord: 'هذا السجل غير موجود في مؤسستك.',
   archivedRecord: '{{name}} في الأرشيف. اختر غيره أو استعده أولًا.',
+  neededByOpenOrder: 'ما زال أمر شراء مفتوح يحتاج إلى هذا السجل، فلا يمكن أرشفته الآن.',
   notFound: 'هذا السجل غير موجود أو حُذف.',
   signInNeeded: 'سجّل الدخول للمتابعة.',
   notAMember: 'لست عضوًا نشطًا في هذه المؤسسة.',

@@ -28,6 +28,7 @@ export const common = {
   requestTooLarge: 'The request is too large.',
   unknownRecord: "This record doesn't exist in your institution.",
   archivedRecord: '{{name}} is archived. Choose another, or restore it first.',
+  neededByOpenOrder: "An open order still needs this, so it can't be archived yet.",
   notFound: "This doesn't exist, or has been deleted.",
   signInNeeded: 'Sign in to continue.',
   notAMember: "You aren't an active member of this institution.",

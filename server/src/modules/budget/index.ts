@@ -1,1 +1,2 @@
+export { alertOnSpending } from './after-posting';
 export { budgetRoutes } from './routes';

@@ -1,1 +1,2 @@
+export { voidReversedPayables } from './after-posting';
 export { payablesRoutes } from './routes';

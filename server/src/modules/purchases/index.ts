@@ -1,1 +1,2 @@
+export { markReversedPostings } from './after-posting';
 export { purchasesRoutes } from './routes';

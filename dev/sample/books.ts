@@ -1,0 +1,5 @@
+import type { College } from './college';
+
+export function addBooks(_college: College): Promise<void> {
+  return Promise.resolve();
+}

@@ -1,0 +1,3 @@
+import type { Hooks } from '#platform';
+
+export const alertOnSpending: Hooks['afterPosting'] = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { Hooks } from '#platform';
+
+export const voidReversedPayables: Hooks['afterPosting'] = () => Promise.resolve();

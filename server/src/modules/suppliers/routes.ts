@@ -1,0 +1,3 @@
+import type { Route } from '#platform';
+
+export const suppliersRoutes: Route[] = [];
