@@ -1,1 +1,4 @@
-export const suppliers = {};
+export const suppliers = {
+  'log.added': 'Added the supplier {{name}}',
+  'log.changed': 'Changed the supplier {{name}}',
+};
