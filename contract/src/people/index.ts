@@ -1,1 +1,4 @@
-export {};
+export * from './attendance';
+export * from './attendance-report';
+export * from './employees';
+export * from './leave';

@@ -1,1 +1,3 @@
-export {};
+export * from './kpis';
+export * from './periods';
+export * from './scores';
