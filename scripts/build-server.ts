@@ -1,4 +1,4 @@
-import { cp } from 'node:fs/promises';
+import { cp, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
@@ -12,8 +12,12 @@ export const RUNTIME_PACKAGES: string[] = Object.keys(manifest.dependencies).fil
 );
 
 export async function buildServer(folder: string): Promise<void> {
+  const workers = (await readdir(SOURCE, { recursive: true })).filter((file) =>
+    file.endsWith('-worker.ts'),
+  );
   await build({
-    entryPoints: { main: join(SOURCE, 'main.ts') },
+    entryPoints: ['main.ts', ...workers].map((file) => join(SOURCE, file)),
+    entryNames: '[name]',
     outdir: folder,
     external: RUNTIME_PACKAGES,
     bundle: true,

@@ -30,11 +30,14 @@ formatter?.add('money', (value: string, _language, params: { currency: string })
 );
 formatter?.add('quantity', (value: string) => formatQuantity(value));
 formatter?.add('day', (value: string, language) => formatDay(value, pickLanguage(language)));
+formatter?.add('month', (value: string, language) =>
+  formatDay(value, pickLanguage(language), 'MMM yyyy'),
+);
 formatter?.add('message', (key: MessageKey, language) => translate(pickLanguage(language), key));
 
 /**
  * A text may format a parameter: `{{total, money}}` (with a `currency` parameter),
- * `{{qty, quantity}}`, `{{date, day}}`, or `{{role, message}}` for one that is itself a key.
+ * `{{qty, quantity}}`, `{{date, day}}`, `{{date, month}}`, or `{{role, message}}` for a key.
  */
 export function translate(language: Language, key: MessageKey, params: MessageParams = {}): string {
   const count = typeof params.count === 'number' ? params.count : undefined;

@@ -20,3 +20,4 @@ export { queueMail } from './mail/queue';
 export * from './mail/smtp';
 export * from './refusal';
 export * from './secrets';
+export * from './worker-pool';
