@@ -37,6 +37,7 @@ export const common = {
     'Someone else changed this while you were editing. Open it again to see what changed.',
   keyReused: 'This Idempotency-Key was already used for a different request.',
   tooFrequent: 'Too many attempts. Wait a little and try again.',
+  busy: 'The server is busy with other files. Try again in a moment.',
   unavailable: 'The server is briefly unavailable. Try again in a moment.',
   failed: 'Something went wrong on the server. Try again.',
   'role.admin': 'Administrator',
