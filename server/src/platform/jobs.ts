@@ -1,10 +1,29 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, runOnce, type RunnerOptions } from 'graphile-worker';
+import { sql } from 'kysely';
 import type { Dependencies } from './context';
+import type { Db } from './db/database';
 import { SEND_MAIL, sendMailTask } from './mail/queue';
 
 export interface Jobs {
   stop(): Promise<void>;
+}
+
+/** Deletes what has expired. */
+export type CleanUp = (db: Db, now: Date) => Promise<unknown>;
+
+const RETRIES_HONOURED_MS = 7 * 24 * 3_600_000;
+
+const forgetOldWrites: CleanUp = (db, now) => {
+  const oldest = new Date(now.getTime() - RETRIES_HONOURED_MS).toISOString();
+  return db.deleteFrom('idempotentWrites').where('createdAt', '<', oldest).execute();
+};
+
+// No job runs this long, so its server has died. The queue itself would wait four hours.
+async function releaseAbandonedJobs(db: Db): Promise<void> {
+  await sql`
+    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+    from graphile_worker.jobs where locked_at < now() - interval '90 seconds'`.execute(db);
 }
 
 function runnerOptions(dependencies: Dependencies, log: FastifyBaseLogger): RunnerOptions {
@@ -13,18 +32,33 @@ function runnerOptions(dependencies: Dependencies, log: FastifyBaseLogger): Runn
     concurrency: 2,
     noHandleSignals: true,
     taskList: { [SEND_MAIL]: sendMailTask(dependencies) },
-    parsedCronItems: [],
     logger: new Logger(() => (level: string, message) => {
       if (level === 'error' || level === 'warning') log.warn(message);
     }),
   };
 }
 
-export function startJobs(dependencies: Dependencies, log: FastifyBaseLogger): Promise<Jobs> {
-  return run(runnerOptions(dependencies, log));
+export function startJobs(
+  dependencies: Dependencies,
+  log: FastifyBaseLogger,
+  cleanUps: readonly CleanUp[] = [],
+): Promise<Jobs> {
+  const { db, clock } = dependencies;
+  const options = runnerOptions(dependencies, log);
+  return run({
+    ...options,
+    crontab: '* * * * * release_abandoned_jobs ?max=1\n7 * * * * clean_up ?max=1',
+    taskList: {
+      ...options.taskList,
+      release_abandoned_jobs: () => releaseAbandonedJobs(db.owner),
+      async clean_up() {
+        for (const cleanUp of [forgetOldWrites, ...cleanUps]) await cleanUp(db.owner, clock.now());
+      },
+    },
+  });
 }
 
-/** Works through the jobs that are due, and returns. */
+/** Works through the mail that is due, and returns. */
 export function runDueJobs(dependencies: Dependencies, log: FastifyBaseLogger): Promise<void> {
   return runOnce(runnerOptions(dependencies, log));
 }
