@@ -1,0 +1,113 @@
+import { readTypedNumber, type Page } from '@stewardry/contract';
+import type { Entry, EntryLine, EntrySummary, JournalQuery } from '@stewardry/contract/books';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { departmentName, memberName } from '#modules/institution';
+import { fetchPage, isOneOf, matches, notFound, type OrgContext } from '#platform';
+import { accountsUnder } from './accounts';
+
+const SUMMARY_COLUMNS = [
+  'e.id',
+  'e.orgId',
+  'e.number',
+  'e.date',
+  'e.reference',
+  'e.status',
+  'e.sourceType',
+  'e.sourceKind',
+  'e.sourceId',
+  'e.sourceNumber',
+  'e.total',
+  'e.postedBy',
+  'e.version',
+] as const;
+
+/** Amounts are stored plain, so `1,284.00` and its Arabic form also look for `1284.00`. */
+function matchesWord(word: string): RawBuilder<SqlBool> {
+  const amount = readTypedNumber(word);
+  if (amount === null || amount === word) return matches('e.search', word);
+  return sql`(${matches('e.search', word)} or ${matches('e.search', amount)})`;
+}
+
+async function namesAccount(ctx: OrgContext, accountId: string): Promise<RawBuilder<SqlBool>> {
+  const ids = (await accountsUnder(ctx, [accountId])).map(({ id }) => id);
+  const named = sql`org_id = ${ctx.org.id} and ${isOneOf('account_id', ids)}`;
+  return sql`e.id in (
+    select entry_id from journal_lines where ${named}
+    union all
+    select entry_id from journal_draft_lines where ${named})`;
+}
+
+/** The journal's search and filters, as a condition on `journal_entries as e`. */
+export async function journalFilter(
+  ctx: OrgContext,
+  { q, from, to, status, sourceType, sourceId, accountId }: JournalQuery,
+): Promise<RawBuilder<SqlBool>> {
+  const conditions = [
+    sql`e.org_id = ${ctx.org.id}`,
+    from && sql`e.date >= ${from}`,
+    to && sql`e.date <= ${to}`,
+    // Written out, so that the stored plan can use a partial index.
+    status && sql`e.status = ${sql.lit(status)}`,
+    sourceType && sql`e.source_type = ${sql.lit(sourceType)}`,
+    sourceId && sql`e.source_id = ${sourceId}`,
+    accountId && (await namesAccount(ctx, accountId)),
+    ...(q ? q.split(/\s+/).map(matchesWord) : []),
+  ];
+  return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
+}
+
+export async function listEntries(
+  ctx: OrgContext,
+  query: JournalQuery,
+): Promise<Page<EntrySummary>> {
+  const entries = ctx.db
+    .selectFrom('journalEntries as e')
+    .select(SUMMARY_COLUMNS)
+    .where(await journalFilter(ctx, query));
+  return fetchPage(entries, query, {
+    direction: 'desc',
+    keys: [
+      ['e.date', 'date'],
+      ['e.id', 'uuid'],
+    ],
+  });
+}
+
+async function linesOf({ db, org }: OrgContext, entryId: string): Promise<EntryLine[]> {
+  const columns = sql`org_id, id, entry_id, line_no, account_id, department_id, debit, credit, memo`;
+  const { rows } = await sql<EntryLine>`
+    select l.id, l.entry_id, l.account_id, a.code as account_code, a.name as account_name,
+      l.debit, l.credit, l.memo, l.supplier_id, l.department_id,
+      ${departmentName('l.departmentId')} as department_name
+    from (
+      select ${columns}, supplier_id from journal_lines
+      union all
+      select ${columns}, null::uuid from journal_draft_lines
+    ) l
+    join accounts a on a.org_id = l.org_id and a.id = l.account_id
+    where l.org_id = ${org.id} and l.entry_id = ${entryId}
+    order by l.line_no`.execute(db);
+  return rows;
+}
+
+export async function getEntry(ctx: OrgContext, id: string, { lock = false } = {}): Promise<Entry> {
+  const header = ctx.db
+    .selectFrom('journalEntries as e')
+    .leftJoin('journalEntries as reversal', (join) =>
+      join
+        .onRef('reversal.orgId', '=', 'e.orgId')
+        .onRef('reversal.sourceId', '=', 'e.id')
+        .on('reversal.sourceType', '=', sql.lit('reversal')),
+    )
+    .select(SUMMARY_COLUMNS)
+    .select(['e.postedAt', 'reversal.id as reversalId', 'reversal.number as reversalNumber'])
+    .select(memberName<string | null>('e.postedBy').as('postedByName'))
+    .where('e.orgId', '=', ctx.org.id)
+    .where('e.id', '=', id)
+    .$if(lock, (query) => query.forNoKeyUpdate('e'));
+  const [entry, lines] = await Promise.all([
+    header.executeTakeFirstOrThrow(notFound),
+    linesOf(ctx, id),
+  ]);
+  return { ...entry, lines };
+}

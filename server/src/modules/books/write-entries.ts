@@ -1,0 +1,131 @@
+import { fixed, sum, type Day, type DecimalLike } from '@stewardry/contract';
+import { totalsOf, type Sides, type SourceKind, type SourceType } from '@stewardry/contract/books';
+import { sql, type RawBuilder } from 'kysely';
+import type { OrgContext } from '#platform';
+
+export interface NewLine extends Sides {
+  accountId: string;
+  memo?: string | null;
+  departmentId?: string | null;
+  supplierId?: string | null;
+}
+
+export interface NewEntry {
+  /** Only for an entry that is stored already, as a draft. */
+  id?: string;
+  date: Day;
+  reference: string;
+  lines: readonly NewLine[];
+  sourceType?: SourceType;
+  sourceKind?: SourceKind | null;
+  sourceId?: string | null;
+  sourceNumber?: string | null;
+}
+
+export type PostedEntry = NewEntry & { id: string; number: string };
+type DraftEntry = NewEntry & { id: string; number: null };
+type StoredEntry = PostedEntry | DraftEntry;
+
+function searchText(
+  { number, reference, sourceNumber, lines }: StoredEntry,
+  places: number,
+): string {
+  const amounts = lines.map(({ debit, credit }) => sum([debit ?? 0, credit ?? 0]));
+  const parts = new Set([
+    number,
+    reference,
+    sourceNumber,
+    ...lines.map(({ memo }) => memo),
+    ...[totalsOf(lines).debit, ...amounts].map((amount) => fixed(amount, places)),
+  ]);
+  return [...parts].filter(Boolean).join(' ');
+}
+
+async function writeHeaders(
+  { db, org, member, now }: OrgContext,
+  entries: readonly StoredEntry[],
+  status: 'draft' | 'posted',
+): Promise<void> {
+  const [postedBy, postedAt] = status === 'posted' ? [member.id, now] : [null, null];
+  await sql`
+    insert into journal_entries as stored (org_id, status, posted_by, posted_at, id, number, date,
+      reference, source_type, source_kind, source_id, source_number, line_count, total, search)
+    select ${org.id}, ${status}, ${postedBy}, ${postedAt}, id, number, date,
+      reference, source_type, source_kind, source_id, source_number, line_count, total, lower(search)
+    from unnest(
+      ${entries.map(({ id }) => id)}::uuid[],
+      ${entries.map(({ number }) => number)}::text[],
+      ${entries.map(({ date }) => date)}::date[],
+      ${entries.map(({ reference }) => reference)}::text[],
+      ${entries.map(({ sourceType }) => sourceType ?? 'manual')}::entry_source_type[],
+      ${entries.map(({ sourceKind }) => sourceKind)}::entry_source_kind[],
+      ${entries.map(({ sourceId }) => sourceId)}::uuid[],
+      ${entries.map(({ sourceNumber }) => sourceNumber)}::text[],
+      ${entries.map(({ lines }) => lines.length)}::integer[],
+      ${entries.map(({ lines }) => totalsOf(lines).debit.toFixed())}::numeric[],
+      ${entries.map((entry) => searchText(entry, org.minorUnit))}::text[]
+    ) as given (id, number, date, reference, source_type, source_kind, source_id, source_number,
+      line_count, total, search)
+    on conflict (org_id, id) do update set
+      (status, posted_by, posted_at, number, date, reference, line_count, total, search, version) =
+      (excluded.status, excluded.posted_by, excluded.posted_at, excluded.number, excluded.date,
+        excluded.reference, excluded.line_count, excluded.total, excluded.search, stored.version + 1)
+  `.execute(db);
+}
+
+function givenLines(entries: readonly StoredEntry[]): RawBuilder<unknown> {
+  const rows = entries.flatMap((entry) =>
+    entry.lines.map((line, index) => ({ entry, line, index })),
+  );
+  const amount = (side: DecimalLike | null | undefined): string => String(side ?? 0);
+  return sql`unnest(
+    ${rows.map(({ entry }) => entry.id)}::uuid[],
+    ${rows.map(({ index }) => index + 1)}::integer[],
+    ${rows.map(({ entry }) => entry.date)}::date[],
+    ${rows.map(({ line }) => line.accountId)}::uuid[],
+    ${rows.map(({ line }) => line.departmentId)}::uuid[],
+    ${rows.map(({ line }) => line.supplierId)}::uuid[],
+    ${rows.map(({ line }) => amount(line.debit))}::numeric[],
+    ${rows.map(({ line }) => amount(line.credit))}::numeric[],
+    ${rows.map(({ line }) => line.memo)}::text[]
+  ) as given (entry_id, line_no, date, account_id, department_id, supplier_id, debit, credit, memo)`;
+}
+
+export async function writePosted(ctx: OrgContext, entries: readonly PostedEntry[]): Promise<void> {
+  await Promise.all([
+    writeHeaders(ctx, entries, 'posted'),
+    sql`
+      with added as (
+        insert into journal_lines (org_id, entry_id, line_no, date, account_id, department_id,
+          supplier_id, debit, credit, memo)
+        select ${ctx.org.id}, given.* from ${givenLines(entries)}
+        returning org_id, account_id, date_trunc('month', date::timestamp)::date as month,
+          department_id, debit, credit
+      )
+      insert into account_totals as kept (org_id, account_id, month, department_id, debit, credit)
+      select org_id, account_id, month, department_id, sum(debit), sum(credit)
+      from added group by 1, 2, 3, 4 order by 1, 2, 3, 4
+      on conflict (org_id, account_id, month, department_id) do update
+      set debit = kept.debit + excluded.debit, credit = kept.credit + excluded.credit
+    `.execute(ctx.db),
+  ]);
+}
+
+export async function clearDraftLines({ db, org }: OrgContext, entryId: string): Promise<void> {
+  await db
+    .deleteFrom('journalDraftLines')
+    .where('orgId', '=', org.id)
+    .where('entryId', '=', entryId)
+    .execute();
+}
+
+export async function writeDraft(ctx: OrgContext, draft: DraftEntry): Promise<void> {
+  await Promise.all([
+    writeHeaders(ctx, [draft], 'draft'),
+    sql`
+      insert into journal_draft_lines
+        (org_id, entry_id, line_no, account_id, department_id, debit, credit, memo)
+      select ${ctx.org.id}, entry_id, line_no, account_id, department_id, debit, credit, memo
+      from ${givenLines([draft])}`.execute(ctx.db),
+  ]);
+}
