@@ -1,2 +1,3 @@
+export * from './fields';
 export * from './profile';
 export * from './sign-in';

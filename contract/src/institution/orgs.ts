@@ -22,6 +22,14 @@ export const orgInput = z.object({
 });
 export type OrgInput = z.output<typeof orgInput>;
 
+export const orgChanges = field.changesTo(
+  orgInput.extend({
+    address: field.optional(field.text(500)),
+    approvalThreshold: field.money('nonNegative'),
+  }),
+);
+export type OrgChanges = z.output<typeof orgChanges>;
+
 /** An institution as its member sees it in the picker. */
 export const orgSummary = z.object({
   id: out.id,
@@ -73,6 +81,14 @@ export const orgsApi = {
     path: '/orgs/:orgId',
     access: 'member',
     summary: 'Read an institution and your place in it',
+    reply: org,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/orgs/:orgId',
+    access: 'administer',
+    summary: "Change an institution's settings",
+    body: orgChanges,
     reply: org,
   }),
 };

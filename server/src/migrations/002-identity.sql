@@ -6,6 +6,10 @@ create table users (
   name text,
   language user_language not null,
   password_hash text,
+  email_confirmed boolean not null default false,
+  phone text check (phone is null or email_confirmed),
+  -- The hash of the sign-up's Idempotency-Key, by which its retry is known.
+  sign_up_key bytea,
   created_at timestamptz not null
 );
 
@@ -28,9 +32,39 @@ create table refresh_tokens (
   hash bytea primary key,
   sign_in_id uuid not null references sign_ins on delete cascade,
   expires_at timestamptz not null,
-  used_at timestamptz
+  issued_at timestamptz not null,
+  used boolean not null default false,
+  superseded_at timestamptz
 );
 create index on refresh_tokens (sign_in_id);
 
-grant select, insert, update, delete on users, sign_ins, access_tokens, refresh_tokens
+create type code_purpose as enum ('signIn', 'reset', 'confirmEmail', 'confirmPhone');
+
+-- By address, since signing in by code may be what creates the account.
+create table one_time_codes (
+  email text not null,
+  purpose code_purpose not null,
+  hash text not null,
+  phone text,
+  tries integer not null,
+  expires_at timestamptz not null,
+  primary key (email, purpose)
+);
+
+create table limit_counts (
+  key text primary key,
+  count integer not null,
+  expires_at timestamptz not null
+);
+
+-- The networks from which each address has signed in.
+create table known_callers (
+  email text not null,
+  caller text not null,
+  expires_at timestamptz not null,
+  primary key (email, caller)
+);
+
+grant select, insert, update, delete
+  on users, sign_ins, access_tokens, refresh_tokens, one_time_codes, limit_counts, known_callers
   to pg_database_owner;

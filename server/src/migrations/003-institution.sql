@@ -82,5 +82,7 @@ create table activity (
   primary key (org_id, at, id),
   foreign key (org_id, member_id) references members
 );
+create index on activity (org_id, member_id, at, id);
+create index on activity (org_id, module, at, id);
 call isolate_by_org('activity');
 call make_append_only('activity');

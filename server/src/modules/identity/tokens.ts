@@ -17,7 +17,12 @@ async function issueTokens(
     .execute();
   await db
     .insertInto('refreshTokens')
-    .values({ hash: sha256(refreshToken), signInId, expiresAt: after(REFRESH_LIFE_MS) })
+    .values({
+      hash: sha256(refreshToken),
+      signInId,
+      issuedAt: now,
+      expiresAt: after(REFRESH_LIFE_MS),
+    })
     .execute();
   return { token, refreshToken, userId };
 }
@@ -32,7 +37,7 @@ export async function refreshSignIn(ctx: PublicContext, refreshToken: string): P
   const signIn = await ctx.db
     .updateTable('refreshTokens as t')
     .from('signIns as s')
-    .set({ usedAt: ctx.now })
+    .set({ used: true })
     .whereRef('s.id', '=', 't.signInId')
     .where('t.hash', '=', sha256(refreshToken))
     .where('t.expiresAt', '>', ctx.now.toISOString())

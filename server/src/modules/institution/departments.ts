@@ -6,6 +6,7 @@ import type {
   DepartmentQuery,
 } from '@stewardry/contract/institution';
 import {
+  conflict,
   explainViolation,
   fetchPage,
   invalid,
@@ -17,6 +18,7 @@ import {
   type OrgContext,
 } from '#platform';
 import { logActivity } from './activity';
+import { requireMember } from './members';
 import { memberName } from './names';
 
 const COLUMNS = [
@@ -29,8 +31,9 @@ const COLUMNS = [
   memberName<string | null>('d.managerMemberId').as('managerName'),
 ] as const;
 
-const explainTakenName = explainViolation({
+const explainRefusal = explainViolation({
   departments_name_taken: () => invalid('name', 'institution.departmentNameTaken'),
+  needed_by_open_order: () => conflict('common.neededByOpenOrder'),
 });
 
 export function listDepartments(
@@ -64,12 +67,13 @@ export async function createDepartment(
   ctx: OrgContext,
   input: DepartmentInput,
 ): Promise<Department> {
+  await requireMember(ctx, 'managerMemberId', input.managerMemberId);
   const id = newId();
   await ctx.db
     .insertInto('departments')
     .values({ orgId: ctx.org.id, id, ...input })
     .execute()
-    .catch(explainTakenName);
+    .catch(explainRefusal);
   const after = await getDepartment(ctx, id);
   await logActivity(ctx, 'institution.log.departmentAdded', {
     params: { name: after.name },
@@ -84,13 +88,14 @@ export async function updateDepartment(
   changes: DepartmentChanges,
 ): Promise<Department> {
   const before = await getDepartment(ctx, id, { lock: true });
+  await requireMember(ctx, 'managerMemberId', changes.managerMemberId);
   await ctx.db
     .updateTable('departments')
     .set({ ...changes, version: nextVersion(before, changes.version) })
     .where('orgId', '=', ctx.org.id)
     .where('id', '=', id)
     .execute()
-    .catch(explainTakenName);
+    .catch(explainRefusal);
   const after = await getDepartment(ctx, id);
   const params = { name: after.name };
   await logActivity(ctx, 'institution.log.departmentChanged', { params, before, after });

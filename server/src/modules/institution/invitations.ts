@@ -1,91 +1,98 @@
-import { translate } from '@stewardry/contract';
-import type { InvitationInput, Member } from '@stewardry/contract/institution';
-import type { NotNull } from 'kysely';
+import type { ListQuery, Page } from '@stewardry/contract';
+import type { Invitation, Member } from '@stewardry/contract/institution';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { getProfile, markEmailConfirmed } from '#modules/identity';
 import {
+  conflict,
   enterOrg,
-  explainViolation,
+  fetchPage,
   invalid,
-  newId,
-  newSecret,
-  queueMail,
+  matches,
+  notFound,
   sha256,
-  writeLetter,
-  type OrgContext,
+  type PublicContext,
+  type Tables,
   type UserContext,
 } from '#platform';
 import { logActivity } from './activity';
-import { requireDepartments } from './departments';
-import { getMember } from './members';
+import { getMember, invitationExpiry, NO_INVITATION, saveMember } from './members';
 
-async function mailInvitation(
-  ctx: OrgContext,
-  { email, role }: Member,
-  code: string,
-): Promise<void> {
-  const { language } = ctx;
-  const params = { institution: ctx.org.name, inviter: ctx.user.name, role: `common.role.${role}` };
-  const letter = writeLetter({
-    to: email,
-    language,
-    subject: translate(language, 'institution.invitation.subject', params),
-    paragraphs: [translate(language, 'institution.invitation.body', params)],
-    action: {
-      label: translate(language, 'institution.invitation.action'),
-      url: `${ctx.services.publicUrl}/invite?code=${code}`,
-    },
-  });
-  await queueMail(ctx, letter);
-}
+type Waiting = Invitation & { orgId: string };
 
-export async function inviteMember(ctx: OrgContext, input: InvitationInput): Promise<Member> {
-  await requireDepartments(ctx, { departmentId: input.departmentId });
-  const [id, code] = [newId(), newSecret()];
-  const invitation = {
-    status: 'invited',
-    invitationHash: sha256(code),
-    invitedAt: ctx.now,
-  } as const;
-  await ctx.db
-    .insertInto('members')
-    .values({ orgId: ctx.org.id, id, ...input, ...invitation })
-    .execute()
-    .catch(
-      explainViolation({
-        members_email_taken: () => invalid('email', 'institution.alreadyInvited'),
-      }),
-    );
-  const member = await getMember(ctx, id);
-  await mailInvitation(ctx, member, code);
-  const params = { email: member.email, role: `common.role.${member.role}` };
-  await logActivity(ctx, 'institution.log.invited', { params, after: input });
-  return member;
-}
-
-export async function acceptInvitation(ctx: UserContext, code: string): Promise<Member> {
-  const { db, user } = ctx;
-  const { orgId, memberId } = await db
+function waitingInvitations({
+  db,
+  now,
+}: PublicContext): SelectQueryBuilder<Tables.DB, 'memberships', Waiting> {
+  return db
     .selectFrom('memberships')
-    .select(['orgId', 'memberId'])
-    .where('invitationHash', '=', sha256(code))
-    .where('email', '=', user.email)
+    .select(['memberId as id', 'orgId', 'name as orgName', 'email', 'role'])
     .where('status', '=', 'invited')
-    .$narrowType<{ orgId: NotNull; memberId: NotNull }>()
+    .where(invitationExpiry, '>', now.toISOString())
+    .$castTo<Waiting>();
+}
+
+export function findInvitation(ctx: PublicContext, code: string): Promise<Waiting> {
+  return waitingInvitations(ctx)
+    .where('invitationHash', '=', sha256(code))
     .executeTakeFirstOrThrow(() => invalid('code', 'institution.badInvitation'));
-  await enterOrg(db, orgId);
-  await db
-    .updateTable('members')
-    .set((eb) => ({
-      status: 'active',
-      userId: user.id,
-      invitationHash: null,
-      version: eb('version', '+', 1),
-    }))
-    .where('orgId', '=', orgId)
-    .where('id', '=', memberId)
-    .execute();
-  const org = { id: orgId };
-  const member = await getMember({ db, org }, memberId);
-  const params = { role: `common.role.${member.role}` };
-  await logActivity({ ...ctx, org, member }, 'institution.log.joined', { params });
+}
+
+/** Anyone can register an address, so an unconfirmed one is shown no invitations. */
+export async function listInvitations(
+  ctx: UserContext,
+  query: ListQuery,
+): Promise<Page<Invitation>> {
+  const { email, emailConfirmed } = await getProfile(ctx);
+  const invitations = waitingInvitations(ctx)
+    .where('email', '=', email)
+    .where(sql.lit(emailConfirmed))
+    .where(matches(sql`lower(name)`, query.q));
+  return fetchPage(invitations, query, { direction: 'desc', keys: [['memberId', 'uuid']] });
+}
+
+async function findListed(ctx: UserContext, id: string): Promise<Waiting> {
+  const { email, emailConfirmed } = await getProfile(ctx);
+  if (!emailConfirmed) throw notFound();
+  return waitingInvitations(ctx)
+    .where('email', '=', email)
+    .where('memberId', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+async function answer(
+  ctx: UserContext,
+  { id, orgId }: Waiting,
+  outcome: 'joined' | 'declined',
+): Promise<Member> {
+  await enterOrg(ctx.db, orgId);
+  const invited = { ...ctx, org: { id: orgId }, member: { id } };
+  const { status } = await getMember(invited, id, { lock: true });
+  if (status !== 'invited') throw conflict('institution.badInvitation');
+  const member = await saveMember(invited, id, {
+    ...NO_INVITATION,
+    ...(outcome === 'joined' ? { status: 'active', userId: ctx.user.id } : { status: 'removed' }),
+  });
+  await logActivity(invited, `institution.log.${outcome}`, {
+    params: { role: `common.role.${member.role}` },
+    link: `/members/${id}`,
+  });
   return member;
+}
+
+export async function acceptByCode(ctx: UserContext, code: string): Promise<Member> {
+  const invitation = await findInvitation(ctx, code);
+  if (invitation.email !== ctx.user.email)
+    throw invalid('code', 'institution.invitationForAnother');
+  // The code went to this address alone, so it proves it.
+  await markEmailConfirmed(ctx);
+  return answer(ctx, invitation, 'joined');
+}
+
+export async function acceptListed(ctx: UserContext, id: string): Promise<Member> {
+  return answer(ctx, await findListed(ctx, id), 'joined');
+}
+
+export async function declineListed(ctx: UserContext, id: string): Promise<Record<string, never>> {
+  await answer(ctx, await findListed(ctx, id), 'declined');
+  return {};
 }
