@@ -1,1 +1,19 @@
-export const tickets = {};
+export const tickets = {
+  adminsMove: 'Administrators start and resolve tickets. You will be told when yours moves.',
+  notEditable: "A resolved or closed ticket can't be edited.",
+  'wrongMove.open': 'This ticket is open. Its next step is to start work on it.',
+  'wrongMove.in_progress': 'This ticket is in progress. Its next step is to resolve it.',
+  'wrongMove.resolved': 'This ticket is resolved. It can be closed, or reopened.',
+  'wrongMove.closed': 'This ticket is closed. If the trouble is back, raise a new one.',
+  'priority.low': 'Low priority',
+  'priority.medium': 'Medium priority',
+  'priority.high': 'High priority',
+  'notice.raised': 'New ticket: {{subject}}',
+  'notice.raised.detail': '{{number}} · {{author}} · {{priority, message}}',
+  'notice.open': 'Reopened: {{subject}}',
+  'notice.in_progress': 'Work has started: {{subject}}',
+  'notice.resolved': 'Resolved: {{subject}}',
+  'notice.closed': 'Closed: {{subject}}',
+  'notice.mover': '{{number}} · {{mover}}',
+  'notice.note': '{{mover}}: {{note}}',
+};

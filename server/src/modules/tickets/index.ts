@@ -1,1 +1,2 @@
+export { listTickets, ticketsCounts } from './queries';
 export { ticketsRoutes } from './routes';
