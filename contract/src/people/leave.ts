@@ -40,6 +40,13 @@ export function leaveDays({ fromDate, toDate }: LeaveDates): number {
   return daysBetween(fromDate, toDate) + 1;
 }
 
+/** Those of the days that fall in a calendar year. */
+export function leaveDaysIn(year: number, { fromDate, toDate }: LeaveDates): number {
+  const before = Math.max(daysBetween(fromDate, `${year}-01-01`), 0);
+  const after = Math.max(daysBetween(`${year}-12-31`, toDate), 0);
+  return Math.max(leaveDays({ fromDate, toDate }) - before - after, 0);
+}
+
 function checkDates(dates: LeaveDates, ctx: z.RefinementCtx): void {
   const path = ['toDate'];
   if (dates.fromDate > dates.toDate) ctx.addIssue(problem('people.endsBeforeStart', { path }));
@@ -115,7 +122,7 @@ export const leaveDetail = leave.extend({
   actions: z.array(z.enum(LEAVE_ACTIONS)),
   waitingFor: z.array(z.string()),
   overAllowance: z.array(allowanceExcess),
-  /** The department's other leave on these days. Null for those who see only their own. */
+  /** The department's other leave on these days. Null unless it waits for the caller. */
   alsoAway: pageOf(
     leave.pick({ id: true, employeeName: true, fromDate: true, toDate: true, status: true }),
   ).nullable(),

@@ -1,11 +1,16 @@
 import * as z from 'zod';
-import { endpoint, field, listQuery, out, pageOf, problem } from '../core';
+import { endpoint, field, listQuery, out, pageOf, percentOf, problem } from '../core';
 import { measurement } from './kpis';
 import { KPI_PERIODS } from './periods';
 
 const MAX_SCORES_AT_ONCE = 5000;
 
 export const scoreValue = measurement('nonNegative');
+
+/** A target is above 0, so a score always has a percentage. It may pass 100. */
+export function scorePercent(value: string, target: string): string {
+  return percentOf(value, target) as string;
+}
 
 export const scoreInput = z.object({
   kpiId: field.id,

@@ -16,6 +16,7 @@ export const people: ArabicFor<typeof english> = {
   ownLeave: 'يجب أن يبتّ في إجازتك شخص آخر.',
   notPending: 'هذه الإجازة {{status, message}} بالفعل، ولا يصح ذلك إلا لإجازة قيد الانتظار.',
   notApproved: 'هذه الإجازة {{status, message}}. لا تُصحَّح إلا الإجازة المعتمدة.',
+  sameDates: 'هذه هي التواريخ الحالية نفسها. غيّر أحدها على الأقل.',
   timesNeedPresence: 'لا يُسجَّل وقتا الحضور والانصراف إلا لمن كان حاضرًا.',
   dates: 'من {{fromDate, day}} إلى {{toDate, day}}',
   'status.pending': 'قيد الانتظار',

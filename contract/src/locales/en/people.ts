@@ -13,6 +13,7 @@ export const people = {
   ownLeave: 'Someone else has to decide on your own leave.',
   notPending: 'This leave is already {{status, message}}, and only pending leave allows that.',
   notApproved: 'This leave is {{status, message}}. Only approved leave can be corrected.',
+  sameDates: 'These are the dates it already has. Change at least one.',
   timesNeedPresence: 'Only someone who was present has check-in and check-out times.',
   dates: '{{fromDate, day}} to {{toDate, day}}',
   'status.pending': 'pending',
