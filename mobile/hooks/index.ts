@@ -1,3 +1,4 @@
+export * from './useCameraDenied';
 export * from './useDebounced';
 export * from './useFormat';
 export * from './useIsDesk';

@@ -13,7 +13,7 @@ import {
   type GroupName,
 } from '@/constants/destinations';
 import { colors, radius, size, space } from '@/constants/theme';
-import { useOrg } from '@/hooks';
+import { useCameraDenied, useOrg } from '@/hooks';
 import { Mark } from '../brand/Mark';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
@@ -62,6 +62,7 @@ function Group({ group }: { group: GroupName }): ReactNode {
 export function SideBar({ tools }: { tools?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const org = useOrg();
+  const cameraDenied = useCameraDenied();
   return (
     <View role="navigation" aria-label={t('nav.label')} style={styles.bar}>
       <Ground>
@@ -83,8 +84,8 @@ export function SideBar({ tools }: { tools?: ReactNode }): ReactNode {
               {tools}
               {mayOpen(org, 'scan') && (
                 <IconButton
-                  icon="barcode-outline"
-                  label={t('nav.scan')}
+                  icon={cameraDenied ? 'search-outline' : 'barcode-outline'}
+                  label={t(cameraDenied ? 'nav.skuSearch' : 'nav.scan')}
                   onPress={() => goTo('scan')}
                 />
               )}

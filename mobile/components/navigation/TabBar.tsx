@@ -12,7 +12,7 @@ import {
   TABS_BY_ROLE,
 } from '@/constants/destinations';
 import { colors, size, space } from '@/constants/theme';
-import { useOrg } from '@/hooks';
+import { useCameraDenied, useOrg } from '@/hooks';
 import { RoundButton } from '../controls/RoundButton';
 import { goTo } from './navigate';
 
@@ -20,6 +20,7 @@ export function TabBar(): ReactNode {
   const { t } = useTranslation();
   const org = useOrg();
   const insets = useSafeAreaInsets();
+  const cameraDenied = useCameraDenied();
   const current = destinationAt(usePathname()) ?? 'home';
   return (
     <View
@@ -31,11 +32,12 @@ export function TabBar(): ReactNode {
         {TABS_BY_ROLE[org.role].map((tab) => {
           const icon = isGroup(tab) ? GROUP_ICONS[tab] : DESTINATIONS[tab].icon;
           const [target = 'home'] = isGroup(tab) ? destinationsIn(org, tab) : [tab];
+          const searches = tab === 'scan' && cameraDenied;
           return (
             <RoundButton
               key={tab}
-              label={t(`nav.${tab}`)}
-              icon={tab === 'scan' ? `${icon}-outline` : icon}
+              label={t(searches ? 'nav.skuSearch' : `nav.${tab}`)}
+              icon={searches ? 'search' : tab === 'scan' ? `${icon}-outline` : icon}
               raised={tab === 'scan'}
               selected={tab === current || tab === DESTINATIONS[current].group}
               onPress={() => goTo(target)}

@@ -108,4 +108,5 @@ export const common: ArabicFor<typeof english> = {
   'nav.notifications': 'الإشعارات',
   'nav.profile': 'ملفي',
   'nav.settings': 'الإعدادات',
+  'nav.skuSearch': 'بحث بالرمز',
 };

@@ -1,1 +1,22 @@
-export const barcodes = {};
+export const barcodes = {
+  scan: 'Scan a barcode',
+  takePhoto: 'Take a photo',
+  choosePhoto: 'Choose a photo',
+  reading: 'Reading the barcode…',
+  'start.title': 'Find an item by its barcode',
+  'start.message':
+    'Fill the picture with the barcode, and hold still. A hand scanner works in the box above.',
+  search: 'SKU, name or barcode',
+  'denied.title': "The camera isn't allowed",
+  'denied.message': "Search by SKU here, or allow the camera in your device's settings to scan.",
+  'noBarcode.title': 'No barcode in this photo',
+  'noBarcode.message': 'Move closer, avoid glare, and try again.',
+  'unknown.title': 'No item has this barcode',
+  'unknown.add': 'Add a new item',
+  'unknown.attach': 'Attach it to an item',
+  'attach.replace.title': 'Replace the barcode?',
+  'attach.replace.message': '{{name}} has the barcode {{barcode}}, which will no longer find it.',
+  'attach.replace.confirm': 'Replace',
+  'attach.done': 'Barcode attached',
+  'labels.title': 'Item labels',
+};

@@ -105,4 +105,5 @@ export const common = {
   'nav.notifications': 'Notifications',
   'nav.profile': 'Profile',
   'nav.settings': 'Settings',
+  'nav.skuSearch': 'SKU search',
 };

@@ -19,6 +19,10 @@ export interface Dependencies {
   clock: Clock;
   /** The app's address in a browser, without a slash at the end. */
   publicUrl: string;
+  /** After the first account, only invited addresses may sign up. */
+  invitedOnly?: boolean;
+  /** How many mails one user may cause in 24 hours, where the usual number won't do. */
+  dailyMailCap?: number;
 }
 
 export interface Posting {

@@ -22,4 +22,6 @@ export { queueMail } from './mail/queue';
 export * from './mail/smtp';
 export * from './refusal';
 export * from './secrets';
+export * from './sms/gateway';
+export { queueSms } from './sms/queue';
 export * from './worker-pool';

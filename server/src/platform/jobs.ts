@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Dependencies } from './context';
 import type { Db } from './db/database';
 import { SEND_MAIL, sendMailTask } from './mail/queue';
+import { SEND_SMS, sendSmsTask } from './sms/queue';
 
 export interface Jobs {
   stop(): Promise<void>;
@@ -31,7 +32,7 @@ function runnerOptions(dependencies: Dependencies, log: FastifyBaseLogger): Runn
     pgPool: dependencies.db.ownerPool,
     concurrency: 2,
     noHandleSignals: true,
-    taskList: { [SEND_MAIL]: sendMailTask(dependencies) },
+    taskList: { [SEND_MAIL]: sendMailTask(dependencies), [SEND_SMS]: sendSmsTask(dependencies) },
     logger: new Logger(() => (level: string, message) => {
       if (level === 'error' || level === 'warning') log.warn(message);
     }),

@@ -1,0 +1,5 @@
+import { getCameraPermissionsAsync, PermissionStatus } from 'expo-image-picker';
+
+export async function isCameraDenied(): Promise<boolean> {
+  return (await getCameraPermissionsAsync()).status === PermissionStatus.DENIED;
+}
