@@ -13,6 +13,7 @@ import { useOrg } from '@/hooks';
 import { useLanguage } from '@/stores/preferences';
 import { Loaded } from '../feedback/Loaded';
 import { FilterBar } from '../list/FilterBar';
+import { SpreadsheetActions } from '../list/SpreadsheetActions';
 import { Screen, type ScreenProps } from './Screen';
 
 interface ReportScreenProps<E extends Endpoint> extends Read<E>, Omit<ScreenProps, 'children'> {
@@ -22,13 +23,14 @@ interface ReportScreenProps<E extends Endpoint> extends Read<E>, Omit<ScreenProp
   children: (reply: ReplyOf<E>) => ReactNode;
 }
 
-/** Reads a report, shows it under its filters, and offers it as a document. */
+/** Reads a report, shows it under its filters, and offers it as a document and a spreadsheet. */
 export function ReportScreen<E extends Endpoint>({
   report,
   params,
   query,
   filters,
   actions = [],
+  accessory,
   children,
   ...screen
 }: ReportScreenProps<E>): ReactNode {
@@ -44,6 +46,12 @@ export function ReportScreen<E extends Endpoint>({
     <Screen
       title={translate(language, report.title)}
       width="widePage"
+      accessory={
+        <>
+          {accessory}
+          <SpreadsheetActions endpoint={report.endpoint} params={params} query={query} />
+        </>
+      }
       actions={[
         ...actions,
         { icon: 'print-outline', label: t('print'), disabled: data === undefined, onPress: print },

@@ -11,6 +11,7 @@ import { Pending } from '../feedback/Loaded';
 import { Screen, type ScreenProps } from '../layout/Screen';
 import { FilterBar } from './FilterBar';
 import { RecordList, type RecordListProps } from './RecordList';
+import { ImportButtons, SpreadsheetActions } from './SpreadsheetActions';
 
 interface ListScreenProps<E extends Endpoint>
   extends
@@ -44,7 +45,7 @@ export function ListScreen<E extends Endpoint>(props: ListScreenProps<E>): React
     empty,
     ...rest
   } = props;
-  const { columns, href, onPress, swipeActions, isStrong, create, ...screen } = rest;
+  const { columns, href, onPress, swipeActions, isStrong, create, accessory, ...screen } = rest;
   const { t } = useTranslation();
   const online = useOnline();
   const [typed, setTyped] = useState('');
@@ -58,8 +59,14 @@ export function ListScreen<E extends Endpoint>(props: ListScreenProps<E>): React
 
   const tail = (): ReactNode => {
     if (!data) return <Pending query={list} />;
-    if (isEmpty)
-      return <EmptyState {...empty} action={create && { writes: true, icon: 'add', ...create }} />;
+    if (isEmpty) {
+      return (
+        <EmptyState {...empty} action={create && { writes: true, icon: 'add', ...create }}>
+          {empty.children}
+          <ImportButtons endpoint={endpoint} />
+        </EmptyState>
+      );
+    }
     if (data.items.length > 0) return list.hasNextPage && online && <Pending query={list} />;
     return (
       <EmptyState
@@ -71,7 +78,18 @@ export function ListScreen<E extends Endpoint>(props: ListScreenProps<E>): React
   };
 
   return (
-    <Screen width="widePage" scroll={false} create={!isEmpty && create} {...screen}>
+    <Screen
+      width="widePage"
+      scroll={false}
+      create={!isEmpty && create}
+      accessory={
+        <>
+          {accessory}
+          {!isEmpty && <SpreadsheetActions endpoint={endpoint} params={params} query={searched} />}
+        </>
+      }
+      {...screen}
+    >
       <FilterBar
         search={
           searchHint !== undefined &&

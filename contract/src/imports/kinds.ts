@@ -1,0 +1,101 @@
+import type { Permission } from '../core';
+
+export const IMPORT_KINDS = [
+  'accounts',
+  'journal',
+  'budget',
+  'items',
+  'stock',
+  'suppliers',
+  'employees',
+] as const;
+export type ImportKind = (typeof IMPORT_KINDS)[number];
+
+const KINDS = {
+  accounts: {
+    permission: 'books.keep',
+    fields: ['code', 'name', 'type', 'parent', 'heading'],
+    required: ['code', 'name', 'type'],
+  },
+  journal: {
+    permission: 'books.keep',
+    fields: [
+      'entry',
+      'date',
+      'reference',
+      'account',
+      'debit',
+      'credit',
+      'memo',
+      'department',
+      'signedAmount',
+      'status',
+    ],
+    required: ['date', 'account', 'debit', 'credit'],
+  },
+  budget: {
+    permission: 'budget.write',
+    fields: ['fiscalYear', 'account', 'department', 'amount'],
+    required: ['account', 'amount', 'fiscalYear'],
+  },
+  items: {
+    permission: 'items.write',
+    fields: ['sku', 'name', 'unit', 'barcode', 'reorderLevel', 'service'],
+    required: ['sku', 'name', 'unit'],
+  },
+  stock: {
+    permission: 'stock.write',
+    fields: ['sku', 'warehouse', 'qty'],
+    required: ['sku', 'qty', 'warehouse'],
+  },
+  suppliers: {
+    permission: 'suppliers.write',
+    fields: ['name', 'taxNumber', 'phone', 'email', 'contactName', 'address', 'paymentTermsDays'],
+    required: ['name'],
+  },
+  employees: {
+    permission: 'people.keep',
+    fields: [
+      'number',
+      'fullName',
+      'department',
+      'jobTitle',
+      'hireDate',
+      'monthlySalary',
+      'status',
+      'statusDate',
+      'leaveAllowance',
+    ],
+    required: ['number', 'fullName', 'department', 'jobTitle', 'hireDate', 'monthlySalary'],
+  },
+} as const;
+
+export type ImportField<Kind extends ImportKind = ImportKind> =
+  (typeof KINDS)[Kind]['fields'][number];
+
+interface ImportShape {
+  permission: Permission;
+  fields: readonly ImportField[];
+  /** What a new record needs. Without the first, no row can be read at all. */
+  required: readonly [ImportField, ...ImportField[]];
+}
+
+export const IMPORTS: Record<ImportKind, ImportShape> = KINDS;
+
+const FILLABLE_FIELDS = ['unit', 'warehouse', 'department', 'fiscalYear'] as const;
+export type FillableField = (typeof FILLABLE_FIELDS)[number];
+
+/** Whether an import's option of the same name can stand in for the column. */
+export function isFillable(field: string): field is FillableField {
+  return FILLABLE_FIELDS.some((fillable) => fillable === field);
+}
+
+/** Leaves out the columns that are read only because other programs write them. */
+export function templateFields(kind: ImportKind): ImportField[] {
+  return IMPORTS[kind].fields.filter((field) => field !== 'heading' && field !== 'signedAmount');
+}
+
+/** These have no code to match on: every import adds its rows, and none can be undone. */
+export function addsEachTime(kind: ImportKind): kind is 'journal' | 'stock' {
+  return kind === 'journal' || kind === 'stock';
+}

@@ -1,0 +1,25 @@
+import type { InputOf, Page } from '@stewardry/contract';
+import type { EXPORTED_LISTS, ListName } from '@stewardry/contract/imports';
+import type { OrgContext } from '#platform';
+import { everyPage } from '../every-page';
+import type { ExportTable } from './export-table';
+import { listTable, type ListColumns } from './list-table';
+
+export type Exporter<Input> = (ctx: OrgContext, input: Input) => ExportTable | Promise<ExportTable>;
+
+export type ListExporters = {
+  [Name in ListName]: Exporter<InputOf<(typeof EXPORTED_LISTS)[Name]>>;
+};
+
+/** Pages through a module's own list, so that filters and visibility are decided only there. */
+export function paged<Query, Item>(
+  list: (ctx: OrgContext, query: Query) => Promise<Page<Item>>,
+  columns: ListColumns<NoInfer<Item>>,
+): (ctx: OrgContext, input: { query: Query }) => ExportTable {
+  return (ctx, { query }) =>
+    listTable(
+      ctx,
+      columns,
+      everyPage((paging) => list(ctx, { ...query, ...paging })),
+    );
+}

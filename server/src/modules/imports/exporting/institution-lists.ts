@@ -1,0 +1,27 @@
+import { listDepartments, listMembers } from '#modules/institution';
+import { listTickets } from '#modules/tickets';
+import { sayFor } from '../run';
+import { paged, type ListExporters } from './exporter';
+
+export const INSTITUTION_LISTS = {
+  members: (ctx, { query }) =>
+    paged(listMembers, {
+      name: 'name',
+      email: 'email',
+      role: ({ role }) => sayFor(ctx)(`common.role.${role}`),
+      department: 'departmentName',
+      status: 'status',
+    })(ctx, { query }),
+  departments: paged(listDepartments, { name: 'name', manager: 'managerName' }),
+  tickets: paged(listTickets, {
+    number: 'number',
+    time: 'createdAt',
+    kind: 'kind',
+    subject: 'subject',
+    asset: 'asset',
+    description: 'description',
+    priority: 'priority',
+    status: 'status',
+    by: 'createdByName',
+  }),
+} satisfies Partial<ListExporters>;

@@ -1,0 +1,82 @@
+import {
+  attendanceByEmployee,
+  getRoster,
+  listAttendance,
+  listEmployees,
+  listLeave,
+} from '#modules/people';
+import { getTeamScores, listKpis, listScores } from '#modules/performance';
+import { everyPage } from '../every-page';
+import { paged, type ListExporters } from './exporter';
+import { listTable } from './list-table';
+
+const PERSON = {
+  number: 'employeeNumber',
+  employee: 'employeeName',
+  department: 'departmentName',
+} as const;
+const WORKDAY = {
+  status: 'status',
+  checkIn: 'checkIn',
+  checkOut: 'checkOut',
+  hours: 'hours',
+} as const;
+const SCORE = { value: 'value', target: 'target', percent: 'percent' } as const;
+
+export const PEOPLE_LISTS = {
+  employees: paged(listEmployees, {
+    number: 'number',
+    fullName: 'fullName',
+    department: 'departmentName',
+    jobTitle: 'jobTitle',
+    hireDate: 'hireDate',
+    monthlySalary: 'monthlySalary',
+    status: 'status',
+    statusDate: 'statusDate',
+    leaveAllowance: 'leaveAllowance',
+  }),
+  leave: paged(listLeave, {
+    ...PERSON,
+    type: 'type',
+    from: 'fromDate',
+    to: 'toDate',
+    days: 'days',
+    reason: 'reason',
+    status: 'status',
+    decidedBy: 'decidedByName',
+    note: 'note',
+  }),
+  attendance: paged(listAttendance, { date: 'date', ...PERSON, ...WORKDAY }),
+  attendanceDay: (ctx, { query }) =>
+    paged(getRoster, { date: () => query.date ?? ctx.today, ...PERSON, ...WORKDAY })(ctx, {
+      query,
+    }),
+  attendanceMonth: paged(attendanceByEmployee, {
+    ...PERSON,
+    daysPresent: 'present',
+    daysAbsent: 'absent',
+    daysOnLeave: 'leave',
+    hours: 'hours',
+  }),
+  kpis: paged(listKpis, {
+    name: 'name',
+    unit: 'unit',
+    target: 'target',
+    period: 'period',
+    department: 'departmentName',
+  }),
+  scores: paged(listScores, {
+    kpi: 'kpiName',
+    employee: 'employeeName',
+    periodStart: 'periodStart',
+    unit: 'unit',
+    ...SCORE,
+    by: 'scoredByName',
+  }),
+  teamScores: (ctx, { params, query }) =>
+    listTable(
+      ctx,
+      { employee: 'employeeName', jobTitle: 'jobTitle', ...SCORE },
+      everyPage((paging) => getTeamScores(ctx, params.id, { ...query, ...paging })),
+    ),
+} satisfies Partial<ListExporters>;

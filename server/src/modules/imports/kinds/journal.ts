@@ -1,0 +1,69 @@
+import { check, formatDay, formatMoney } from '@stewardry/contract';
+import { entryInput, postingProblems, totalsOf, type EntryInput } from '@stewardry/contract/books';
+import { postEntries } from '#modules/books';
+import { paced } from '../pacing';
+import type { ImportRun, Row } from '../run';
+import { oneByOne, reportOn, saveInBatches, type FromRows } from '../save-in-batches';
+import { groupIntoEntries, type EntryRows } from './journal-entries';
+import { accountReference, departmentReference } from './references';
+
+/** An entry needs a reference, and many files have only memos. */
+function referenceOf({ say }: ImportRun, lines: EntryRows): string {
+  const [{ memo, entry, row }] = lines;
+  return (
+    lines.find(({ reference }) => reference)?.reference ??
+    entryInput.shape.reference.safeParse(memo).data ??
+    say('imports.importedEntry', { number: entry ?? row })
+  );
+}
+
+export async function importJournal(run: ImportRun, given: readonly Row[]): Promise<void> {
+  const { ctx, findings, say } = run;
+  const accountOf = await accountReference(run);
+  const departmentOf = await departmentReference(run, given);
+  const entries: FromRows<EntryInput>[] = [];
+
+  for await (const lines of paced(await groupIntoEntries(given))) {
+    const rows = lines.map(({ row }) => row);
+    const isFaulty = (): boolean => rows.some((row) => findings.isFaulty(row));
+    const status = lines.some((line) => line.status === 'draft') ? 'draft' : 'posted';
+    // Judged here too, so that an unknown account doesn't hide that its entry is out of balance.
+    if (status === 'posted' && !isFaulty()) {
+      for (const problem of postingProblems(lines)) reportOn(run, rows, problem);
+    }
+    const entry = {
+      date: lines[0].date,
+      reference: referenceOf(run, lines),
+      status,
+      lines: lines.map((line) => ({
+        ...line,
+        accountId: accountOf(line),
+        departmentId: departmentOf(line),
+      })),
+    };
+    const checked = check(entryInput, entry, ctx.org.minorUnit);
+    if (!checked.ok) for (const problem of checked.problems) reportOn(run, rows, problem);
+    if (!checked.ok || isFaulty()) continue;
+
+    const input = checked.value;
+    entries.push({ rows, input });
+    findings.change('created', lines[0].row, () => ({
+      title: input.reference,
+      detail: [
+        formatDay(input.date, ctx.language),
+        formatMoney(totalsOf(input.lines).debit, ctx.org.currency),
+        ...(status === 'draft' ? [say('imports.word.draft')] : []),
+      ].join(' · '),
+    }));
+  }
+
+  // Entries are numbered as they are posted, and numbers should rise with the dates.
+  entries.sort(
+    (one, other) =>
+      Number(one.input.date > other.input.date) - Number(one.input.date < other.input.date),
+  );
+  const [posted = [], drafts = []] = ['posted', 'draft'].map((status) =>
+    entries.filter(({ input }) => input.status === status),
+  );
+  await saveInBatches(run, posted, (inputs) => postEntries(ctx, inputs));
+}

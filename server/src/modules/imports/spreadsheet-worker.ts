@@ -1,0 +1,2 @@
+export { writeWorkbook } from './exporting/write-workbook';
+export { readSheets } from './reading/read-sheets';
