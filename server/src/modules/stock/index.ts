@@ -1,1 +1,15 @@
+export * from './check-stock';
+export { listCountLines, listCounts } from './count-queries';
+export { createItems } from './create-items';
+export type { FieldAt } from './field-at';
+export { findItemByCodes, listItems, requireItems } from './item-queries';
+export { listMovements } from './movement-queries';
+export type { NewMovement, RecordedMovement } from './plan-movements';
+export * from './purchased-items';
+export { recordMovements } from './record-movements';
+export * from './reports';
 export { stockRoutes } from './routes';
+export * from './stock-counts';
+export { updateItems } from './update-items';
+export { createWarehouse } from './warehouse-commands';
+export { listHoldings, listWarehouses, requireWarehouse } from './warehouse-queries';

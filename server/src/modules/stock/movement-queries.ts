@@ -1,0 +1,89 @@
+import type { Page } from '@stewardry/contract';
+import type { Movement, MovementQuery } from '@stewardry/contract/stock';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { departmentName, memberName } from '#modules/institution';
+import { fetchPage, isOneOf, matches, notFound, type OrgContext, type Tables } from '#platform';
+import { movedBetween } from './days';
+import { warehouseName } from './warehouse-queries';
+
+/** Up to this many items' movements are fetched and sorted. With more, the newest soon match. */
+const FEW_ITEMS = 100;
+
+function ofItem(column: 'name' | 'sku' | 'unit' | 'search'): RawBuilder<string> {
+  return sql`(select ${sql.ref(column)} from items where org_id = m.org_id and id = m.item_id)`;
+}
+
+const COLUMNS = [
+  'm.id',
+  'm.kind',
+  'm.itemId',
+  'm.warehouseId',
+  'm.toWarehouseId',
+  'm.departmentId',
+  'm.qty',
+  'm.balance',
+  'm.warehouseBalance',
+  'm.toWarehouseBalance',
+  'm.reason',
+  'm.refId',
+  'm.refType',
+  'm.refNumber',
+  'm.at',
+  'm.memberId as by',
+  ofItem('name').as('itemName'),
+  ofItem('sku').as('sku'),
+  ofItem('unit').as('unit'),
+  warehouseName('m.warehouseId').as('warehouseName'),
+  warehouseName<string | null>('m.toWarehouseId').as('toWarehouseName'),
+  departmentName('m.departmentId').as('departmentName'),
+  memberName('m.memberId').as('byName'),
+] as const;
+
+/** Movements of the items that match, or if none does, of the document with that number. */
+async function searchFor({ db, org }: OrgContext, q: string): Promise<RawBuilder<SqlBool>> {
+  const items = await db
+    .selectFrom('items')
+    .select('id')
+    .where('orgId', '=', org.id)
+    .where(matches('search', q))
+    .limit(FEW_ITEMS + 1)
+    .execute();
+  const ids = items.map(({ id }) => id);
+  if (ids.length === 0) return sql`m.ref_number = ${q.toUpperCase()}`;
+  return ids.length > FEW_ITEMS ? matches(ofItem('search'), q) : isOneOf('m.itemId', ids);
+}
+
+export async function listMovements(
+  ctx: OrgContext,
+  query: MovementQuery,
+): Promise<Page<Movement>> {
+  const { kind, itemId, warehouseId, refId, q } = query;
+  const source = warehouseId
+    ? sql<Tables.Movements>`(select * from movement_sides where side_id = ${warehouseId})`
+    : sql<Tables.Movements>`movements`;
+  let movements = ctx.db
+    .selectFrom(source.as('m'))
+    .select(COLUMNS)
+    .where('m.orgId', '=', ctx.org.id)
+    .where(movedBetween(ctx, query));
+  if (kind) movements = movements.where('m.kind', '=', kind);
+  if (itemId) movements = movements.where('m.itemId', '=', itemId);
+  if (refId) movements = movements.where('m.refId', '=', refId);
+  if (q) movements = movements.where(await searchFor(ctx, q));
+  return fetchPage(movements, query, {
+    direction: 'desc',
+    keys: [
+      ['m.at', 'timestamptz'],
+      ['m.seq', 'bigint'],
+    ],
+  });
+}
+
+export function getMovement({ db, org }: OrgContext, id: string): Promise<Movement> {
+  return db
+    .selectFrom('movements as m')
+    .select(COLUMNS)
+    .where('m.orgId', '=', org.id)
+    .where('m.id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+}
