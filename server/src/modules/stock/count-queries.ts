@@ -112,10 +112,12 @@ export async function listCountLines(
   let lines = ctx.db
     .selectFrom('items as i')
     .leftJoin('countLines as n', (join) =>
-      join.on(sql`n.org_id = i.org_id and n.count_id = ${countId} and n.item_id = i.id`),
+      join.on(sql<SqlBool>`n.org_id = i.org_id and n.count_id = ${countId} and n.item_id = i.id`),
     )
     .leftJoin('stockLevels as l', (join) =>
-      join.on(sql`l.org_id = i.org_id and l.item_id = i.id and l.warehouse_id = ${warehouseId}`),
+      join.on(
+        sql<SqlBool>`l.org_id = i.org_id and l.item_id = i.id and l.warehouse_id = ${warehouseId}`,
+      ),
     )
     .select(['i.id', 'i.sku', 'i.name', 'i.unit', 'n.countedQty'])
     .select([
