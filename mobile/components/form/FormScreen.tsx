@@ -46,7 +46,8 @@ export function FormButtons<Values extends FieldValues>({
   );
 }
 
-function LeaveGuard<Values extends FieldValues>({ form }: { form: ApiForm<Values> }): null {
+/** Asks before a screen is left with unsaved input. */
+export function LeaveGuard<Values extends FieldValues>({ form }: { form: ApiForm<Values> }): null {
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   useWarningOnClose(isDirty);
