@@ -93,9 +93,9 @@ export const accountsApi = {
   get: endpoint({
     method: 'GET',
     path: '/orgs/:orgId/accounts/:id',
-    access: 'accounts.read',
+    access: 'member',
     summary: 'Read an account',
-    reply: account,
+    reply: listedAccount,
   }),
   create: endpoint({
     method: 'POST',

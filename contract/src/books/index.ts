@@ -4,5 +4,6 @@ export * from './closing';
 export * from './journal';
 export * from './journal-rules';
 export * from './ledger';
+export * from './period';
 export * from './report-tables';
 export * from './reports';

@@ -1,1 +1,15 @@
-export const books = {};
+export const books = {
+  code: 'Code',
+  type: 'Type',
+  'type.asset': 'Asset',
+  'type.liability': 'Liability',
+  'type.equity': 'Equity',
+  'type.income': 'Income',
+  'type.expense': 'Expense',
+  'account.add': 'Add account',
+  'account.saved': 'Account saved',
+  'account.parent': 'Parent account',
+  'account.noParent': 'None: at the top',
+  'account.typeFixed': 'An account that is in use keeps its type.',
+  'account.typeOfParent': "A sub-account has its parent's type.",
+};

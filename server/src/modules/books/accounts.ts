@@ -10,7 +10,15 @@ import {
   type TreeNode,
 } from '@stewardry/contract/books';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { fetchPage, isOneOf, matches, notFound, type OrgContext, type Tables } from '#platform';
+import {
+  fetchPage,
+  forbidden,
+  isOneOf,
+  matches,
+  notFound,
+  type OrgContext,
+  type Tables,
+} from '#platform';
 import { sumsByAccount } from './posted-sums';
 
 export type StoredAccount = Omit<Account, 'balance'>;
@@ -103,4 +111,12 @@ export async function getAccount(ctx: OrgContext, id: string): Promise<Account> 
   const [account] = await withBalances(ctx, found, {});
   if (!account) throw notFound();
   return account;
+}
+
+/** As much of an account as the caller's role may see. */
+export async function showAccount(ctx: OrgContext, id: string): Promise<ListedAccount> {
+  const account = await getAccount(ctx, id);
+  if (can(ctx.member.role, 'accounts.read')) return account;
+  if (account.type !== 'expense') throw forbidden();
+  return { ...account, balance: undefined };
 }

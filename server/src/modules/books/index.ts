@@ -15,6 +15,7 @@ export { postedSums } from './posted-sums';
 export { reverseEntry } from './reverse-entry';
 export { booksRoutes } from './routes';
 export { RowsRefused, type RowProblem } from './row-problems';
+export { saveEntry } from './save-entry';
 export { getBooksSettings } from './settings';
 export { trialBalance } from './trial-balance';
 export type { NewEntry, NewLine, PostedEntry } from './write-entries';

@@ -6,7 +6,7 @@ import {
   reportsApi,
 } from '@stewardry/contract/books';
 import { route, type Route } from '#platform';
-import { getAccount, listAccounts, readChart } from './accounts';
+import { listAccounts, readChart, showAccount } from './accounts';
 import { balanceSheet } from './balance-sheet';
 import { balanceSummary } from './balance-summary';
 import { createAccount, deleteAccount, updateAccount } from './change-accounts';
@@ -25,7 +25,7 @@ import { trialBalance } from './trial-balance';
 export const booksRoutes: Route[] = [
   route(accountsApi.list, (ctx, { query }) => listAccounts(ctx, query)),
   route(accountsApi.chart, (ctx, { query }) => readChart(ctx, query)),
-  route(accountsApi.get, (ctx, { params }) => getAccount(ctx, params.id)),
+  route(accountsApi.get, (ctx, { params }) => showAccount(ctx, params.id)),
   route(accountsApi.create, (ctx, { body }) => createAccount(ctx, body)),
   route(accountsApi.update, (ctx, { params, body }) => updateAccount(ctx, params.id, body)),
   route(accountsApi.remove, (ctx, { params }) => deleteAccount(ctx, params.id).then(() => ({}))),
