@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { endpoint, field, out } from '../core';
+import { CONSIGNMENT_KINDS } from './rules';
 import { lineItem, linesOf, trailDocument } from './shared';
 
 const consignment = z.object({
@@ -19,7 +20,7 @@ export type ReturnInput = z.output<typeof returnInput>;
 /** A delivery, or a return to the supplier. */
 export const receipt = z.object({
   id: out.id,
-  kind: z.enum(['receipt', 'return']),
+  kind: z.enum(CONSIGNMENT_KINDS),
   number: z.string(),
   date: out.day,
   deliveryNote: z.string().nullable(),

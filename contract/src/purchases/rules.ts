@@ -4,6 +4,7 @@ import {
   lineValue,
   type Decimal,
   type DecimalLike,
+  type Role,
   type Transitions,
 } from '../core';
 
@@ -62,13 +63,13 @@ export function orderAllows(order: OrderState, action: OrderAction): boolean {
   return allows(ORDER_TRANSITIONS, orderStage(order), action);
 }
 
-/** `estimate` is the approved estimate of the order's request, if it has one. */
+/** Whether a member with this role needs approval to send an order. */
 export function orderNeedsApproval(
-  total: DecimalLike,
-  estimate: DecimalLike | null,
+  { total, estimate }: { total: string; estimate: string | null },
+  role: Role,
   threshold: DecimalLike,
 ): boolean {
-  return decimal(total).gt(threshold) && decimal(total).gt(estimate ?? 0);
+  return role !== 'admin' && decimal(total).gt(threshold) && decimal(total).gt(estimate ?? 0);
 }
 
 interface LineProgress {
@@ -78,18 +79,28 @@ interface LineProgress {
   returnedQty: string;
 }
 
-export function outstandingQty(line: LineProgress): Decimal {
-  return decimal(line.qty).minus(line.receivedQty);
+/** Goods travel one of two ways: in as a delivery, or back as a return. */
+export const CONSIGNMENT_KINDS = ['receipt', 'return'] as const;
+export type ConsignmentKind = (typeof CONSIGNMENT_KINDS)[number];
+
+/** How much of a line can still be received, or returned. */
+export function consignableQty(kind: ConsignmentKind, line: LineProgress): Decimal {
+  const { qty, receivedQty, returnedQty } = line;
+  return kind === 'receipt'
+    ? decimal(qty).minus(receivedQty)
+    : decimal(receivedQty).minus(returnedQty);
 }
 
-/** Received and not sent back. */
-export function keptQty(line: LineProgress): Decimal {
-  return decimal(line.receivedQty).minus(line.returnedQty);
-}
-
-/** What keeping `change` more, or less, is worth. Valued cumulatively, so that no cent strays. */
-export function valueOfChange(line: LineProgress, change: DecimalLike, minorUnit: number): Decimal {
-  const kept = keptQty(line);
-  const before = lineValue(kept, line.unitPrice, minorUnit);
-  return lineValue(kept.plus(change), line.unitPrice, minorUnit).minus(before).abs();
+/** What receiving or returning `qty` is worth. Valued on the quantity kept, so no cent strays. */
+export function consignedValue(
+  kind: ConsignmentKind,
+  line: LineProgress,
+  qty: DecimalLike,
+  minorUnit: number,
+): Decimal {
+  const kept = consignableQty('return', line);
+  const worth = (quantity: Decimal): Decimal => lineValue(quantity, line.unitPrice, minorUnit);
+  return worth(kind === 'receipt' ? kept.plus(qty) : kept.minus(qty))
+    .minus(worth(kept))
+    .abs();
 }

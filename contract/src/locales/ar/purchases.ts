@@ -23,6 +23,7 @@ export const purchases: ArabicFor<typeof english> = {
   noSupplierAddress: 'ليس لهذا المورّد بريد إلكتروني. أضف عنوانًا، أو اطبع الأمر.',
   futureDate: 'هذا التاريخ في المستقبل. سجّل العملية يوم حدوثها.',
   returnBeforeDelivery: 'اختر تاريخًا لا يسبق آخر توريد في {{date, day}}.',
+  noQuantity: 'أدخل كمية لبند واحد على الأقل.',
   notOnOrder: 'هذا البند ليس في الأمر.',
   lineTwice: 'هذا البند مكرر. اذكره مرة واحدة بكامل الكمية.',
   'tooMuch.receipt':

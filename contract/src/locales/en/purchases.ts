@@ -26,6 +26,7 @@ export const purchases = {
   noSupplierAddress: 'This supplier has no e-mail address. Add one, or print the order.',
   futureDate: 'This date is in the future. Record it on the day that it happens.',
   returnBeforeDelivery: 'Choose a date on or after the last delivery, {{date, day}}.',
+  noQuantity: 'Enter a quantity for at least one line.',
   notOnOrder: "This line isn't on the order.",
   lineTwice: 'This line is given twice. Give it once, with the whole quantity.',
   'tooMuch.receipt':
