@@ -12,8 +12,9 @@ const PLAIN_FORMS = [
 /** GS1 data as a hand scanner types it, where a batch, date, serial or measure may follow. */
 const UNBRACKETED_GS1 = /^(?:\][a-z]\d)?01(\d{14})(?:$|1[0-7]|2[0-4]|3\d)/;
 
-function hasRightCheckDigit(gtin: string): boolean {
-  const weighted = [...gtin].map((digit, index) => Number(digit) * (index % 2 === 0 ? 3 : 1));
+export function hasRightCheckDigit(gtin: string): boolean {
+  const digits = [...gtin.padStart(GTIN_LENGTH, '0')];
+  const weighted = digits.map((digit, index) => Number(digit) * (index % 2 === 0 ? 3 : 1));
   return weighted.reduce((total, value) => total + value) % 10 === 0;
 }
 
