@@ -1,4 +1,4 @@
-import { ROLES, type Role } from '@stewardry/contract';
+import { plusDays, ROLES, type Role } from '@stewardry/contract';
 import { signInApi } from '@stewardry/contract/identity';
 import {
   departmentsApi,
@@ -42,6 +42,7 @@ export async function foundCollege(
     },
   });
   const as = await eachOf(ROLES, (role) => apiCaller(transport, { token: tokens[role], orgId }));
+  await as.admin(orgsApi.update, { body: { address: '12 Mill Lane\nRiverside, OR 97401' } });
   const departmentIds = await eachOf(DEPARTMENTS, async (name) => {
     return (await as.admin(departmentsApi.create, { body: { name } })).id;
   });
@@ -60,4 +61,17 @@ export async function foundCollege(
     body: { managerMemberId: memberIds.manager },
   });
   return { as, memberIds, departmentIds };
+}
+
+export function addWaitingInvitation({ as, on, today, departmentIds }: College): Promise<void> {
+  on(plusDays(today, -1), () =>
+    as.admin(membersApi.invite, {
+      body: {
+        email: 'librarian@riverside.example',
+        role: 'manager',
+        departmentId: departmentIds.Library,
+      },
+    }),
+  );
+  return Promise.resolve();
 }

@@ -5,18 +5,29 @@ import { fileForUpload } from '@/device/files';
 import { serverAddress } from '@/device/server-address';
 import { tokenStore } from '@/device/token-store';
 import { usePreferences } from '@/stores/preferences';
-import { endSession, useSession } from '@/stores/session';
+import { expireSession, useSession } from '@/stores/session';
 import { ApiError, type ApiClient, type ApiRequest } from './client';
 
 const TIMEOUT_MS = 15_000;
 const SERVER_DOWN = [502, 503, 504];
+
+/** A refused download comes as bytes, like the file that it stands in for. */
+function readableBody(data: unknown): unknown {
+  if (!(data instanceof ArrayBuffer)) return data;
+  try {
+    return JSON.parse(new TextDecoder().decode(data));
+  } catch {
+    return undefined;
+  }
+}
 
 function toApiError(error: unknown): never {
   if (!isAxiosError(error)) throw error;
   const { response, code } = error;
   if (code === AxiosError.ETIMEDOUT) throw new ApiError('timeout');
   if (!response || SERVER_DOWN.includes(response.status)) throw new ApiError('unreachable');
-  throw new ApiError('refused', response.status, errorReply.safeParse(response.data).data);
+  const reply = errorReply.safeParse(readableBody(response.data)).data;
+  throw new ApiError('refused', response.status, reply);
 }
 
 function isUnauthorized(error: unknown): boolean {
@@ -80,7 +91,7 @@ export function createAxiosClient(): ApiClient {
     } catch (error) {
       if (isUnauthorized(error)) {
         await tokenStore.clear();
-        endSession();
+        expireSession();
       }
       throw error;
     }
@@ -95,7 +106,22 @@ export function createAxiosClient(): ApiClient {
     return refreshing;
   }
 
+  async function endSignIn(): Promise<void> {
+    const body = { refreshToken: (await tokenStore.read())?.refreshToken };
+    await tokenStore.clear();
+    await send(signInApi.signOut, { body });
+    tokenStore.setOwesSignOut(false);
+  }
+
+  // Shared, since a second one that came late would clear the cookie of the next sign-in.
+  let signingOut: Promise<void> | undefined;
+  function finishSignOut(): Promise<void> {
+    signingOut ??= endSignIn().finally(() => (signingOut = undefined));
+    return signingOut;
+  }
+
   async function sendSignedIn(endpoint: Endpoint, request: ApiRequest): Promise<unknown> {
+    if (tokenStore.owesSignOut()) await finishSignOut();
     if (endpoint.access === 'public') return send(endpoint, request);
     const token = await tokenOtherThan();
     try {
@@ -111,14 +137,13 @@ export function createAxiosClient(): ApiClient {
       sendSignedIn(endpoint, request) as Promise<ReplyOf<typeof endpoint>>,
     download: (endpoint, request) => sendSignedIn(endpoint, request) as Promise<ArrayBuffer>,
     isReachable: () =>
-      http.get('/health').then(
+      (tokenStore.owesSignOut() ? finishSignOut() : http.get('/health')).then(
         () => true,
         () => false,
       ),
     async signOut() {
-      const body = { refreshToken: (await tokenStore.read())?.refreshToken };
-      await tokenStore.clear();
-      await send(signInApi.signOut, { body }).catch(() => undefined);
+      tokenStore.setOwesSignOut(true);
+      await finishSignOut().catch(() => undefined);
     },
   };
 }

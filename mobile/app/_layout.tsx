@@ -17,6 +17,7 @@ import { Directed } from '@/components/layout/Directed';
 import { Overlays } from '@/components/overlay/Overlays';
 import { fontFiles } from '@/constants/fonts';
 import { navigationTheme, paperTheme } from '@/constants/library-themes';
+import { useRememberOpenedAddress } from '@/features/identity/wanted-address';
 import { useStoresReady } from '@/hooks/useStoresReady';
 import { useRightToLeft } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
@@ -33,6 +34,7 @@ function GuardedRoutes(): ReactNode {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const restoring = useIsRestoring();
   const ready = useStoresReady() && !restoring && (fontsLoaded || fontError !== null);
+  useRememberOpenedAddress(ready);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
@@ -49,6 +51,7 @@ function GuardedRoutes(): ReactNode {
       <Stack.Protected guard={userId === null}>
         <Stack.Screen name="(auth)" />
       </Stack.Protected>
+      <Stack.Screen name="invite" />
     </Stack>
   );
 }

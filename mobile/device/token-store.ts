@@ -1,5 +1,6 @@
 import type { Tokens } from '@stewardry/contract/identity';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { serverAddress } from './server-address';
 
 export interface TokenStore {
   /** Sent with every call. */
@@ -7,13 +8,25 @@ export interface TokenStore {
   read(): Promise<Tokens | null>;
   save(tokens: Tokens): Promise<void>;
   clear(): Promise<void>;
+  /** Whether the user has signed out, yet the device holds a token that only the server can remove. */
+  owesSignOut(): boolean;
+  setOwesSignOut(owed: boolean): void;
 }
 
 const KEY = 'stewardry.tokens';
 
+type Stored = Tokens & { issuer: string };
+
 export const tokenStore: TokenStore = {
   headers: {},
-  read: async () => JSON.parse((await getItemAsync(KEY)) ?? 'null') as Tokens | null,
-  save: (tokens) => setItemAsync(KEY, JSON.stringify(tokens)),
+  async read() {
+    const stored = JSON.parse((await getItemAsync(KEY)) ?? 'null') as Stored | null;
+    // Tokens go back only to the server that issued them.
+    return stored?.issuer === serverAddress() ? stored : null;
+  },
+  save: (tokens) => setItemAsync(KEY, JSON.stringify({ ...tokens, issuer: serverAddress() })),
   clear: () => deleteItemAsync(KEY),
+  // A phone deletes its tokens itself.
+  owesSignOut: () => false,
+  setOwesSignOut: () => undefined,
 };

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import type { FastifyRequest } from 'fastify';
-import { openDatabase, smtpMailer, startJobs, type Dependencies } from '#platform';
+import { forgetExpired } from '#modules/identity';
+import { openDatabase, smsGateway, smtpMailer, startJobs, type Dependencies } from '#platform';
 import { createApp } from './app';
 import { migrate, NewerDatabaseError } from './migrate';
 import { readSettings, SettingError } from './settings';
@@ -31,8 +32,11 @@ async function start(): Promise<void> {
   const dependencies: Dependencies = {
     db: openDatabase(settings.DATABASE_URL, settings.DATABASE_CONNECTIONS),
     mail: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    sms: settings.SMS_URL ? smsGateway(settings.SMS_URL, settings.SMS_TOKEN) : undefined,
     clock: { now: () => new Date() },
     publicUrl: settings.PUBLIC_URL,
+    invitedOnly: settings.SIGN_UP === 'invited',
+    dailyMailCap: settings.DAILY_MAIL_CAP,
   };
   await migrate(dependencies.db).catch(blame("The database at DATABASE_URL can't be used"));
 
@@ -45,7 +49,7 @@ async function start(): Promise<void> {
   await app
     .listen({ host: settings.HOST, port: settings.PORT })
     .catch(blame("HOST and PORT can't be used"));
-  const jobs = await startJobs(dependencies, app.log);
+  const jobs = await startJobs(dependencies, app.log, [forgetExpired]);
 
   const stop = async (): Promise<void> => {
     await Promise.all([app.close(), jobs.stop()]);

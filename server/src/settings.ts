@@ -27,6 +27,17 @@ const schema = z.object({
   PORT: wholeNumber(1, 65_535).default(3000),
   DATABASE_CONNECTIONS: wholeNumber(2, 200).default(10),
   TRUSTED_PROXIES: z.string().optional(),
+  SIGN_UP: z.enum(['open', 'invited'], 'open or invited').default('open'),
+  DAILY_MAIL_CAP: wholeNumber(1, 1_000_000).optional(),
+  SMS_URL: z
+    .url({
+      protocol: /^https?$/,
+      error:
+        "your SMS gateway's address, without a user name, such as https://sms.example.org/send",
+    })
+    .regex(/^\w+:\/\/[^/@]+(\/|$)/)
+    .optional(),
+  SMS_TOKEN: z.string().optional(),
   LOG_LEVEL: z.enum(['info', 'warn', 'error'], 'info, warn or error').default('info'),
 });
 

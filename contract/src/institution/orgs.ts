@@ -58,7 +58,20 @@ export const org = orgSummary.extend({
 });
 export type Org = z.output<typeof org>;
 
+export const orgChoices = z.object({
+  currencyNames: z.record(z.string(), z.string()),
+  timeZones: z.array(z.string()),
+});
+export type OrgChoices = z.output<typeof orgChoices>;
+
 export const orgsApi = {
+  choices: endpoint({
+    method: 'GET',
+    path: '/org-choices',
+    access: 'user',
+    summary: 'Name the currencies and time zones that an institution can have',
+    reply: orgChoices,
+  }),
   list: endpoint({
     method: 'GET',
     path: '/orgs',

@@ -1,41 +1,33 @@
 import { signInApi } from '@stewardry/contract/identity';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  FormButtons,
-  goBack,
-  Inline,
-  TextButton,
-  TextField,
-  useApiForm,
-} from '@/components';
+import { FormButtons, TextField, useApiForm } from '@/components';
 import { startSession } from '@/stores/session';
+import { BackToSignIn } from './BackToSignIn';
+import { NewPasswordField } from './SecretFields';
 import { WelcomeFrame } from './WelcomeFrame';
 
 export function SignUpScreen(): ReactNode {
   const { t } = useTranslation('identity');
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const form = useApiForm(signInApi.signUp, {
-    defaults: { name: '', email: '', password: '' },
-    onSaved: ({ userId }) => startSession(userId),
+    defaults: { name: '', email, password: '' },
+    onSaved: startSession,
   });
   return (
-    <WelcomeFrame title={t('signUp')}>
-      <TextField form={form} name="name" label={t('yourName')} autoComplete="name" />
-      <TextField form={form} name="email" kind="email" label={t('email')} />
+    <WelcomeFrame title={t('signUp')} heading={t('signUp.heading')} lead={t('signUp.lead')}>
       <TextField
         form={form}
-        name="password"
-        kind="newPassword"
-        label={t('password')}
-        hint={t('passwordHint')}
-        onSubmitEditing={form.submit}
+        name="name"
+        label={t('yourName')}
+        autoComplete="name"
+        autoCapitalize="words"
       />
+      <TextField form={form} name="email" kind="email" label={t('email')} />
+      <NewPasswordField form={form} name="password" label={t('password')} />
       <FormButtons form={form} submit={{ label: t('signUp') }} />
-      <Inline centered gap="xxs">
-        <AppText>{t('haveAccount')}</AppText>
-        <TextButton label={t('signIn')} onPress={() => goBack('/sign-in')} />
-      </Inline>
+      <BackToSignIn question={t('haveAccount')} />
     </WelcomeFrame>
   );
 }

@@ -1,37 +1,47 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Mark, Screen } from '@/components';
+import { AppText, Inline, Mark, Screen } from '@/components';
 import { size, space } from '@/constants/theme';
+import { LanguageChips } from './LanguageChips';
 
-/** The mark and name above each screen of signing in. */
+interface WelcomeFrameProps {
+  title: string;
+  /** Under the mark, where that isn't the title. */
+  heading?: string;
+  lead: string;
+  children: ReactNode;
+}
+
+/** The mark and a heading above each screen of signing in. */
 export function WelcomeFrame({
   title,
+  heading = title,
+  lead,
   children,
-}: {
-  title: string;
-  children: ReactNode;
-}): ReactNode {
-  const { t } = useTranslation(['identity', 'common']);
+}: WelcomeFrameProps): ReactNode {
   return (
     <Screen title={title} header={null} width="narrowPage">
       <View style={styles.middle}>
         <View style={styles.brand}>
           <Mark size={size.tile} />
-          <AppText role="heading" aria-level={1} variant="display">
-            {t('common:appName')}
+          <AppText role="heading" aria-level={1} variant="display" align="center">
+            {heading}
           </AppText>
-          <AppText ink="quiet" align="center">
-            {t('tagline')}
+          <AppText ink="quiet" align="center" style={styles.lead}>
+            {lead}
           </AppText>
         </View>
         {children}
       </View>
+      <Inline centered>
+        <LanguageChips />
+      </Inline>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   middle: { flexGrow: 1, justifyContent: 'center', gap: space.md },
-  brand: { alignItems: 'center', gap: space.xs, paddingBottom: space.xl },
+  brand: { alignItems: 'center', gap: space.xs, paddingBottom: space.lg },
+  lead: { alignSelf: 'stretch' },
 });

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCall } from '@/api';
 import { Button, Pending, Screen } from '@/components';
+import { AddressKeeper } from '@/features/identity/wanted-address';
 import { OrgContext } from '@/hooks';
 import { chooseOrg, useSession } from '@/stores/session';
 
@@ -39,6 +40,7 @@ export function ActiveInstitution({ children }: { children: ReactNode }): ReactN
     return (
       <OrgContext key={org.data.id} value={org.data}>
         {children}
+        <AddressKeeper screensReady />
       </OrgContext>
     );
   }
@@ -48,6 +50,7 @@ export function ActiveInstitution({ children }: { children: ReactNode }): ReactN
   return (
     <Screen header={null} footer={!org.isFetching && chooseAnother}>
       <Pending query={org} />
+      <AddressKeeper screensReady={false} />
     </Screen>
   );
 }

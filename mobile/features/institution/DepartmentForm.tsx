@@ -33,6 +33,7 @@ export function DepartmentForm({
         form={form}
         name="managerMemberId"
         label={t('department.manager')}
+        hint={t('department.managerHint')}
         source={memberSource}
         initialLabel={department?.managerName}
         clearable

@@ -1,20 +1,24 @@
-import { translate } from '@stewardry/contract';
 import { orgsApi } from '@stewardry/contract/institution';
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, ListScreen } from '@/components';
+import { Avatar, ListScreen, Stack } from '@/components';
+import { ConfirmEmailBanner } from '@/features/identity/ConfirmEmailBanner';
+import { NoPasswordBanner } from '@/features/identity/NoPasswordBanner';
 import { useSignOut } from '@/features/identity/useSignOut';
-import { useLanguage } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
 import { useEnterInstitution } from './useEnterInstitution';
+import { useRoleName } from './useRoleName';
+import { WaitingInvitations } from './WaitingInvitations';
 
 export function InstitutionPickerScreen(): ReactNode {
   const { t } = useTranslation(['institution', 'identity', 'common']);
-  const language = useLanguage();
-  const orgId = useSession((session) => session.orgId);
+  const roleName = useRoleName();
+  const { orgId, invitationCode } = useSession();
   const enter = useEnterInstitution();
   const signOut = useSignOut();
+  if (invitationCode)
+    return <Redirect href={{ pathname: '/invite', params: { code: invitationCode } }} />;
   return (
     <ListScreen
       title={t('picker.title')}
@@ -22,13 +26,20 @@ export function InstitutionPickerScreen(): ReactNode {
       withoutBack={orgId === null}
       actions={[{ icon: 'log-out-outline', label: t('identity:signOut'), onPress: signOut }]}
       endpoint={orgsApi.list}
+      lead={() => (
+        <Stack>
+          <ConfirmEmailBanner />
+          <NoPasswordBanner />
+          <WaitingInvitations />
+        </Stack>
+      )}
       columns={[
         { title: '', slot: 'leading', cell: ({ name }) => <Avatar name={name} /> },
         { title: t('common:name'), slot: 'title', cell: ({ name }) => name },
         {
           title: '',
           slot: 'subtitle',
-          cell: ({ role }) => translate(language, `common.role.${role}`),
+          cell: ({ role }) => roleName(role),
         },
       ]}
       onPress={({ id }) => enter(id)}

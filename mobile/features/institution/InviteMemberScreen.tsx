@@ -1,29 +1,33 @@
-import { ROLES, translate } from '@stewardry/contract';
 import { membersApi } from '@stewardry/contract/institution';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField, FormScreen, PickerField, TextField, useApiForm } from '@/components';
-import { useLanguage } from '@/stores/preferences';
+import { FormScreen, PickerField, TextField, useApiForm } from '@/components';
+import { RoleField } from './RoleField';
 import { useDepartmentSource } from './useDepartmentSource';
 
 export function InviteMemberScreen(): ReactNode {
   const { t } = useTranslation(['institution', 'identity', 'common']);
-  const language = useLanguage();
+  const { email = '', role = 'employee' } = useLocalSearchParams<{
+    email?: string;
+    role?: string;
+  }>();
   const departments = useDepartmentSource();
   const form = useApiForm(membersApi.invite, {
-    defaults: { email: '', role: 'employee', departmentId: null as string | null },
+    defaults: { email, role, departmentId: null as string | null },
     savedMessage: t('member.invited'),
-    onSaved: ({ id }) => router.replace(`/members/${id}`),
+    onSaved: ({ id }) => router.dismissTo(`/members/${id}`),
   });
-  const roles = ROLES.map((role) => ({
-    value: role,
-    label: translate(language, `common.role.${role}`),
-  }));
   return (
     <FormScreen title={t('member.invite')} form={form} submit={{ label: t('member.send') }}>
-      <TextField form={form} name="email" kind="email" label={t('identity:email')} />
-      <ChoiceField form={form} name="role" label={t('member.role')} choices={roles} />
+      <TextField
+        form={form}
+        name="email"
+        kind="email"
+        label={t('identity:email')}
+        hint={t('member.emailHint')}
+      />
+      <RoleField form={form} name="role" />
       <PickerField
         form={form}
         name="departmentId"

@@ -1,49 +1,40 @@
-import { translate } from '@stewardry/contract';
-import { membersApi, type Member } from '@stewardry/contract/institution';
+import { membersApi, type MemberStatus } from '@stewardry/contract/institution';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '@/api';
-import {
-  Avatar,
-  Facts,
-  LeadCard,
-  ListScreen,
-  Loaded,
-  Screen,
-  SplitView,
-  StatusPill,
-  type StatusLook,
-} from '@/components';
-import { useLanguage } from '@/stores/preferences';
-
-const LOOKS: Record<Member['status'], StatusLook> = {
-  invited: { tone: 'warning', icon: 'mail-outline' },
-  active: { tone: 'good' },
-  removed: { tone: 'neutral' },
-};
-
-function MemberStatus({ status }: Pick<Member, 'status'>): ReactNode {
-  const { t } = useTranslation('institution');
-  return <StatusPill label={t(`member.status.${status}`)} {...LOOKS[status]} />;
-}
+import { Avatar, Chips, ListScreen, SplitView } from '@/components';
+import { MemberDetail } from './MemberDetail';
+import { MemberStatusPill } from './MemberStatusPill';
+import { useRoleName } from './useRoleName';
 
 function MemberList(): ReactNode {
   const { t } = useTranslation(['institution', 'common']);
-  const language = useLanguage();
+  const roleName = useRoleName();
+  const [status, setStatus] = useState<MemberStatus | null>(null);
+  const statuses = [
+    { value: null, label: t('member.current') },
+    { value: 'invited', label: t('member.status.invited') },
+    { value: 'removed', label: t('member.status.removed') },
+  ] as const;
   return (
     <ListScreen
       destination="members"
       endpoint={membersApi.list}
+      query={{ status: status ?? undefined }}
       searchHint={t('member.search')}
+      filters={
+        <Chips<MemberStatus | null>
+          label={t('common:status')}
+          choices={statuses}
+          value={status}
+          onChange={setStatus}
+        />
+      }
+      filtered={status !== null}
       columns={[
         { title: '', slot: 'leading', cell: ({ name }) => <Avatar name={name} /> },
-        { title: t('common:name'), slot: 'title', share: 1.4, cell: ({ name }) => name },
-        {
-          title: t('member.role'),
-          slot: 'subtitle',
-          cell: ({ role }) => translate(language, `common.role.${role}`),
-        },
+        { title: t('common:name'), slot: 'title', share: 1.7, cell: ({ name }) => name },
+        { title: t('field.role'), slot: 'subtitle', cell: ({ role }) => roleName(role) },
         {
           title: t('common:department'),
           slot: 'subtitle',
@@ -53,7 +44,8 @@ function MemberList(): ReactNode {
           title: t('common:status'),
           slot: 'badge',
           share: 0.7,
-          cell: ({ status }) => <MemberStatus status={status} />,
+          cell: (member) => <MemberStatusPill member={member} />,
+          phoneCell: (member) => member.status !== 'active' && <MemberStatusPill member={member} />,
         },
       ]}
       href={({ id }) => `/members/${id}`}
@@ -64,29 +56,6 @@ function MemberList(): ReactNode {
         message: t('member.empty.message'),
       }}
     />
-  );
-}
-
-function MemberDetail({ id }: { id: string }): ReactNode {
-  const { t } = useTranslation(['institution', 'common']);
-  const language = useLanguage();
-  const member = useApiQuery(membersApi.get, { params: { id } });
-  return (
-    <Screen title={t('member.title')}>
-      <Loaded query={member}>
-        {({ name, email, role, status, departmentName }) => (
-          <>
-            <LeadCard title={name} subtitle={email} status={<MemberStatus status={status} />} />
-            <Facts
-              facts={[
-                { label: t('member.role'), value: translate(language, `common.role.${role}`) },
-                { label: t('common:department'), value: departmentName },
-              ]}
-            />
-          </>
-        )}
-      </Loaded>
-    </Screen>
   );
 }
 

@@ -25,4 +25,8 @@ export const identity: ArabicFor<typeof english> = {
   'passwordChanged.body':
     'سُجّل خروجك من أجهزتك الأخرى. إن لم تكن أنت من غيّرها فاختر كلمة مرور جديدة الآن.',
   'passwordChanged.action': 'اختيار كلمة مرور جديدة',
+  'phoneAdded.subject': 'أُضيف رقم هاتف إلى حسابك في Stewardry',
+  'phoneAdded.body':
+    'يمكن الآن إرسال رموز الدخول إلى الرقم المنتهي بـ {{ending}}. إن لم تكن أنت من أضافه فاحذفه وغيّر كلمة مرورك.',
+  'phoneAdded.action': 'فتح الإعدادات',
 };

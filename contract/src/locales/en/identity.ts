@@ -22,4 +22,8 @@ export const identity = {
   'passwordChanged.body':
     "Your other devices have been signed out. If this wasn't you, choose a new password now.",
   'passwordChanged.action': 'Choose a new password',
+  'phoneAdded.subject': 'A phone number was added to your Stewardry account',
+  'phoneAdded.body':
+    "Sign-in codes can now be sent to the number ending in {{ending}}. If this wasn't you, remove it and change your password.",
+  'phoneAdded.action': 'Open your settings',
 };

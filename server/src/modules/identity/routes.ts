@@ -1,32 +1,56 @@
 import { profileApi, signInApi } from '@stewardry/contract/identity';
-import { rawRoute, route, type Route } from '#platform';
-import { signInWithPassword, signUp } from './passwords';
+import { Refusal, route, type Route } from '#platform';
+import { confirmEmail, confirmPhone, requestEmailCode, requestPhoneCode } from './confirmation';
+import { changePassword, signInWithPassword } from './passwords';
 import { getProfile, updateProfile } from './profile';
 import { clearRefreshCookie, cookieRefreshToken, handOver } from './refresh-cookie';
-import { endSignIn, refreshSignIn } from './tokens';
+import { requestCode, resetPassword, signInWithCode } from './sign-in-by-code';
+import { signUp } from './sign-up';
+import { secretRoute } from './steps';
+import { endSignIn, endSignIns, refreshSignIn } from './tokens';
 
 export const identityRoutes: Route[] = [
-  rawRoute(signInApi.signUp, async (exchange) => {
-    const tokens = await exchange.transact('write', signUp);
-    await exchange.sendJson(exchange.serialize(handOver(exchange, tokens)));
+  route(signInApi.options, ({ services: { sms, invitedOnly = false } }) =>
+    Promise.resolve({ sms: sms !== undefined, invitedOnly }),
+  ),
+  secretRoute(signInApi.signUp, async (steps, body, exchange) => {
+    const key = exchange.request.headers['idempotency-key']?.toString();
+    return handOver(exchange, await signUp(steps, body, key));
   }),
-  rawRoute(signInApi.withPassword, async (exchange) => {
-    const tokens = await exchange.transact('write', signInWithPassword);
-    await exchange.sendJson(exchange.serialize(handOver(exchange, tokens)));
+  secretRoute(signInApi.withPassword, async (steps, body, exchange) =>
+    handOver(exchange, await signInWithPassword(steps, body)),
+  ),
+  secretRoute(signInApi.requestCode, (steps, body) => requestCode(steps, 'signIn', body)),
+  secretRoute(signInApi.withCode, async (steps, body, exchange) =>
+    handOver(exchange, await signInWithCode(steps, body)),
+  ),
+  secretRoute(signInApi.requestReset, (steps, body) => requestCode(steps, 'reset', body)),
+  secretRoute(signInApi.reset, async (steps, body, exchange) =>
+    handOver(exchange, await resetPassword(steps, body)),
+  ),
+  secretRoute(signInApi.refresh, async (steps, body, exchange) => {
+    const refreshToken = body.refreshToken ?? cookieRefreshToken(exchange);
+    const tokens = await steps.transact((ctx) => refreshSignIn(ctx, refreshToken));
+    if (!tokens) throw new Refusal(401, 'common.signInNeeded');
+    return handOver(exchange, tokens);
   }),
-  rawRoute(signInApi.refresh, async (exchange) => {
-    const tokens = await exchange.transact('write', (ctx, { body }) =>
-      refreshSignIn(ctx, body.refreshToken ?? cookieRefreshToken(exchange)),
-    );
-    await exchange.sendJson(exchange.serialize(handOver(exchange, tokens)));
-  }),
-  rawRoute(signInApi.signOut, async (exchange) => {
-    await exchange.transact('write', (ctx, { body }) =>
+  secretRoute(signInApi.signOut, async (steps, body, exchange) => {
+    await steps.transact((ctx) =>
       endSignIn(ctx, body.refreshToken ?? cookieRefreshToken(exchange)),
     );
     clearRefreshCookie(exchange);
-    await exchange.sendJson('{}');
   }),
+  secretRoute(signInApi.signOutEverywhere, async (steps, _body, exchange) => {
+    await steps.transact((ctx) => endSignIns(ctx, ctx.user.id));
+    clearRefreshCookie(exchange);
+  }),
+
   route(profileApi.get, getProfile),
   route(profileApi.update, (ctx, { body }) => updateProfile(ctx, body)),
+  secretRoute(profileApi.changePassword, changePassword),
+  secretRoute(profileApi.requestEmailCode, requestEmailCode),
+  secretRoute(profileApi.confirmEmail, confirmEmail),
+  secretRoute(profileApi.requestPhoneCode, requestPhoneCode),
+  secretRoute(profileApi.confirmPhone, confirmPhone),
+  route(profileApi.removePhone, (ctx) => updateProfile(ctx, { phone: null })),
 ];

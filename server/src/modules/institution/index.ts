@@ -4,6 +4,7 @@ export { linkMemberToEmployee } from './change-member';
 export * from './counts';
 export { createDepartment, listDepartments, requireDepartments } from './departments';
 export * from './document-numbers';
+export { listActivity } from './list-activity';
 export { listMembers } from './members';
 export * from './names';
 export { institutionRoutes } from './routes';

@@ -1,10 +1,19 @@
-import type { ListQuery, Page } from '@stewardry/contract';
-import type { Org, OrgInput, OrgSummary } from '@stewardry/contract/institution';
+import { CURRENCIES, type ListQuery, type Page } from '@stewardry/contract';
+import type { Org, OrgChoices, OrgInput, OrgSummary } from '@stewardry/contract/institution';
 import { sql } from 'kysely';
 import { enterOrg, fetchPage, matches, newId, type OrgContext, type UserContext } from '#platform';
 import { logActivity } from './activity';
 import { departmentsApprovedBy } from './approvers';
 import { departmentName } from './names';
+
+/** Phones can't make these lists themselves: their Intl has neither. */
+export function listOrgChoices({ language }: UserContext): Promise<OrgChoices> {
+  const names = new Intl.DisplayNames(language, { type: 'currency' });
+  return Promise.resolve({
+    currencyNames: Object.fromEntries(CURRENCIES.map((code) => [code, names.of(code) ?? code])),
+    timeZones: [...new Set(['UTC', ...Intl.supportedValuesOf('timeZone')])],
+  });
+}
 
 export function listOrgs({ db, user }: UserContext, query: ListQuery): Promise<Page<OrgSummary>> {
   const lowerName = sql`lower(name)`;

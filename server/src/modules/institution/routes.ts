@@ -18,10 +18,11 @@ import {
 import { inviteMember, resendInvitation } from './invite-member';
 import { listActivity } from './list-activity';
 import { getMember, listMembers } from './members';
-import { createOrg, getOrg, listOrgs } from './orgs';
+import { createOrg, getOrg, listOrgChoices, listOrgs } from './orgs';
 import { updateOrg } from './update-org';
 
 export const institutionRoutes: Route[] = [
+  route(orgsApi.choices, listOrgChoices),
   route(orgsApi.list, (ctx, { query }) => listOrgs(ctx, query)),
   route(orgsApi.create, (ctx, { body }) => createOrg(ctx, body)),
   route(orgsApi.get, getOrg),

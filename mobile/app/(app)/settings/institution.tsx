@@ -1,0 +1,1 @@
+export { InstitutionSettingsScreen as default } from '@/features/institution/InstitutionSettingsScreen';
