@@ -1,0 +1,1 @@
+export { MovementFormScreen as default } from '@/features/stock/MovementFormScreen';

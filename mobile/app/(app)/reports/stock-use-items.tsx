@@ -1,0 +1,1 @@
+export { UsedItemsScreen as default } from '@/features/stock/UsedItemsScreen';

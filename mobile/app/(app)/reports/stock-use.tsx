@@ -1,0 +1,1 @@
+export { StockUseScreen as default } from '@/features/stock/StockUseScreen';

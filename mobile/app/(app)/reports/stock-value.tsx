@@ -1,0 +1,1 @@
+export { StockValueScreen as default } from '@/features/stock/StockValueScreen';

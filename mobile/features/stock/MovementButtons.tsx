@@ -1,0 +1,31 @@
+import { MOVEMENT_KINDS } from '@stewardry/contract/stock';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RoundButton } from '@/components';
+import { useCan } from '@/hooks';
+import { MOVEMENT_ICONS } from './useMovementWords';
+
+/** The four movements, each opening the form with this item or warehouse filled in. */
+export function MovementButtons(subject: { itemId: string } | { warehouseId: string }): ReactNode {
+  const { t } = useTranslation('stock');
+  if (!useCan('stock.write')) return null;
+  return (
+    <View style={styles.row}>
+      {MOVEMENT_KINDS.map((kind) => (
+        <RoundButton
+          key={kind}
+          writes
+          icon={MOVEMENT_ICONS[kind]}
+          label={t(`movement.do.${kind}`)}
+          onPress={() => router.push({ pathname: '/movements/new', params: { kind, ...subject } })}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'space-around' },
+});

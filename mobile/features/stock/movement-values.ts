@@ -1,0 +1,30 @@
+import { decimal } from '@stewardry/contract';
+import type { ItemWithStock, MovementKind, Warehouse } from '@stewardry/contract/stock';
+
+export interface MovementValues {
+  kind: MovementKind;
+  warehouseId: string | null;
+  toWarehouseId: string | null;
+  departmentId: string | null;
+  reason: string;
+  lines: { itemId: string | null; qty: string | null }[];
+}
+
+/** Leaves out what was chosen for another kind of movement. */
+export function movementBody(values: MovementValues): MovementValues {
+  return {
+    ...values,
+    toWarehouseId: values.kind === 'transfer' ? values.toWarehouseId : null,
+    departmentId: values.kind === 'issue' ? values.departmentId : null,
+  };
+}
+
+/** Where most of the item is kept, or else the institution's only warehouse. */
+export function likelyWarehouseId(
+  warehouses: readonly Warehouse[],
+  item: ItemWithStock | undefined,
+): string | null {
+  const [fullest] = [...(item?.stock ?? [])].sort((a, b) => decimal(b.onHand).cmp(a.onHand));
+  const only = warehouses.length === 1 ? warehouses[0] : undefined;
+  return fullest?.warehouseId ?? only?.id ?? null;
+}
