@@ -1,1 +1,4 @@
-export {};
+export * from './balances';
+export * from './report-tables';
+export * from './rules';
+export * from './settlement';

@@ -1,2 +1,6 @@
 export { voidReversedPayables } from './after-posting';
+export { agedPayables, payablesCounts } from './aged-payables';
+export { listBills } from './bills';
+export { listPricesPaid } from './prices-paid';
 export { payablesRoutes } from './routes';
+export { supplierStatement } from './statement';

@@ -1,0 +1,1 @@
+export { PayablesScreen as default } from '@/features/payables/PayablesScreen';

@@ -1,0 +1,92 @@
+import { decimal, type Day } from '@stewardry/contract';
+import type { Settlement } from '@stewardry/contract/payables';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Card,
+  Inline,
+  Meter,
+  RowDivider,
+  Stack,
+  StatusPill,
+  type StatusLook,
+} from '@/components';
+import { useFormat, useToday } from '@/hooks';
+
+const STANDINGS = {
+  unpaid: { tone: 'neutral' },
+  partly: { tone: 'warning', icon: 'time-outline' },
+  overdue: { tone: 'bad', icon: 'alert-circle' },
+  credit: { tone: 'warning', icon: 'arrow-undo' },
+  settled: { tone: 'good', icon: 'checkmark' },
+} as const satisfies Record<string, StatusLook>;
+
+function standingOf({ owed, paid, dueDate }: Settlement, today: Day): keyof typeof STANDINGS {
+  if (decimal(owed).eq(0)) return 'settled';
+  if (decimal(owed).lt(0)) return 'credit';
+  if (dueDate && dueDate < today) return 'overdue';
+  return decimal(paid).gt(0) ? 'partly' : 'unpaid';
+}
+
+function Figure({
+  label,
+  value,
+  align,
+}: {
+  label: string;
+  value: string;
+  align?: 'center' | 'end';
+}): ReactNode {
+  return (
+    <Stack gap="xxs">
+      <AppText variant="caption" ink="quiet" align={align}>
+        {label}
+      </AppText>
+      <AppText variant="strong" figure align={align}>
+        {value}
+      </AppText>
+    </Stack>
+  );
+}
+
+/** Ordered, received and invoiced side by side, over how much of it is paid. */
+export function SettlementCard({ settlement }: { settlement: Settlement }): ReactNode {
+  const { ordered, received, invoiced, paid } = settlement;
+  const { t } = useTranslation('payables');
+  const format = useFormat();
+  const standing = standingOf(settlement, useToday());
+  const owed = decimal(settlement.owed);
+  const share = owed.lte(0) ? 1 : decimal(paid).div(owed.plus(paid)).toNumber();
+  return (
+    <Card>
+      <Inline spread>
+        <Figure label={t('ordered')} value={format.amount(ordered)} />
+        <Figure label={t('received')} value={format.amount(received)} align="center" />
+        <Figure
+          label={t('invoiced')}
+          value={invoiced ? format.amount(invoiced) : t('notInvoiced')}
+          align="end"
+        />
+      </Inline>
+      <RowDivider />
+      <Inline spread>
+        <Figure label={t('paid')} value={format.amount(paid)} />
+        <Figure
+          label={t(owed.lt(0) ? 'dueBack' : 'toPay')}
+          value={format.amount(owed.abs())}
+          align="end"
+        />
+      </Inline>
+      <Meter parts={[{ share, tone: 'good' }]} />
+      <Inline spread>
+        <StatusPill label={t(`standing.${standing}`)} {...STANDINGS[standing]} />
+        {owed.gt(0) && settlement.dueDate ? (
+          <AppText variant="caption" ink="quiet">
+            {t('invoice.due', { day: format.shortDay(settlement.dueDate) })}
+          </AppText>
+        ) : null}
+      </Inline>
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { suppliersApi } from '@stewardry/contract/suppliers';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Chip, ListScreen, SplitView } from '@/components';
+import { useCan } from '@/hooks';
+import { SupplierDetail } from './SupplierDetail';
+
+function SupplierList(): ReactNode {
+  const { t } = useTranslation(['suppliers', 'common']);
+  const mayWrite = useCan('suppliers.write');
+  const [archived, setArchived] = useState(false);
+  return (
+    <ListScreen
+      destination="suppliers"
+      endpoint={suppliersApi.list}
+      query={{ archived }}
+      searchHint={t('search')}
+      filters={
+        <Chip
+          role="checkbox"
+          label={t('common:archived')}
+          selected={archived}
+          onPress={() => setArchived(!archived)}
+        />
+      }
+      filtered={archived}
+      columns={[
+        { title: '', slot: 'leading', cell: ({ name }) => <Avatar name={name} /> },
+        { title: t('common:name'), slot: 'title', share: 1.5, cell: ({ name }) => name },
+        { title: t('contactName'), slot: 'subtitle', cell: ({ contactName }) => contactName },
+        { title: t('email'), slot: 'subtitle', share: 1.7, cell: ({ email }) => email },
+        { title: t('taxNumber'), cell: ({ taxNumber }) => taxNumber },
+      ]}
+      href={({ id }) => `/suppliers/${id}`}
+      create={mayWrite && { label: t('add'), onPress: () => router.push('/suppliers/new') }}
+      empty={{ icon: 'storefront-outline', title: t('empty.title'), message: t('empty.message') }}
+    />
+  );
+}
+
+export function SuppliersScreen(): ReactNode {
+  return <SplitView List={SupplierList} Detail={SupplierDetail} />;
+}
