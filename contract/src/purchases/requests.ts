@@ -57,6 +57,11 @@ export const requestSummary = z.object({
 });
 export type RequestSummary = z.output<typeof requestSummary>;
 
+/** A request without a purpose goes by its first item. */
+export function requestTitle({ purpose, lines, number }: RequestSummary): string {
+  return purpose ?? lines[0]?.itemName ?? number;
+}
+
 export const purchaseRequest = requestSummary.extend({
   /** The names of those asked to decide, while it is submitted. */
   waitingFor: z.array(z.string()),

@@ -24,9 +24,9 @@ export async function receiveOrder(
   const lines = matchLines(ctx, 'receipt', orderLines, input.lines);
   const { warehouseId, firstReceivedOn } = order;
 
-  await recordConsignment(ctx, order, { ...input, kind: 'receipt', date, warehouseId, lines });
   const paidFor = lines.map(({ line }) => line).filter(({ unitPrice }) => decimal(unitPrice).gt(0));
   await notePurchasePrices(ctx, paidFor);
+  await recordConsignment(ctx, order, { ...input, kind: 'receipt', date, warehouseId, lines });
 
   const complete = takesAll('receipt', orderLines, lines);
   // No earlier than this delivery's day, which is open, so it is open too.

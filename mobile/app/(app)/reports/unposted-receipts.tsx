@@ -1,0 +1,1 @@
+export { UnpostedReceiptsScreen as default } from '@/features/purchases/UnpostedReceiptsScreen';

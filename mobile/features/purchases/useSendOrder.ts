@@ -1,0 +1,30 @@
+import { orderNeedsApproval, ordersApi, type Order } from '@stewardry/contract/purchases';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@/api';
+import type { Command } from '@/components';
+import { useOrg } from '@/hooks';
+import { askToConfirm } from '@/stores/overlays';
+
+/** Sends a draft, after asking about the budget and saying where the order will go. */
+export function useSendOrder(order: Order): Command {
+  const { t } = useTranslation('purchases');
+  const { role, approvalThreshold } = useOrg();
+  const send = useAction(ordersApi.send);
+  const { id, number, supplierEmail } = order;
+  const forApproval = orderNeedsApproval(order, role, approvalThreshold);
+  const label = t(forApproval ? 'send.forApproval' : 'send');
+
+  const consequence = (): string => {
+    if (forApproval) return t(order.estimate ? 'send.aboveEstimate' : 'send.noRequest');
+    return supplierEmail ? t('send.byMail', { email: supplierEmail }) : t('send.byHand');
+  };
+  const onPress = async (): Promise<void> => {
+    const confirmed = await askToConfirm({
+      title: t('send.title', { number }),
+      message: consequence(),
+      confirmLabel: label,
+    });
+    if (confirmed) send.run({ params: { id } });
+  };
+  return { label, pending: send.pending, onPress };
+}
