@@ -24,6 +24,9 @@ export type EmployeeInput = z.output<typeof employeeInput>;
 export const employeeChanges = field.changesTo(employeeInput);
 export type EmployeeChanges = z.output<typeof employeeChanges>;
 
+/** What the app asks for when it suspends, terminates or reinstates. */
+export const statusChange = z.object({ status: z.enum(EMPLOYEE_STATUSES), statusDate: field.day });
+
 export const employeeQuery = listQuery.extend({
   departmentId: field.optional(field.id),
   status: z.enum(EMPLOYEE_STATUSES).optional(),
@@ -52,9 +55,6 @@ export const employee = z.object({
   version: z.int(),
 });
 export type Employee = z.output<typeof employee>;
-
-const linkableMember = z.object({ id: out.id, name: z.string(), email: z.string() });
-export type LinkableMember = z.output<typeof linkableMember>;
 
 export const employeesApi = {
   list: endpoint({
@@ -88,13 +88,5 @@ export const employeesApi = {
     summary: 'Change, suspend, terminate or reinstate an employee',
     body: employeeChanges,
     reply: employee,
-  }),
-  linkableMembers: endpoint({
-    method: 'GET',
-    path: '/orgs/:orgId/employees/linkable-members',
-    access: 'people.keep',
-    summary: 'List the members who have no employee record',
-    query: listQuery,
-    reply: pageOf(linkableMember),
   }),
 };

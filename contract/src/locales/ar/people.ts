@@ -30,6 +30,7 @@ export const people: ArabicFor<typeof english> = {
   'notice.cancelled': 'ألغى {{by}} طلب إجازتك',
   'notice.settled': 'أصبحت إجازة {{name}} {{status, message}}',
   'notice.corrected': 'صحّح {{by}} تواريخ إجازتك',
+  'notice.leaver': 'أُنهيت خدمة {{name}} وما زال بإمكانه الدخول',
   'log.employeeAdded': 'أضاف الموظف {{name}}',
   'log.employeeChanged': 'عدّل سجل {{name}}',
   'log.leaveCorrected': 'صحّح تواريخ إجازة {{name}}: {{reason}}',

@@ -27,6 +27,7 @@ export const people = {
   'notice.cancelled': '{{by}} cancelled your leave request',
   'notice.settled': "{{name}}'s leave request was {{status, message}}",
   'notice.corrected': '{{by}} corrected the dates of your leave',
+  'notice.leaver': '{{name}} was terminated and can still sign in',
   'log.employeeAdded': 'Added the employee {{name}}',
   'log.employeeChanged': 'Changed the record of {{name}}',
   'log.leaveCorrected': "Corrected the dates of {{name}}'s leave: {{reason}}",

@@ -2,6 +2,7 @@ import { fixed, type Day } from '@stewardry/contract';
 import type { Employee, EmployeeChanges, EmployeeInput } from '@stewardry/contract/people';
 import { sql } from 'kysely';
 import { linkMemberToEmployee, logActivity, requireDepartments } from '#modules/institution';
+import { notify } from '#modules/notifications';
 import {
   explainViolation,
   invalid,
@@ -11,7 +12,7 @@ import {
   notFound,
   type OrgContext,
 } from '#platform';
-import { getEmployee } from './employee-queries';
+import { employeesOf, getEmployee } from './employee-queries';
 
 const FIELDS = [
   'number',
@@ -74,6 +75,29 @@ async function logRevision(ctx: OrgContext, { before, after }: Revision): Promis
   });
 }
 
+/** Only administrators remove members, so they hear of each leaver who can still sign in. */
+async function reportLeavers(ctx: OrgContext, revisions: Revision[]): Promise<void> {
+  const leaverIds = revisions
+    .filter(({ before, after }) => after.status === 'terminated' && before?.status !== 'terminated')
+    .map(({ after }) => after.id);
+  if (leaverIds.length === 0) return;
+  const leavers = await employeesOf(ctx)
+    .innerJoin('members as m', (join) =>
+      join.onRef('m.orgId', '=', 'e.orgId').onRef('m.employeeId', '=', 'e.id'),
+    )
+    .select(['e.id', 'e.fullName as name'])
+    .where(isOneOf('e.id', leaverIds))
+    .where('m.status', '<>', 'removed')
+    .execute();
+  for (const { id, name } of leavers) {
+    await notify(
+      ctx,
+      { roles: ['admin'], exceptCaller: true },
+      { text: 'people.notice.leaver', params: { name }, link: `/employees/${id}` },
+    );
+  }
+}
+
 async function store(ctx: OrgContext, revisions: Revision[], nameOf: FieldNamer): Promise<void> {
   const newDepartments: Record<string, string> = {};
   for (const [index, revision] of revisions.entries()) {
@@ -108,6 +132,7 @@ async function store(ctx: OrgContext, revisions: Revision[], nameOf: FieldNamer)
     const changesLink = before ? memberId !== undefined : Boolean(memberId);
     if (changesLink) await linkMemberToEmployee(ctx, after.id, memberId ?? null);
   }
+  await reportLeavers(ctx, revisions);
 }
 
 /** Adds any number of employees, all or none, and gives their ids in order. */

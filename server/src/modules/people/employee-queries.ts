@@ -1,7 +1,7 @@
-import type { ListQuery, Page } from '@stewardry/contract';
-import type { Employee, EmployeeQuery, LinkableMember } from '@stewardry/contract/people';
+import type { Page } from '@stewardry/contract';
+import type { Employee, EmployeeQuery } from '@stewardry/contract/people';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { departmentName, memberName } from '#modules/institution';
+import { departmentName } from '#modules/institution';
 import {
   fetchPage,
   forbidden,
@@ -89,19 +89,4 @@ export async function getEmployee(ctx: OrgContext, id: string): Promise<Employee
     .executeTakeFirstOrThrow(notFound);
   if (!row.visible) throw forbidden('people.notYourEmployee');
   return asSeenBy(ctx, row);
-}
-
-export function listLinkableMembers(
-  { db, org }: OrgContext,
-  query: ListQuery,
-): Promise<Page<LinkableMember>> {
-  const searched = sql`lower(${memberName('m.id')} || ' ' || m.email)`;
-  const members = db
-    .selectFrom('members as m')
-    .select(['m.id', 'm.email', memberName('m.id').as('name')])
-    .where('m.orgId', '=', org.id)
-    .where('m.status', '<>', 'removed')
-    .where('m.employeeId', 'is', null)
-    .where(matches(searched, query.q));
-  return fetchPage(members, query, { direction: 'asc', keys: [[searched, 'text']] });
 }

@@ -9,7 +9,7 @@ import {
 import { correctLeave } from './correct-leave';
 import { decideLeave } from './decide-leave';
 import { createEmployee, updateEmployee } from './employee-commands';
-import { getEmployee, listEmployees, listLinkableMembers } from './employee-queries';
+import { getEmployee, listEmployees } from './employee-queries';
 import { checkAllowance, getLeaveBalance } from './leave-balance';
 import { getLeave } from './leave-detail';
 import { countAwayByDay, listLeave } from './leave-queries';
@@ -21,7 +21,6 @@ export const peopleRoutes: Route[] = [
   route(employeesApi.get, (ctx, { params }) => getEmployee(ctx, params.id)),
   route(employeesApi.create, (ctx, { body }) => createEmployee(ctx, body)),
   route(employeesApi.update, (ctx, { params, body }) => updateEmployee(ctx, params.id, body)),
-  route(employeesApi.linkableMembers, (ctx, { query }) => listLinkableMembers(ctx, query)),
 
   route(leaveApi.list, (ctx, { query }) => listLeave(ctx, query)),
   route(leaveApi.get, (ctx, { params }) => getLeave(ctx, params.id)),

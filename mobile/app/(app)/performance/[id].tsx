@@ -1,0 +1,1 @@
+export { TeamScoresScreen as default } from '@/features/performance/TeamScoresScreen';

@@ -1,0 +1,33 @@
+import type { Attendance, LeaveDates } from '@stewardry/contract/people';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks';
+
+interface PeopleFormats {
+  /** `3 Mar – 5 Mar` */
+  dates: (dates: LeaveDates) => string;
+  /** `22:00 – 06:00 next day`, or blank without times. */
+  shift: (times: Pick<Attendance, 'checkIn' | 'checkOut'>) => string;
+  /** `7.5 h` */
+  hours: (hours: string) => string;
+}
+
+export function usePeopleFormat(): PeopleFormats {
+  const { t } = useTranslation(['people', 'common']);
+  const format = useFormat();
+  return {
+    dates({ fromDate, toDate }) {
+      if (fromDate === toDate) return format.shortDay(toDate);
+      return fromDate.slice(0, 4) === toDate.slice(0, 4)
+        ? `${format.day(fromDate, 'd MMM')} – ${format.shortDay(toDate)}`
+        : `${format.day(fromDate)} – ${format.day(toDate)}`;
+    },
+    shift({ checkIn, checkOut }) {
+      if (checkIn && checkOut) {
+        return t(checkOut < checkIn ? 'shift.overnight' : 'shift.whole', { checkIn, checkOut });
+      }
+      if (checkIn) return t('shift.in', { checkIn });
+      return checkOut ? t('shift.out', { checkOut }) : '';
+    },
+    hours: (hours) => t('common:time.hours', { hours: format.quantity(hours) }),
+  };
+}

@@ -1,0 +1,38 @@
+import type { Kpi, TeamScores } from '@stewardry/contract/performance';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dotted, LeadCard, Meter, StatusPill } from '@/components';
+import { useFormat } from '@/hooks';
+import { Figures } from '../people/Figures';
+
+export function TeamSummary({
+  kpi,
+  totals,
+}: {
+  kpi: Kpi;
+  totals: TeamScores['totals'];
+}): ReactNode {
+  const { t } = useTranslation(['performance', 'common']);
+  const format = useFormat();
+  const { scored, missing, averagePercent } = totals;
+  const target = { target: format.quantity(kpi.target), unit: kpi.unit };
+  return (
+    <LeadCard
+      status={kpi.archived && <StatusPill tone="neutral" label={t('common:archived')} />}
+      title={kpi.name}
+      subtitle={dotted(t(`kpi.target.${kpi.period}`, target), kpi.departmentName)}
+    >
+      <Figures
+        figures={[
+          { label: t('team.scored'), value: format.quantity(scored) },
+          { label: t('team.missing'), value: format.quantity(missing) },
+          {
+            label: t('team.average'),
+            value: averagePercent ? format.percent(averagePercent) : '–',
+          },
+        ]}
+      />
+      <Meter parts={[{ share: scored / (scored + missing), tone: 'good' }]} />
+    </LeadCard>
+  );
+}

@@ -1,0 +1,55 @@
+import { periodsSpanning, type Trend } from '@stewardry/contract/performance';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, dotted, Inline, LineChartCard, Rows, Stack, TextButton } from '@/components';
+import { shortFigure } from '@/components/charts/chart-theme';
+import { useFormat } from '@/hooks';
+import { PercentPill } from './PercentPill';
+import { useScoreFormat } from './useScoreFormat';
+
+const ON_TARGET = 100;
+const LISTED_AT_FIRST = 3;
+
+/** One KPI's percentages over time, with the values written out under the chart. */
+export function TrendCard({ trend }: { trend: Trend }): ReactNode {
+  const { t } = useTranslation(['performance', 'common']);
+  const format = useFormat();
+  const { period, result } = useScoreFormat();
+  const [expanded, setExpanded] = useState(false);
+  const percents = new Map(trend.scores.map((score) => [score.periodStart, Number(score.percent)]));
+  const points = periodsSpanning([...percents.keys()], trend.period).map((start) => ({
+    label: format.day(start, 'MMM'),
+    value: percents.get(start) ?? null,
+  }));
+  const listed = trend.scores.slice(expanded ? 0 : -LISTED_AT_FIRST).reverse();
+  return (
+    <LineChartCard
+      title={trend.kpiName}
+      points={points}
+      level={{ label: t('kpi.target'), value: ON_TARGET }}
+      formatValue={(percent) => `${shortFigure(percent)}%`}
+    >
+      <Rows>
+        {listed.map((score) => (
+          <Inline key={score.id} spread>
+            <Stack grow gap="xxs">
+              <AppText variant="label">{period(score)}</AppText>
+              <AppText variant="caption" ink="quiet">
+                {dotted(
+                  result(score),
+                  score.selfScored ? t('score.selfScored') : score.scoredByName,
+                )}
+              </AppText>
+            </Stack>
+            <PercentPill value={score.value} target={score.target} />
+          </Inline>
+        ))}
+      </Rows>
+      {listed.length < trend.scores.length && (
+        <Inline centered>
+          <TextButton label={t('common:showMore')} onPress={() => setExpanded(true)} />
+        </Inline>
+      )}
+    </LineChartCard>
+  );
+}
