@@ -8,7 +8,7 @@ import {
   type TrialBalance,
 } from './reports';
 
-function periodText({ from, to }: PeriodQuery, say: Say): string {
+export function periodText({ from, to }: PeriodQuery, say: Say): string {
   if (from && to) return say('books.period.between', { from, to });
   if (from) return say('books.period.from', { from });
   return to ? say('books.period.through', { to }) : say('books.period.all');

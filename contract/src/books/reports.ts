@@ -89,6 +89,8 @@ export const balanceSheet = z.object({
   to: out.day,
   /** The first day of the fiscal year that holds `to`. */
   yearStart: out.day,
+  /** The first day of the earliest month in which anything is posted. */
+  firstMonth: out.day.nullable(),
   assets: statementSection,
   liabilities: statementSection,
   equity: statementSection,

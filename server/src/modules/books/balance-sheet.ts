@@ -1,4 +1,4 @@
-import { fiscalYearOf, fiscalYearRange } from '@stewardry/contract';
+import { fiscalYearOf, fiscalYearRange, type Day } from '@stewardry/contract';
 import type { BalanceSheet, PeriodQuery } from '@stewardry/contract/books';
 import type { OrgContext } from '#platform';
 import { allAccounts } from './accounts';
@@ -13,10 +13,15 @@ export async function balanceSheet(
   const to = query.to ?? ctx.today;
   const { fiscalStartMonth } = ctx.org;
   const yearStart = fiscalYearRange(fiscalYearOf(to, fiscalStartMonth), fiscalStartMonth).from;
-  const [accounts, sums, earlierYears] = await Promise.all([
+  const [accounts, sums, earlierYears, { firstMonth }] = await Promise.all([
     allAccounts(ctx),
     sumsByAccount(ctx, { to }),
     sumsByAccount(ctx, before({ from: yearStart })),
+    ctx.db
+      .selectFrom('accountTotals')
+      .select(({ fn }) => fn.min<Day | null>('month').as('firstMonth'))
+      .where('orgId', '=', ctx.org.id)
+      .executeTakeFirstOrThrow(),
   ]);
   const surplus = surplusOf(accounts, sums);
   const earlierSurplus = surplusOf(accounts, earlierYears);
@@ -24,6 +29,7 @@ export async function balanceSheet(
   return {
     to,
     yearStart,
+    firstMonth,
     assets: statementSection(accounts, 'asset', [sums]),
     liabilities: statementSection(accounts, 'liability', [sums]),
     equity: statementSection(accounts, 'equity', [sums]),

@@ -1,0 +1,1 @@
+export { TypeLedgerScreen as default } from '@/features/books/TypeLedgerScreen';

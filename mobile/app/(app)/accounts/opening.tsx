@@ -1,0 +1,1 @@
+export { OpeningBalancesScreen as default } from '@/features/books/OpeningBalancesScreen';

@@ -1,0 +1,1 @@
+export { BalanceSummaryScreen as default } from '@/features/books/BalanceSummaryScreen';

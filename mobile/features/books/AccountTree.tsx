@@ -1,0 +1,115 @@
+import type { DayRange } from '@stewardry/contract';
+import { accountLabel } from '@stewardry/contract/books';
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, EmptyState, Icon, RecordList, StatusPill, Touchable } from '@/components';
+import { radius, size, space } from '@/constants/theme';
+import { useFormat, useOrg } from '@/hooks';
+import { ledgerAddress, typeLedgerAddress } from './addresses';
+import type { ChartRow } from './chart-rows';
+import { FigureLink } from './FigureLink';
+import { indentFor } from './FigureTable';
+import { useSay } from './useSay';
+
+interface AccountTreeProps {
+  rows: readonly ChartRow[];
+  /** The days that the balances cover. */
+  period: DayRange | null;
+  onToggle: (id: string) => void;
+}
+
+function Branch({
+  row,
+  label,
+  onToggle,
+}: {
+  row: ChartRow;
+  label: string;
+  onToggle: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { open, depth, account } = row;
+  const words = (
+    <>
+      <AppText variant={open === undefined ? 'body' : 'strong'} style={styles.label}>
+        {label}
+      </AppText>
+      {account?.archived && <StatusPill tone="neutral" label={t('archived')} />}
+    </>
+  );
+  if (open === undefined)
+    return <View style={[styles.branch, styles.leaf, indentFor(depth)]}>{words}</View>;
+  return (
+    <Touchable
+      aria-expanded={open}
+      onPress={onToggle}
+      style={[styles.branch, styles.fold, indentFor(depth)]}
+    >
+      <Icon name={open ? 'chevron-down' : 'chevron-forward'} size={size.smallIcon} />
+      {words}
+    </Touchable>
+  );
+}
+
+/** An account opens its ledger. On a parent the name folds, and the balance opens the ledger. */
+export function AccountTree({ rows, period, onToggle }: AccountTreeProps): ReactNode {
+  const { t } = useTranslation(['books', 'common']);
+  const say = useSay();
+  const format = useFormat();
+  const { currency } = useOrg();
+  const labelOf = ({ account, type }: ChartRow): string =>
+    account ? accountLabel(account) : say(`books.section.${type}`);
+  const addressOf = ({ account, type }: ChartRow): Href =>
+    account ? ledgerAddress(account.id, period ?? {}) : typeLedgerAddress(type, period ?? {});
+
+  return (
+    <RecordList
+      items={rows}
+      columns={[
+        {
+          title: t('account'),
+          slot: 'title',
+          share: 3,
+          cell: (row) => (
+            <Branch row={row} label={labelOf(row)} onToggle={() => onToggle(row.id)} />
+          ),
+        },
+        {
+          title: t('balanceIn', { currency }),
+          slot: 'value',
+          cell: (row) =>
+            row.open === undefined ? (
+              <AppText figure>{format.amount(row.balance)}</AppText>
+            ) : (
+              <FigureLink
+                strong
+                amount={row.balance}
+                href={addressOf(row)}
+                name={t('ledger.of', { name: labelOf(row) })}
+              />
+            ),
+        },
+      ]}
+      href={(row) => row.open === undefined && addressOf(row)}
+      isStrong={({ account }) => !account}
+      tail={
+        rows.length === 0 && (
+          <EmptyState
+            icon="search-outline"
+            title={t('common:noMatches.title')}
+            message={t('common:noMatches.message')}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  branch: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: space.sm },
+  leaf: { marginStart: size.smallIcon + space.sm },
+  fold: { minHeight: size.target, marginVertical: -space.sm, borderRadius: radius.bar },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,107 @@
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  GridLine,
+  NumberField,
+  PickerField,
+  TextButton,
+  TextField,
+  type ApiForm,
+  type CellLabels,
+  type GridColumn,
+} from '@/components';
+import { useDepartmentSource } from '@/features/institution/useDepartmentSource';
+import { useIsDesk } from '@/hooks';
+import type { EntryValues, LineValues } from './entry-values';
+import { useAccountSource } from './useAccountSource';
+
+export type LinesForm = Pick<
+  ApiForm<EntryValues>,
+  'control' | 'shownFields' | 'getValues' | 'setValue' | 'setFocus'
+>;
+
+interface EntryLineFieldsProps {
+  form: LinesForm;
+  columns: readonly GridColumn[];
+  index: number;
+  initial: LineValues;
+  /** The accounts whose budget is divided among departments. */
+  dividedAccountIds?: readonly string[];
+  onEnter: () => void;
+  onRemove?: () => void;
+}
+
+export function EntryLineFields(props: EntryLineFieldsProps): ReactNode {
+  const { form, columns, index, initial, dividedAccountIds = [], onEnter, onRemove } = props;
+  const { t } = useTranslation('books');
+  const isDesk = useIsDesk();
+  const accounts = useAccountSource();
+  const departments = useDepartmentSource();
+  const [expanded, setExpanded] = useState(Boolean(initial.departmentId) || initial.memo !== '');
+  const [accountId, departmentId] = useWatch({
+    control: form.control,
+    name: [`lines.${index}.accountId`, `lines.${index}.departmentId`],
+  });
+  const isDivided = accountId !== null && dividedAccountIds.includes(accountId);
+  const showsAll = isDesk || expanded || isDivided;
+  const enterKey = isDesk ? { blurOnSubmit: false, onSubmitEditing: onEnter } : {};
+
+  const amount = (
+    labels: CellLabels,
+    side: 'debit' | 'credit',
+    otherSide: typeof side,
+  ): ReactNode => (
+    <NumberField
+      {...labels}
+      {...enterKey}
+      form={form}
+      name={`lines.${index}.${side}`}
+      onTyped={(typed) => {
+        const other = `lines.${index}.${otherSide}` as const;
+        if (Number(typed) > 0 && form.getValues(other)) form.setValue(other, null);
+      }}
+    />
+  );
+  const department = (labels: CellLabels): ReactNode => (
+    <PickerField
+      {...labels}
+      form={form}
+      name={`lines.${index}.departmentId`}
+      source={departments}
+      initialLabel={initial.departmentText}
+      clearable
+    />
+  );
+  const memo = (labels: CellLabels): ReactNode => (
+    <TextField {...labels} {...enterKey} form={form} name={`lines.${index}.memo`} />
+  );
+
+  return (
+    <GridLine
+      {...{ columns, index, onRemove }}
+      cells={[
+        (labels) => (
+          <PickerField
+            {...labels}
+            form={form}
+            name={`lines.${index}.accountId`}
+            source={accounts}
+            initialLabel={initial.accountText}
+          />
+        ),
+        (labels) => amount(labels, 'debit', 'credit'),
+        (labels) => amount(labels, 'credit', 'debit'),
+        showsAll ? department : null,
+        showsAll ? memo : null,
+      ]}
+      note={
+        showsAll ? (
+          isDivided && !departmentId && t('line.needsDepartment')
+        ) : (
+          <TextButton icon="add" label={t('line.more')} onPress={() => setExpanded(true)} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, TextOrNode, Touchable } from '@/components';
+import { radius, size, space } from '@/constants/theme';
+import { useFormat } from '@/hooks';
+
+export interface Figure {
+  amount: string;
+  /** The lines behind it. */
+  href: Href;
+}
+
+interface FigureLinkProps extends Figure {
+  /** What the figure is, for screen readers. */
+  name: string;
+  /** Shown before a lesser figure, which is set smaller. */
+  caption?: string;
+  strong?: boolean;
+}
+
+export function FigureLink({ amount, href, name, caption, strong }: FigureLinkProps): ReactNode {
+  const text = useFormat().amount(amount);
+  return (
+    <Touchable
+      aria-label={`${name}: ${text}`}
+      onPress={() => router.push(href)}
+      style={[styles.target, caption === undefined && styles.withinLine]}
+    >
+      <TextOrNode variant="caption" ink="quiet" style={styles.text}>
+        {caption}
+      </TextOrNode>
+      <AppText
+        figure
+        ink="link"
+        variant={caption ? 'caption' : strong ? 'strong' : 'body'}
+        style={styles.text}
+      >
+        {text}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.xs,
+    minHeight: size.target,
+    minWidth: size.target,
+    maxWidth: '100%',
+    borderRadius: radius.bar,
+  },
+  // The target reaches into the row's padding, and makes the row no taller.
+  withinLine: { marginVertical: -space.md },
+  text: { flexShrink: 1 },
+});

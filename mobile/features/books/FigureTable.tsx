@@ -1,0 +1,94 @@
+import { decimal } from '@stewardry/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, RecordTable, type Column } from '@/components';
+import { size, space } from '@/constants/theme';
+import { useIsDesk, useWidth } from '@/hooks';
+import { FigureLink, type Figure } from './FigureLink';
+
+const LABEL_SHARE = 2;
+const MOST_INDENTS = 5;
+
+export interface FigureRow {
+  label: string;
+  depth?: number;
+  kind?: 'parent' | 'total';
+  /** One for each title. */
+  figures: readonly (Figure | null)[];
+}
+
+interface FigureTableProps {
+  heading: string;
+  titles: readonly string[];
+  /** The figure that stays beside the label where the columns don't fit. */
+  main?: number;
+  rows: readonly FigureRow[];
+}
+
+export function indentFor(depth = 0): { paddingStart: number } {
+  return { paddingStart: Math.min(depth, MOST_INDENTS) * space.lg };
+}
+
+/** Rows of figures, each of which opens the lines behind it. */
+export function FigureTable({ heading, titles, main = 0, rows }: FigureTableProps): ReactNode {
+  const [width, measure] = useWidth(useIsDesk() ? size.page : 0);
+  const columnsFit = width >= Math.max(size.table, (titles.length + LABEL_SHARE) * size.textArea);
+
+  const link = (row: FigureRow, index: number, caption?: string): ReactNode => {
+    const figure = row.figures[index];
+    if (!figure || (index !== main && decimal(figure.amount).eq(0))) return null;
+    const name = `${row.label}, ${titles[index]}`;
+    return (
+      <FigureLink key={index} {...figure} {...{ name, caption }} strong={row.kind !== undefined} />
+    );
+  };
+  const figureColumn = (index: number): Column<FigureRow> => ({
+    title: titles[index] ?? '',
+    slot: 'value',
+    cell: (row) => link(row, index),
+  });
+  const label: Column<FigureRow> = {
+    title: heading,
+    slot: 'title',
+    share: LABEL_SHARE,
+    cell: (row) => (
+      <View style={indentFor(row.depth)}>
+        <AppText variant={row.kind ? 'strong' : 'body'}>{row.label}</AppText>
+      </View>
+    ),
+  };
+  const lesserFigures: Column<FigureRow> = {
+    title: '',
+    slot: 'below',
+    share: LABEL_SHARE * 2,
+    cell(row) {
+      const links = titles.map((title, index) => index !== main && link(row, index, title));
+      return (
+        links.some(Boolean) && <View style={[styles.lesser, indentFor(row.depth)]}>{links}</View>
+      );
+    },
+  };
+  const figures = columnsFit
+    ? titles.map((_title, index) => figureColumn(index))
+    : [figureColumn(main), lesserFigures];
+
+  return (
+    <View onLayout={measure}>
+      <RecordTable
+        items={rows}
+        columns={[label, ...figures]}
+        isStrong={({ kind }) => kind === 'total'}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lesser: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.lg,
+    marginBottom: -space.md,
+    marginTop: -space.sm,
+  },
+});

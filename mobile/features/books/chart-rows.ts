@@ -1,0 +1,58 @@
+import { sum, toLatinDigits } from '@stewardry/contract';
+import {
+  ACCOUNT_TYPES,
+  accountLabel,
+  inTreeOrder,
+  lineageIn,
+  type Account,
+  type AccountType,
+} from '@stewardry/contract/books';
+
+/** An account in the tree, or without one the heading of a type. */
+export interface ChartRow {
+  id: string;
+  type: AccountType;
+  account?: Account;
+  depth: number;
+  balance: string;
+  /** Undefined where there is nothing under it. */
+  open?: boolean;
+}
+
+interface ChartView {
+  search: string;
+  withArchived: boolean;
+  foldedIds: readonly string[];
+}
+
+/** A search shows its matches under their parents, folded or not. */
+export function chartRows(
+  accounts: readonly Account[],
+  { search, withArchived, foldedIds }: ChartView,
+): ChartRow[] {
+  const plain = (text: string): string => toLatinDigits(text).toLowerCase();
+  const words = plain(search).split(/\s+/).filter(Boolean);
+  const lineageOf = lineageIn(accounts);
+  const wanted = new Set(
+    accounts
+      .filter((account) => withArchived || !account.archived)
+      .filter((account) => words.every((word) => plain(accountLabel(account)).includes(word)))
+      .flatMap(({ id }) => lineageOf(id)),
+  );
+  const folded = new Set(words.length > 0 ? [] : foldedIds);
+  const isOpen = (id: string): boolean => !folded.has(id);
+
+  return ACCOUNT_TYPES.flatMap((type): ChartRow[] => {
+    const tree = inTreeOrder(accounts.filter((account) => account.type === type));
+    const shown = tree.filter(({ id }) => wanted.has(id));
+    if (shown.length === 0) return [];
+    const total = sum(tree.filter(({ depth }) => depth === 0).map(({ balance }) => balance));
+    const rows = shown
+      .filter(({ id }) => [type, ...lineageOf(id).slice(1)].every(isOpen))
+      .map((account) => {
+        const { id, depth, balance, hasChildren } = account;
+        return { id, type, account, depth, balance, open: hasChildren ? isOpen(id) : undefined };
+      });
+    return [{ id: type, type, depth: 0, balance: total.toFixed(), open: isOpen(type) }, ...rows];
+  });
+}
