@@ -73,8 +73,8 @@ async function purchaseInventor({ as, departmentIds }: College, random: Random):
     const [account, department, requester, store] = TRADES[trade];
     const [supplier] = random.pick(SUPPLIERS.filter(([, sells]) => sells === trade));
     const sold = catalogue.items.filter(({ sku, service }) => sku.startsWith(trade) && !service);
-    const skipped = random.pick(sold);
-    const goods = sold.filter((item) => item !== skipped);
+    const first = random.between(0, sold.length - 2);
+    const goods = sold.slice(first, first + random.between(2, 4));
     return {
       ...{ day, purpose, requester },
       approver: department === 'Science' ? 'manager' : 'admin',

@@ -32,18 +32,18 @@ function useLineValue(priceField: PriceField): (line: DraftLine) => Decimal {
 function LineNote({ form, priceField, index }: DraftProps & { index: number }): ReactNode {
   const { t } = useTranslation('purchases');
   const format = useFormat();
-  const { inStock } = useLineText();
+  const { times, inStock } = useLineText();
   const valueOf = useLineValue(priceField);
   const line: DraftLine | undefined = useWatch({ control: form.control, name: `lines.${index}` });
   if (!line?.item) return null;
   const { unit, onHand } = line.item;
   const value = valueOf(line);
+  const priced = times(typedOrZero(line.qty), unit, typedOrZero(line[priceField]));
   return (
     <AppText variant="caption" ink="quiet">
       {dotted(
-        t('line.unit', { unit }),
+        value.gt(0) ? `${priced} = ${format.money(value)}` : t('line.unit', { unit }),
         onHand !== null && inStock(onHand),
-        value.gt(0) && format.money(value),
       )}
     </AppText>
   );

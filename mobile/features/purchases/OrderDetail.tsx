@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
 import { dotted, Facts, LeadCard, Loaded, Screen, Section } from '@/components';
+import { OrderPayments } from '@/features/payables/OrderPayments';
 import { useCan, useFormat } from '@/hooks';
 import { OrderNotices } from './OrderNotices';
 import { OrderLines, OrderStages } from './OrderProgress';
@@ -73,6 +74,7 @@ function OrderPage({ order }: { order: Order }): ReactNode {
         <OrderStages order={order} />
       </LeadCard>
       <OrderNotices order={order} />
+      <OrderPayments order={order} />
       <OrderLines order={order} />
       <PaperTrail trail={order.trail} />
       <OrderFacts order={order} />

@@ -5,10 +5,11 @@ import {
   type Order,
   type PurchaseRequest,
 } from '@stewardry/contract/purchases';
+import { warehousesApi } from '@stewardry/contract/stock';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '@/api';
+import { useApiList, useApiQuery } from '@/api';
 import {
   Banner,
   FieldRow,
@@ -37,9 +38,10 @@ interface OrderFormProps {
   /** The request that a new order starts from. */
   request?: PurchaseRequest;
   supplierId?: string;
+  warehouseId?: string;
 }
 
-function OrderForm({ order, request, supplierId }: OrderFormProps): ReactNode {
+function OrderForm({ order, request, supplierId, warehouseId }: OrderFormProps): ReactNode {
   const { t } = useTranslation(['purchases', 'common']);
   const format = useFormat();
   const supplierSource = useSupplierSource();
@@ -50,7 +52,7 @@ function OrderForm({ order, request, supplierId }: OrderFormProps): ReactNode {
   const defaults: DraftValues = {
     ...(request && { requestId: request.id }),
     supplierId: order?.supplierId ?? supplierId ?? null,
-    warehouseId: order?.warehouseId ?? null,
+    warehouseId: order?.warehouseId ?? warehouseId ?? null,
     dueDate: order?.dueDate ?? request?.neededBy ?? null,
     expenseAccountId: start?.expenseAccountId ?? null,
     departmentId: start?.departmentId ?? null,
@@ -136,14 +138,26 @@ export function NewOrderScreen(): ReactNode {
     params: { id: requestId },
     enabled: requestId !== '',
   });
-  if (requestId === '') return <OrderForm supplierId={supplierId} />;
+  const warehouses = useApiList(warehousesApi.list, { query: { limit: 2 } });
+  const frame = (waiting: ReactNode): ReactNode => (
+    <Screen title={t('order.new')}>{waiting}</Screen>
+  );
+  // An institution's only warehouse needs no choosing.
+  const formFor = (loaded?: PurchaseRequest): ReactNode => (
+    <Loaded fresh query={warehouses} frame={frame}>
+      {({ items: [first, second] }) => (
+        <OrderForm
+          request={loaded}
+          supplierId={supplierId}
+          warehouseId={second ? undefined : first?.id}
+        />
+      )}
+    </Loaded>
+  );
+  if (requestId === '') return formFor();
   return (
-    <Loaded
-      fresh
-      query={request}
-      frame={(waiting) => <Screen title={t('order.new')}>{waiting}</Screen>}
-    >
-      {(loaded) => <OrderForm request={loaded} />}
+    <Loaded fresh query={request} frame={frame}>
+      {formFor}
     </Loaded>
   );
 }

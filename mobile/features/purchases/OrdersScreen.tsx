@@ -61,21 +61,21 @@ function OrderList(): ReactNode {
         {
           title: t('order.column'),
           slot: 'title',
-          share: 1.2,
+          share: 1.25,
           cell: ({ number }) => number,
           phoneCell: ({ supplierName }) => supplierName,
         },
         {
           title: t('supplier'),
           slot: 'subtitle',
-          share: 1.8,
+          share: 2,
           cell: ({ supplierName }) => supplierName,
           phoneCell: ({ number }) => number,
         },
         {
           title: t('order.due'),
           slot: 'subtitle',
-          share: 0.95,
+          share: 1.1,
           cell: ({ dueDate }) => dueDate && format.shortDay(dueDate),
           phoneCell: (order) =>
             order.dueDate &&
@@ -85,8 +85,8 @@ function OrderList(): ReactNode {
         {
           title: t('common:status'),
           slot: 'badge',
-          share: 1.4,
-          cell: (order) => <OrderPill order={order} />,
+          share: 1.3,
+          cell: (order) => <OrderPill plain order={order} />,
         },
         filter === 'unpaid'
           ? {

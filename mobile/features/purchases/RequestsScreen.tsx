@@ -47,11 +47,12 @@ function RequestList(): ReactNode {
       filters={filters}
       filtered={status !== undefined || mine}
       columns={[
-        { title: t('request.column'), slot: 'subtitle', share: 1.15, cell: ({ number }) => number },
-        { title: t('request.purpose'), slot: 'title', share: 1.6, cell: requestTitle },
+        { title: t('request.column'), slot: 'subtitle', share: 1.25, cell: ({ number }) => number },
+        { title: t('request.purpose'), slot: 'title', share: 1.9, cell: requestTitle },
         seesOthers && {
           title: t('request.requester'),
           slot: 'subtitle',
+          share: 1.35,
           cell: ({ requesterName }) => requesterName,
         },
         !seesOthers && {
@@ -62,12 +63,13 @@ function RequestList(): ReactNode {
         {
           title: t('common:status'),
           slot: 'badge',
-          share: 1.3,
-          cell: (request) => <RequestPill request={request} />,
+          share: 1.25,
+          cell: (request) => <RequestPill plain request={request} />,
         },
         {
           title: t('request.estimateIn', { currency }),
           slot: 'value',
+          share: 1.1,
           cell: ({ estTotal }) => format.amount(estTotal),
           phoneCell: ({ estTotal }) => format.money(estTotal),
         },

@@ -47,7 +47,6 @@ function Unposted({ to, rows, total }: UnpostedReceipts): ReactNode {
           },
           {
             title: t('expenseAccount'),
-            slot: 'subtitle',
             share: 1.4,
             cell: ({ expenseAccountName }) => expenseAccountName,
           },

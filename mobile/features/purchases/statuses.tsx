@@ -38,22 +38,30 @@ const BY_ORDER: Record<OrderStatus, Standing> = {
   cancelled: 'closed_short',
 };
 
-export function StandingPill({ standing }: { standing: Standing }): ReactNode {
+interface PillProps {
+  /** Without its icon, for a list. */
+  plain?: boolean;
+}
+
+export function StandingPill({ standing, plain }: PillProps & { standing: Standing }): ReactNode {
   const { t } = useTranslation('purchases');
-  return <StatusPill label={t(`status.${standing}`)} {...LOOKS[standing]} />;
+  const { tone, icon }: StatusLook = LOOKS[standing];
+  return <StatusPill label={t(`status.${standing}`)} tone={tone} icon={plain ? undefined : icon} />;
 }
 
 export function RequestPill({
   request,
-}: {
-  request: RequestSummary & { mayDecide?: boolean };
-}): ReactNode {
+  plain,
+}: PillProps & { request: RequestSummary & { mayDecide?: boolean } }): ReactNode {
   const { status, orderStatus, mayDecide } = request;
-  if (status === 'submitted' && mayDecide) return <StandingPill standing="waiting_for_you" />;
-  return <StandingPill standing={orderStatus ? BY_ORDER[orderStatus] : status} />;
+  const own = status === 'submitted' && mayDecide ? 'waiting_for_you' : status;
+  return <StandingPill plain={plain} standing={orderStatus ? BY_ORDER[orderStatus] : own} />;
 }
 
-export function OrderPill({ order }: { order: OrderSummary & { mayDecide?: boolean } }): ReactNode {
-  if (order.mayDecide) return <StandingPill standing="waiting_for_you" />;
-  return <StandingPill standing={order.overdue ? 'overdue' : orderStage(order)} />;
+export function OrderPill({
+  order,
+  plain,
+}: PillProps & { order: OrderSummary & { mayDecide?: boolean } }): ReactNode {
+  const stage = order.mayDecide ? 'waiting_for_you' : orderStage(order);
+  return <StandingPill plain={plain} standing={order.overdue ? 'overdue' : stage} />;
 }

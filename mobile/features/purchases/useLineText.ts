@@ -1,10 +1,10 @@
-import { decimal } from '@stewardry/contract';
+import { decimal, type DecimalLike } from '@stewardry/contract';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks';
 
 interface LineText {
   /** `40 box × 12.60` */
-  times: (qty: string, unit: string, price: string) => string;
+  times: (qty: DecimalLike, unit: string, price: DecimalLike) => string;
   inStock: (onHand: string) => string;
 }
 

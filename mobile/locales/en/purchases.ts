@@ -16,7 +16,7 @@ export const purchases = {
 
   'status.draft': 'Draft',
   'status.submitted': 'Submitted',
-  'status.awaiting_approval': 'Awaiting approval',
+  'status.awaiting_approval': 'For approval',
   'status.waiting_for_you': 'Waiting for you',
   'status.approved': 'Approved',
   'status.rejected': 'Rejected',
@@ -59,7 +59,7 @@ export const purchases = {
   'request.neededOn': 'needed by {{day}}',
   'request.estimate': 'Estimate',
   'request.estimateIn': 'Estimate ({{currency}})',
-  'request.accountHint': "Leave it blank if you aren't sure. The approver can choose one.",
+  'request.accountHint': "If you aren't sure, the approver can choose it.",
   'request.chooseAccount': 'Choose an account',
   'request.submit': 'Submit',
   'request.withdraw': 'Withdraw',

@@ -1,4 +1,5 @@
 import { decimal, type Day } from '@stewardry/contract';
+import { sql, type RawBuilder } from 'kysely';
 import { Refusal, type Hooks, type OrgContext, type Tables } from '#platform';
 import { lockOrder, saveOrder } from './documents';
 import { laterOf, totalsAfter } from './posting';
@@ -10,6 +11,12 @@ interface GoodsEntry {
   total: string;
 }
 
+function postingOrder(entryId: string | RawBuilder<unknown>): RawBuilder<string> {
+  return sql`(
+    select posting_order from journal_lines
+    where org_id = current_org() and entry_id = ${entryId} and line_no = 1)`;
+}
+
 /** Refuses to reverse an entry while a later one of its order, of these kinds, stands. */
 export async function refuseIfRestedOn(
   { db, org }: OrgContext,
@@ -17,12 +24,12 @@ export async function refuseIfRestedOn(
   kinds: readonly Tables.EntrySourceKind[],
 ): Promise<void> {
   const resting = await db
-    .selectFrom('journalEntries')
+    .selectFrom('journalEntries as e')
     .select(['id', 'number'])
     .where((eb) => eb.and({ orgId: org.id, sourceId: entry.orderId, status: 'posted' }))
     .where('sourceKind', 'in', kinds)
-    .where('id', '>', entry.id)
-    .orderBy('id', 'desc')
+    .where(postingOrder(sql.ref('e.id')), '>', postingOrder(entry.id))
+    .orderBy(postingOrder(sql.ref('e.id')), 'desc')
     .execute();
   if (resting.length === 0) return;
   throw new Refusal(409, 'purchases.restedOn', {

@@ -16,31 +16,33 @@ export async function receiveOrder(
   input: ReceiptInput,
 ): Promise<Order> {
   const date = input.date ?? ctx.today;
-  const order = await lockOrderFor(ctx, id, 'receive');
-  const [orderLines] = await Promise.all([
+  // Statements run in the order given, so the lines are read under the lock.
+  const [order, orderLines] = await Promise.all([
+    lockOrderFor(ctx, id, 'receive'),
     readOrderLines(ctx, id),
-    requireConsignmentDay(ctx, date),
   ]);
-  const lines = matchLines(ctx, 'receipt', orderLines, input.lines);
   const { warehouseId, firstReceivedOn } = order;
-
+  const lines = matchLines(ctx, 'receipt', orderLines, input.lines);
   const paidFor = lines.map(({ line }) => line).filter(({ unitPrice }) => decimal(unitPrice).gt(0));
-  await notePurchasePrices(ctx, paidFor);
-  await recordConsignment(ctx, order, { ...input, kind: 'receipt', date, warehouseId, lines });
-
   const complete = takesAll('receipt', orderLines, lines);
-  // No earlier than this delivery's day, which is open, so it is open too.
+  // No earlier than this delivery's day, which must be open, so it is open too.
   const lastReceivedOn = laterOf(date, order.lastReceivedOn);
-  const posted = complete && (await postOrder(ctx, order, order.total, lastReceivedOn));
-  await Promise.all([
+
+  await Promise.all([requireConsignmentDay(ctx, date), notePurchasePrices(ctx, paidFor)]);
+  const [, posted] = await Promise.all([
+    recordConsignment(ctx, order, { ...input, kind: 'receipt', date, warehouseId, lines }),
+    complete && postOrder(ctx, order, order.total, lastReceivedOn),
+    recordOrderEvent(ctx, order, complete ? 'received' : 'partly_received'),
+    tellRequester(ctx, order, `purchases.notice.${complete ? 'arrived' : 'partlyArrived'}`),
+  ]);
+  const [, received] = await Promise.all([
     saveOrder(ctx, id, {
       status: complete ? 'received' : 'partially_received',
       firstReceivedOn: firstReceivedOn && firstReceivedOn < date ? firstReceivedOn : date,
       lastReceivedOn,
       ...posted,
     }),
-    recordOrderEvent(ctx, order, complete ? 'received' : 'partly_received'),
-    tellRequester(ctx, order, `purchases.notice.${complete ? 'arrived' : 'partlyArrived'}`),
+    getOrder(ctx, id),
   ]);
-  return getOrder(ctx, id);
+  return received;
 }
