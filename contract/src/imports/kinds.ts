@@ -40,7 +40,7 @@ const KINDS = {
   },
   items: {
     permission: 'items.write',
-    fields: ['sku', 'name', 'unit', 'barcode', 'reorderLevel', 'service'],
+    fields: ['sku', 'name', 'unit', 'barcode', 'reorderLevel', 'lastPrice', 'service'],
     required: ['sku', 'name', 'unit'],
   },
   stock: {
@@ -76,7 +76,7 @@ export type ImportField<Kind extends ImportKind = ImportKind> =
 interface ImportShape {
   permission: Permission;
   fields: readonly ImportField[];
-  /** What a new record needs. Without the first, no row can be read at all. */
+  /** What a new record needs, beginning with what identifies it. */
   required: readonly [ImportField, ...ImportField[]];
 }
 

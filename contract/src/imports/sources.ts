@@ -8,9 +8,20 @@ import {
   trialBalanceReport,
 } from '../books';
 import type { Endpoint } from '../core';
-import { departmentsApi, membersApi } from '../institution';
+import { activityApi, departmentsApi, membersApi } from '../institution';
+import { agedPayablesReport, payablesApi, supplierStatementReport } from '../payables';
 import { attendanceApi, attendanceReport, employeesApi, leaveApi } from '../people';
 import { kpisApi, scoresApi } from '../performance';
+import { ordersApi, requestsApi, unpostedReceiptsReport } from '../purchases';
+import {
+  countsApi,
+  itemsApi,
+  movementsApi,
+  stockReportsApi,
+  stockUseReport,
+  stockValueReport,
+  warehousesApi,
+} from '../stock';
 import { suppliersApi } from '../suppliers';
 import { ticketsApi } from '../tickets';
 import type { ImportKind } from './kinds';
@@ -19,7 +30,19 @@ export const EXPORTED_LISTS = {
   accounts: accountsApi.chart,
   journal: journalApi.list,
   ledger: ledgerApi.list,
+  items: itemsApi.list,
+  stock: warehousesApi.list,
+  warehouses: warehousesApi.list,
+  holdings: warehousesApi.holdings,
+  movements: movementsApi.list,
+  counts: countsApi.list,
+  countLines: countsApi.lines,
+  usedItems: stockReportsApi.usedItems,
+  requests: requestsApi.list,
+  orders: ordersApi.list,
   suppliers: suppliersApi.list,
+  bills: payablesApi.bills,
+  prices: payablesApi.prices,
   employees: employeesApi.list,
   leave: leaveApi.list,
   attendance: attendanceApi.list,
@@ -31,6 +54,7 @@ export const EXPORTED_LISTS = {
   tickets: ticketsApi.list,
   members: membersApi.list,
   departments: departmentsApi.list,
+  activity: activityApi.list,
 };
 export type ListName = keyof typeof EXPORTED_LISTS;
 
@@ -39,6 +63,11 @@ export const EXPORTED_REPORTS = {
   trialBalance: trialBalanceReport,
   incomeStatement: incomeStatementReport,
   balanceSheet: balanceSheetReport,
+  stockValue: stockValueReport,
+  stockUse: stockUseReport,
+  unpostedReceipts: unpostedReceiptsReport,
+  agedPayables: agedPayablesReport,
+  supplierStatement: supplierStatementReport,
   attendanceByDepartment: attendanceReport,
 };
 export type ReportName = keyof typeof EXPORTED_REPORTS;
@@ -47,6 +76,9 @@ export type ReportName = keyof typeof EXPORTED_REPORTS;
 export const IMPORTS_OFFERED = new Map<Endpoint, ImportKind[]>([
   [accountsApi.chart, ['accounts']],
   [journalApi.list, ['journal']],
+  [itemsApi.list, ['items', 'stock']],
+  [warehousesApi.list, ['stock']],
+  [movementsApi.list, ['stock']],
   [suppliersApi.list, ['suppliers']],
   [employeesApi.list, ['employees']],
 ]);

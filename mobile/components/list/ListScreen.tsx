@@ -1,4 +1,5 @@
 import type { Endpoint, QueryOf, ReplyOf } from '@stewardry/contract';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure, isRefusal, useApiList, type ItemOf, type Read } from '@/api';
@@ -31,6 +32,14 @@ interface ListScreenProps<E extends Endpoint>
   empty: Omit<EmptyStateProps, 'action'>;
 }
 
+/** The search text, which a link may set with `?q=`. */
+function useSearchText(searchable: boolean): [string, (text: string) => void] {
+  const { q: linked = '' } = useLocalSearchParams<{ q?: string }>();
+  const [edit, setEdit] = useState({ linked, text: linked });
+  if (edit.linked !== linked) setEdit({ linked, text: linked });
+  return [searchable ? edit.text : '', (text) => setEdit({ linked, text })];
+}
+
 /** A whole list: search, filters, endless paging, and its loading, empty, failed and offline states. */
 export function ListScreen<E extends Endpoint>(props: ListScreenProps<E>): ReactNode {
   const {
@@ -48,7 +57,7 @@ export function ListScreen<E extends Endpoint>(props: ListScreenProps<E>): React
   const { columns, href, onPress, swipeActions, isStrong, create, accessory, ...screen } = rest;
   const { t } = useTranslation();
   const online = useOnline();
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useSearchText(searchHint !== undefined);
   const q = useDebounced(typed.trim());
   const searched = { ...(query as object | undefined), q: q || undefined } as QueryOf<E>;
   const list = useApiList(endpoint, { params, query: searched });

@@ -61,7 +61,7 @@ export function ProblemsStep({
             onPress={() => flow.goToStep('columns')}
           />
           {!onlyAsks && (
-            <Button grow writes label={t('problems.chooseAgain')} onPress={flow.pick} />
+            <Button grow writes label={t('problems.chooseAgain')} onPress={flow.pickCorrected} />
           )}
         </>
       }

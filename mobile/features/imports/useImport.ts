@@ -2,7 +2,6 @@ import { translate, type QueryOf } from '@stewardry/contract';
 import {
   importRefusal,
   importsApi,
-  isFillable,
   MAX_IMPORT_BYTES,
   MAX_IMPORT_MEGABYTES,
   MEDIA_TYPES,
@@ -45,6 +44,8 @@ export interface ImportFlow {
   outcome: ImportResult | ImportRefusal | null;
   work: { saving: boolean; uploaded: number } | null;
   pick: () => Promise<void>;
+  /** For the same file once it is mended: the answers given so far still hold. */
+  pickCorrected: () => Promise<void>;
   /** Notes answers for the next check. */
   answer: (answers: Answers) => void;
   /** Shows a step, after having the file read again if there are new answers. */
@@ -117,7 +118,7 @@ export function useImport(kind: ImportKind): ImportFlow {
     trial.run(upload(sent, { ...queryOf(given), dryRun: true }));
   };
 
-  async function pick(): Promise<void> {
+  async function pick(kept: Answers): Promise<void> {
     const picked = await pickFile(PICKED_TYPES);
     if (!picked) return;
     setFile(picked);
@@ -128,8 +129,7 @@ export function useImport(kind: ImportKind): ImportFlow {
     }
     setOutcome(null);
     goToStep('columns');
-    // Columns may have moved in a corrected file, so only the typed values are kept.
-    check(picked, Object.fromEntries(Object.entries(answers).filter(([name]) => isFillable(name))));
+    check(picked, kept);
   }
 
   // A preview is shown only of the very file and answers that would be saved.
@@ -141,7 +141,8 @@ export function useImport(kind: ImportKind): ImportFlow {
     answers,
     outcome,
     work: trial.pending || saving.pending ? { saving: saving.pending, uploaded } : null,
-    pick,
+    pick: () => pick({}),
+    pickCorrected: () => pick(answers),
     goToStep,
     answer: (given) => replaceAnswers({ ...answers, ...given }),
     recheck(then, given) {

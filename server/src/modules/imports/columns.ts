@@ -23,7 +23,17 @@ const COLUMNS_OF_KIND = {
     'period',
     'lowStock',
   ],
-  day: ['date', 'hireDate', 'statusDate', 'from', 'to', 'dueDate', 'neededBy', 'periodStart'],
+  day: [
+    'date',
+    'hireDate',
+    'statusDate',
+    'from',
+    'to',
+    'dueDate',
+    'neededBy',
+    'periodStart',
+    'sentOn',
+  ],
   instant: ['time'],
   money: [
     'debit',
@@ -36,8 +46,11 @@ const COLUMNS_OF_KIND = {
     'actual',
     'committed',
     'available',
+    'worth',
+    'owed',
+    'postedAmount',
   ],
-  price: ['lastPrice'],
+  price: ['lastPrice', 'lowestPrice', 'highestPrice'],
   quantity: [
     'qty',
     'reorderLevel',
@@ -54,6 +67,11 @@ const COLUMNS_OF_KIND = {
     'usedPercent',
     'hours',
     'itemCount',
+    'moved',
+    'differences',
+    'difference',
+    'bookQty',
+    'countedQty',
   ],
 } as const satisfies Record<string, readonly ColumnName[]>;
 

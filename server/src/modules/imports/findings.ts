@@ -45,6 +45,7 @@ export class Findings {
     private readonly say: Say,
     /** Each field's column as the file calls it, and null where the file has none. */
     private readonly columnTitles: ReadonlyMap<ImportField, string | null>,
+    private readonly headerRow = 1,
   ) {}
 
   get problems(): ImportRemark[] {
@@ -74,13 +75,10 @@ export class Findings {
   /** A value is needed here. Where the whole column is absent, that is said once. */
   missing({ row, field }: Place & { field: ImportField }): void {
     this.faultyRows.add(row);
-    if (this.columnTitles.get(field)) this.problem({ row, field }, 'imports.blankCell');
-    else
-      this.problem(
-        { field },
-        isFillable(field) ? 'imports.missingFillable' : 'imports.missingColumn',
-        { name: `imports.column.${field}` },
-      );
+    if (this.columnTitles.get(field)) return this.problem({ row, field }, 'imports.blankCell');
+    if (this.faultyPlaces.has(`${row}:${field}`)) return;
+    const key = isFillable(field) ? 'imports.missingFillable' : 'imports.missingColumn';
+    this.problem({ row: this.headerRow, field }, key, { name: `imports.column.${field}` });
   }
 
   /** A problem that a module's own schema or command found, on a field as the API names it. */

@@ -35,7 +35,7 @@ export async function importFile(
 ): Promise<ImportResult> {
   const say = sayFor(ctx);
   const table = findTable(file, kind, options);
-  const findings = new Findings(say, columnTitles(table, kind));
+  const findings = new Findings(say, columnTitles(table, kind), table.headerRow || 1);
   const advance = (rowCount: number): void => void (progress.done += rowCount);
   const run: ImportRun = { ctx, kind, options, say, findings, advance };
   checkTable(run, table);

@@ -17,11 +17,13 @@ import { PEOPLE_LISTS } from './exporting/people-lists';
 import { PURCHASES_LISTS } from './exporting/purchases-lists';
 import { REPORT_EXPORTERS } from './exporting/reports';
 import { sendFile, sendTable } from './exporting/send-file';
+import { STOCK_LISTS } from './exporting/stock-lists';
 import { readProgress } from './progress';
 import { receiveImport } from './receive-import';
 
 const EXPORTERS: Record<ListName | ReportName, Exporter<never>> = {
   ...BOOKS_LISTS,
+  ...STOCK_LISTS,
   ...PURCHASES_LISTS,
   ...PEOPLE_LISTS,
   ...INSTITUTION_LISTS,

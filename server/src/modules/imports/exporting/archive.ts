@@ -1,4 +1,5 @@
 import { Zip, ZipDeflate } from 'fflate';
+import { listItems } from '#modules/stock';
 import { listSuppliers } from '#modules/suppliers';
 import type { OrgContext } from '#platform';
 import { archivedToo } from '../every-page';
@@ -8,6 +9,7 @@ import type { ExportTable } from './export-table';
 import { listTable } from './list-table';
 import { PEOPLE_LISTS } from './people-lists';
 import { SUPPLIER_COLUMNS } from './purchases-lists';
+import { ITEM_COLUMNS, STOCK_LISTS } from './stock-lists';
 import { storedTables } from './stored-tables';
 
 const UNFILTERED = { params: {}, query: {}, body: undefined };
@@ -16,6 +18,12 @@ async function importableTables(ctx: OrgContext): Promise<Record<string, ExportT
   return {
     accounts: await BOOKS_LISTS.accounts(ctx, UNFILTERED),
     journal: BOOKS_LISTS.journal(ctx, UNFILTERED),
+    items: listTable(
+      ctx,
+      ITEM_COLUMNS,
+      archivedToo((query) => listItems(ctx, query)),
+    ),
+    stock: STOCK_LISTS.stock(ctx, UNFILTERED),
     suppliers: listTable(
       ctx,
       SUPPLIER_COLUMNS,

@@ -23,3 +23,12 @@ export function paged<Query, Item>(
       everyPage((paging) => list(ctx, { ...query, ...paging })),
     );
 }
+
+/** For a list that belongs to the record in the path. */
+export function pagedWithin<Query, Item>(
+  list: (ctx: OrgContext, id: string, query: Query) => Promise<Page<Item>>,
+  columns: ListColumns<NoInfer<Item>>,
+): (ctx: OrgContext, input: { params: { id: string }; query: Query }) => ExportTable {
+  return (ctx, input) =>
+    paged<Query, Item>((_ctx, query) => list(ctx, input.params.id, query), columns)(ctx, input);
+}

@@ -1,4 +1,4 @@
-import { listDepartments, listMembers } from '#modules/institution';
+import { listActivity, listDepartments, listMembers } from '#modules/institution';
 import { listTickets } from '#modules/tickets';
 import { sayFor } from '../run';
 import { paged, type ListExporters } from './exporter';
@@ -13,6 +13,13 @@ export const INSTITUTION_LISTS = {
       status: 'status',
     })(ctx, { query }),
   departments: paged(listDepartments, { name: 'name', manager: 'managerName' }),
+  activity: paged(listActivity, {
+    time: 'at',
+    by: 'memberName',
+    description: 'text',
+    before: ({ before }) => (before ? JSON.stringify(before) : null),
+    after: ({ after }) => (after ? JSON.stringify(after) : null),
+  }),
   tickets: paged(listTickets, {
     number: 'number',
     time: 'createdAt',

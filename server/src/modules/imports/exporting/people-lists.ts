@@ -6,9 +6,7 @@ import {
   listLeave,
 } from '#modules/people';
 import { getTeamScores, listKpis, listScores } from '#modules/performance';
-import { everyPage } from '../every-page';
-import { paged, type ListExporters } from './exporter';
-import { listTable } from './list-table';
+import { paged, pagedWithin, type ListExporters } from './exporter';
 
 const PERSON = {
   number: 'employeeNumber',
@@ -73,10 +71,9 @@ export const PEOPLE_LISTS = {
     ...SCORE,
     by: 'scoredByName',
   }),
-  teamScores: (ctx, { params, query }) =>
-    listTable(
-      ctx,
-      { employee: 'employeeName', jobTitle: 'jobTitle', ...SCORE },
-      everyPage((paging) => getTeamScores(ctx, params.id, { ...query, ...paging })),
-    ),
+  teamScores: pagedWithin(getTeamScores, {
+    employee: 'employeeName',
+    jobTitle: 'jobTitle',
+    ...SCORE,
+  }),
 } satisfies Partial<ListExporters>;

@@ -8,7 +8,10 @@ import {
 import { EXPORTED_REPORTS as REPORTS, type ReportName } from '@stewardry/contract/imports';
 import type * as z from 'zod';
 import { balanceSheet, balanceSummary, incomeStatement, trialBalance } from '#modules/books';
+import { agedPayables, supplierStatement } from '#modules/payables';
 import { attendanceByDepartment } from '#modules/people';
+import { unpostedReceipts } from '#modules/purchases';
+import { getStockUse, getStockValue } from '#modules/stock';
 import type { OrgContext } from '#platform';
 import { sayFor } from '../run';
 import type { Exporter } from './exporter';
@@ -35,5 +38,12 @@ export const REPORT_EXPORTERS: Record<ReportName, Exporter<never>> = {
   trialBalance: tabulated(REPORTS.trialBalance, trialBalance),
   incomeStatement: tabulated(REPORTS.incomeStatement, incomeStatement),
   balanceSheet: tabulated(REPORTS.balanceSheet, balanceSheet),
+  stockValue: tabulated(REPORTS.stockValue, getStockValue),
+  stockUse: tabulated(REPORTS.stockUse, getStockUse),
+  unpostedReceipts: tabulated(REPORTS.unpostedReceipts, unpostedReceipts),
+  agedPayables: tabulated(REPORTS.agedPayables, agedPayables),
+  supplierStatement: tabulated(REPORTS.supplierStatement, (ctx, query, { id }) =>
+    supplierStatement(ctx, id, query),
+  ),
   attendanceByDepartment: tabulated(REPORTS.attendanceByDepartment, attendanceByDepartment),
 };

@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { translate, type DocumentRow, type MessageKey } from '@stewardry/contract';
 import {
   fileName,
+  MAX_WORKBOOK_ROWS,
   MEDIA_TYPES,
   type FileExtension,
   type FileFormat,
@@ -12,8 +13,6 @@ import { writeWorkbookAside } from '../worker-pool';
 import { csvChunks } from './csv';
 import type { ExportTable } from './export-table';
 
-/** A workbook is built in memory, unlike a CSV file. */
-const MAX_WORKBOOK_ROWS = 50_000;
 const STALLED_MS = 60_000;
 
 /** Resolves once the client has the whole file, or has gone. */

@@ -17,10 +17,6 @@ export async function importEmployees(run: ImportRun, given: readonly Row[]): Pr
     find: ({ number }) => stored.get(keyFor(number)),
     convert: (row) => ({ departmentId: departmentOf(row) }),
     create: (inputs) => createEmployees(ctx, inputs),
-    update: (changesById) =>
-      updateEmployees(
-        ctx,
-        [...changesById].map(([id, changes]) => ({ ...changes, id })),
-      ),
+    update: (edits) => updateEmployees(ctx, edits),
   });
 }

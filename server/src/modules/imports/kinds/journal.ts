@@ -1,6 +1,6 @@
 import { check, formatDay, formatMoney } from '@stewardry/contract';
 import { entryInput, postingProblems, totalsOf, type EntryInput } from '@stewardry/contract/books';
-import { postEntries } from '#modules/books';
+import { postEntries, saveEntry } from '#modules/books';
 import { paced } from '../pacing';
 import type { ImportRun, Row } from '../run';
 import { oneByOne, reportOn, saveInBatches, type FromRows } from '../save-in-batches';
@@ -66,4 +66,5 @@ export async function importJournal(run: ImportRun, given: readonly Row[]): Prom
     entries.filter(({ input }) => input.status === status),
   );
   await saveInBatches(run, posted, (inputs) => postEntries(ctx, inputs));
+  await saveInBatches(run, drafts, (inputs) => oneByOne(inputs, (draft) => saveEntry(ctx, draft)));
 }

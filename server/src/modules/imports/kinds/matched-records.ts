@@ -25,7 +25,7 @@ interface Plan<Input> {
 
 interface Commands<Input> {
   create: (inputs: Input[]) => Promise<unknown>;
-  update: (changesById: Map<string, Partial<Input>>) => Promise<unknown>;
+  update: (edits: (Partial<Input> & { id: string })[]) => Promise<unknown>;
 }
 
 /** Codes, SKUs, numbers and names match without regard to case. */
@@ -118,7 +118,7 @@ export async function saveMatched<Input extends object>(
 ): Promise<void> {
   const { creations, updates } = await planChanges(run, rows, matching);
   await saveInBatches(run, updates, (inputs) =>
-    update(new Map(inputs.map(({ id, changes }) => [id, changes]))),
+    update(inputs.map(({ id, changes }) => ({ ...changes, id }))),
   );
   await saveInBatches(run, creations, create);
 }

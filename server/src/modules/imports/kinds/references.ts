@@ -20,11 +20,12 @@ export function referenceTo(
   field: ImportField,
   records: ReadonlyMap<string, { id: string }>,
   unknown: MessageKey,
+  keyOf: (cell: string) => string = keyFor,
 ): Reference {
   return (row) => {
     const cell = row[field];
     if (cell === undefined) return undefined;
-    const id = records.get(keyFor(cell))?.id;
+    const id = records.get(keyOf(cell))?.id;
     if (!id) findings.problem({ row: row.row, field }, unknown, { cell: quoted(cell) });
     return id;
   };
@@ -37,6 +38,11 @@ export async function accountReference(run: ImportRun): Promise<Reference> {
     ...indexBy(accounts, ({ code }) => code),
   ]);
   return referenceTo(run, 'account', byLabelOrCode, 'imports.unknown.account');
+}
+
+/** So that "Main  store." adds no second main store. */
+function looseKey(name: string): string {
+  return keyFor(name.normalize('NFKC').replace(/\s+/g, ' ').replace(/\.$/, ''));
 }
 
 interface NamedRecords<Input> {
@@ -53,20 +59,26 @@ export async function namedReference<Input>(
   rows: readonly Row[],
   { field, permission, schema, list, create }: NamedRecords<Input>,
 ): Promise<Reference> {
-  const records = indexBy(await allOf(archivedToo(list)), ({ name }) => name);
+  const stored = await allOf(archivedToo(list));
+  const records = new Map([
+    ...indexBy(stored, ({ name }) => looseKey(name)),
+    ...indexBy(stored, ({ name }) => name),
+  ]);
+  const keyOf = (name: string): string =>
+    records.has(keyFor(name)) ? keyFor(name) : looseKey(name);
   const limit = can(run.ctx.member.role, permission) ? records.size + MAX_ADDED : 0;
   for (const { row, [field]: name } of rows) {
     if (records.size >= limit) break;
-    if (name === undefined || records.has(keyFor(name))) continue;
+    if (name === undefined || records.has(keyOf(name))) continue;
     const checked = check(schema, { name });
     if (!checked.ok) {
       run.findings.refused(row, { ...checked.problems[0], field });
       continue;
     }
-    records.set(keyFor(name), await create(checked.value));
+    records.set(looseKey(name), await create(checked.value));
     run.findings.note({ row, field }, `imports.added.${field}`, { name });
   }
-  return referenceTo(run, field, records, `imports.unknown.${field}`);
+  return referenceTo(run, field, records, `imports.unknown.${field}`, keyOf);
 }
 
 export function departmentReference(run: ImportRun, rows: readonly Row[]): Promise<Reference> {

@@ -32,6 +32,6 @@ export async function importSuppliers(run: ImportRun, given: readonly Row[]): Pr
     titleFields: ['name'],
     find,
     create: (inputs) => createSuppliers(ctx, inputs),
-    update: (changes) => updateSuppliers(ctx, changes),
+    update: (edits) => updateSuppliers(ctx, new Map(edits.map((edit) => [edit.id, edit]))),
   });
 }

@@ -1,21 +1,11 @@
 import { IMPORTS, isFillable, type ImportLayout } from '@stewardry/contract/imports';
-import { kindOfColumn } from '../columns';
 import { quoted } from '../findings';
 import { paced } from '../pacing';
 import type { ImportRun, Row } from '../run';
 import { cellReaders } from './cells';
-import { plainName, type Cell } from './header';
-import { readNumber } from './numbers';
+import type { Cell } from './header';
+import { reasonToSkip } from './non-records';
 import type { Table } from './table';
-
-const TOTAL_NAMES = 'total|totals|subtotal|grand total|sum|المجموع|الإجمالي'
-  .split('|')
-  .map(plainName);
-
-function isTotal([label = '', ...figures]: readonly Cell[]): boolean {
-  const isFigure = (cell: Cell): boolean => Object.values(readNumber(cell)).some(Boolean);
-  return TOTAL_NAMES.includes(plainName(label)) && figures.length > 0 && figures.every(isFigure);
-}
 
 /** A separator within an unquoted cell pushes the cells after it into the wrong columns. */
 function overflowTest({ file, header, body }: Table): (cells: readonly Cell[]) => boolean {
@@ -37,8 +27,6 @@ export async function readRows(
   const fillers = Object.fromEntries(
     fields.filter(isFillable).flatMap((field) => (options[field] ? [[field, options[field]]] : [])),
   );
-  // Where records are known by name, one may well be called Total.
-  const mayHaveTotals = kindOfColumn(IMPORTS[kind].required[0]) !== 'text';
   const rows: Row[] = [];
   const questions: ImportLayout['questions'] = [];
 
@@ -65,12 +53,10 @@ export async function readRows(
   let row = table.headerRow;
   for await (const cells of paced(table.body)) {
     row += 1;
-    const filled = cells.filter((cell) => cell !== '');
-    if (filled.length === 0) continue;
-    if (cells.every((cell, column) => cell === table.header[column])) {
-      findings.skip(row, 'imports.repeatedHeader');
-    } else if (mayHaveTotals && isTotal(filled)) {
-      findings.skip(row, 'imports.totalRow');
+    if (cells.every((cell) => cell === '')) continue;
+    const reason = reasonToSkip(table, row, cells);
+    if (reason) {
+      findings.skip(row, reason);
     } else {
       if (overflows(cells)) findings.problem({ row }, 'imports.tooManyCells');
       rows.push(readRow(row, cells));

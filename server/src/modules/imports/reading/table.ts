@@ -1,4 +1,5 @@
 import {
+  addsEachTime,
   IMPORTS,
   isFillable,
   templateFields,
@@ -137,17 +138,19 @@ export function checkTable({ kind, options, findings, say }: ImportRun, table: T
       letters: columns.map(columnLetter).join(', '),
     });
   }
-  const { required } = IMPORTS[kind];
-  if (!table.match.has(required[0])) {
-    const names = templateFields(kind)
-      .map((field) => say(`imports.column.${field}`))
-      .join(', ');
-    if (table.match.size === 0)
-      findings.problem({ row: table.headerRow || 1 }, 'imports.noHeader', { names });
-    for (const field of required) {
-      const isGiven = table.match.has(field) || (isFillable(field) && options[field]);
-      if (!isGiven) findings.missing({ field });
-    }
+  if (table.match.size === 0) {
+    const names = templateFields(kind).map((field) => say(`imports.column.${field}`));
+    findings.problem({ row: table.headerRow || 1 }, 'imports.noHeader', {
+      names: names.join(', '),
+    });
+  }
+  // Other files may do without a column, as they may only change records that exist.
+  if (table.match.size === 0 || addsEachTime(kind)) {
+    const isSupplied = (field: ImportField): boolean =>
+      table.match.has(field) ||
+      (isFillable(field) && Boolean(options[field])) ||
+      ((field === 'debit' || field === 'credit') && table.match.has('signedAmount'));
+    for (const field of IMPORTS[kind].required) if (!isSupplied(field)) findings.missing({ field });
   }
   if (table.body.length === 0) findings.problem({}, 'imports.noRows');
 }

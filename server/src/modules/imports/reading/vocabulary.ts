@@ -46,6 +46,8 @@ const COLUMN_NAMES: { [Kind in ImportKind]: Record<ImportField<Kind>, string> } 
     barcode: 'ean|ean13|upc|gtin|isbn|باركود|رمز شريطي',
     reorderLevel:
       'reorder point|reorder at|reorder|minimum stock|min stock|minimum|min|حد الطلب|الحد الأدنى',
+    lastPrice:
+      'last purchase price|purchase price|unit cost|cost|unit price|price|سعر الشراء|تكلفة|سعر',
     service: 'is service|صنف خدمي',
   },
   stock: {

@@ -1,0 +1,55 @@
+import { barcodeKey, hasRightCheckDigit, itemInput } from '@stewardry/contract/stock';
+import { createItems, updateItems } from '#modules/stock';
+import type { OrgContext } from '#platform';
+import { quoted } from '../findings';
+import { paced } from '../pacing';
+import type { ImportRun, Row } from '../run';
+import { indexBy, keyFor, saveMatched, withoutRepeats } from './matched-records';
+
+export async function itemsBySku({ db, org }: OrgContext): Promise<Map<string, { id: string }>> {
+  const items = await db
+    .selectFrom('items')
+    .select(['id', 'sku', 'barcode', 'name', 'unit', 'reorderLevel', 'lastPrice', 'service'])
+    .where('orgId', '=', org.id)
+    .execute();
+  return indexBy(items, ({ sku }) => sku);
+}
+
+/** Any text can be a barcode, but one without letters is nearly always meant as an EAN or UPC. */
+function isDoubtful(key: string): boolean {
+  return !/\p{L}/u.test(key) && !(/^\d{14}$/.test(key) && hasRightCheckDigit(key));
+}
+
+async function checkBarcodes({ findings }: ImportRun, rows: readonly Row[]): Promise<void> {
+  const firstRows = new Map<string, Row>();
+  for await (const row of paced(rows)) {
+    if (row.barcode === undefined) continue;
+    const key = barcodeKey(row.barcode);
+    const first = firstRows.get(key);
+    const place = { row: row.row, field: 'barcode' } as const;
+    const cell = quoted(row.barcode);
+    if (isDoubtful(key)) findings.note(place, 'imports.doubtfulBarcode', { cell });
+    if (!first) firstRows.set(key, row);
+    else if (row.sku === undefined || keyFor(row.sku) !== keyFor(first.sku)) {
+      findings.problem(place, 'imports.repeatedBarcode', {
+        cell,
+        other: first.row,
+        name: quoted(first.name ?? ''),
+      });
+    }
+  }
+}
+
+export async function importItems(run: ImportRun, given: readonly Row[]): Promise<void> {
+  const { ctx } = run;
+  await checkBarcodes(run, given);
+  const stored = await itemsBySku(ctx);
+  await saveMatched(run, await withoutRepeats(run, given, 'sku'), {
+    schema: itemInput,
+    titleFields: ['sku', 'name'],
+    find: ({ sku }) => stored.get(keyFor(sku)),
+    convert: ({ service }) => ({ service: service && service === 'yes' }),
+    create: (inputs) => createItems(ctx, inputs),
+    update: (edits) => updateItems(ctx, edits),
+  });
+}

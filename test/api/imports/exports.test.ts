@@ -1,0 +1,156 @@
+import { EXPORTS, IMPORT_KINDS, templateFields } from '@stewardry/contract/imports';
+import { unzipSync } from 'fflate';
+import { readSheet } from 'read-excel-file/node';
+import { beforeAll, expect, test } from 'vitest';
+import { createInstitution } from '../../support/institution';
+import { testServer } from '../../support/server';
+import { csvRows, imported, sendFile, trialBalance, withChart } from './support';
+
+const server = testServer();
+// Three places, so that every amount looks like 1.250.
+const SETTINGS = { currency: 'KWD' };
+let college, admin;
+
+beforeAll(async () => {
+  college = await withChart(server, SETTINGS);
+  admin = college.admin;
+  await imported(
+    admin,
+    'journal',
+    `entry,date,reference,account,debit,credit,department,status
+1,2026-03-04,=1+1,5400,1.250,,Science,\n1,2026-03-04,=1+1,1010,,1.250,,
+2,2026-03-05,Fees,1010,20,,,\n2,2026-03-05,Fees,4010,,20,,
+3,2026-03-06,Half done,5400,7,,,draft`,
+  );
+  const fees = (await admin.get('/journal?q=fees')).items[0];
+  await admin.post(`/journal/${fees.id}/reverse`, {});
+  await imported(
+    admin,
+    'budget',
+    'year,account,department,amount\n2026,5400,Science,100\n2027,5400,,110',
+  );
+  await imported(
+    admin,
+    'items',
+    'sku,name,unit,barcode\n007,@home kit,each,0015839000060\nPAD,"Pad, ""A4""",box,',
+  );
+  await imported(admin, 'stock', 'sku,warehouse,qty\n007,Main,1.125\n007,Annex,3\nPAD,Main,2500');
+  await imported(admin, 'suppliers', 'name,phone\nمكتبة النور,+965 2222');
+  await imported(
+    admin,
+    'employees',
+    'number,name,department,job,hired,salary\n001,Ada,Science,Lecturer,2020-08-31,987.654\n002,Ben,Library,Clerk,2021-01-04,700',
+  );
+});
+
+const stockOf = async (member) => csvRows(await member.get('/exports/stock/csv'));
+
+test.each([
+  ['csv', 'en'],
+  ['csv', 'ar'],
+  ['xlsx', 'en'],
+])(
+  'what is exported as %s in %s gives an empty institution the same books and stock',
+  async (format, language) => {
+    const copy = (await createInstitution(server, SETTINGS)).admin;
+    for (const kind of IMPORT_KINDS) {
+      const file = await admin.get(`/exports/${kind}/${format}?fiscalYear=2026`, {
+        'accept-language': language,
+      });
+      expect((await imported(copy, kind, file)).created).toBeGreaterThan(0);
+    }
+    expect(await trialBalance(copy)).toEqual(await trialBalance(admin));
+    expect((await copy.get('/journal?status=draft')).items).toMatchObject([
+      { reference: 'Half done' },
+    ]);
+    for (const kind of IMPORT_KINDS.filter((name) => name !== 'journal')) {
+      const path = `/exports/${kind}/csv?fiscalYear=2026`;
+      expect(csvRows(await copy.get(path))).toEqual(csvRows(await admin.get(path)));
+    }
+  },
+);
+
+test('in a workbook numbers and dates are typed, and codes and formulas are text', async () => {
+  const [, line] = await readSheet(await admin.get('/exports/journal/xlsx'));
+  expect(line.slice(1, 7)).toEqual([
+    new Date('2026-03-04'),
+    '=1+1',
+    '5400',
+    'Utilities',
+    1.25,
+    null,
+  ]);
+  const [, item] = await readSheet(await admin.get('/exports/items/xlsx?q=kit'));
+  expect(item.slice(0, 4)).toEqual(['007', '@home kit', 'each', '0015839000060']);
+});
+
+test('in a CSV file text like a formula is guarded, and a negative number is not', async () => {
+  expect(csvRows(await admin.get('/exports/journal/csv'))[0].Reference).toBe("'=1+1");
+  expect(csvRows(await admin.get('/exports/accounts/csv'))[0]).toMatchObject({
+    Code: '1010',
+    Balance: '-1.250',
+  });
+});
+
+test("an export has its list's filters and its role's visibility", async () => {
+  expect(csvRows(await admin.get('/exports/journal/csv?to=2026-03-04'))).toHaveLength(2);
+  const science = (await admin.get('/departments?q=science')).items[0];
+  const manager = await college.addMember('manager', { departmentId: science.id });
+  expect(csvRows(await manager.get('/exports/employees/csv'))).toMatchObject([
+    { 'Full name': 'Ada', 'Monthly salary': '' },
+  ]);
+  for (const path of ['journal/csv', 'trial-balance/xlsx', 'archive']) {
+    expect((await manager.try.get(`/exports/${path}`)).status).toBe(403);
+  }
+});
+
+test("a list's refusal is an ordinary reply, not a broken file", async () => {
+  const { status, body } = await admin.try.get(`/exports/team-scores/${college.id}/csv`);
+  expect([status, body.code]).toEqual([404, 'common.notFound']);
+});
+
+test('an export goes on past the first page', async () => {
+  const other = (await createInstitution(server)).admin;
+  const names = Array.from({ length: 1100 }, (_, index) => `Supplier ${index + 1000}`);
+  await imported(other, 'suppliers', ['name', ...names].join('\n'));
+  expect(csvRows(await other.get('/exports/suppliers/csv')).map(({ Name }) => Name)).toEqual(names);
+});
+
+test('every list and report of the institution exports in both formats', async () => {
+  const filters = 'from=2026-01-01&to=2026-12-31&month=2026-03-01';
+  const whole = [...EXPORTS].filter(([, { source }]) => !source.path.includes(':id'));
+  for (const [name, { endpoint }] of whole) {
+    const path = `${endpoint.path.replace('/orgs/:orgId', '')}?${name === 'ledger' ? 'type=asset' : filters}`;
+    const csv = await admin.get(path.replace(':format', 'csv'));
+    const [header] = await readSheet(await admin.get(path.replace(':format', 'xlsx')));
+    expect(csv.toString(), name).toContain(header.at(-1));
+  }
+});
+
+test("each template's columns are recognised", async () => {
+  for (const kind of IMPORT_KINDS) {
+    const template = await admin.get(`/imports/${kind}/template/xlsx`, { 'accept-language': 'ar' });
+    const { layout } = (await sendFile(admin, kind, template)).body;
+    expect(Object.keys(layout.match)).toEqual(templateFields(kind));
+    expect(new Set(Object.values(layout.match)).size).toBe(layout.columns.length);
+  }
+});
+
+test('the archive holds every record of this institution alone, no secret, and imports again', async () => {
+  const copy = (await createInstitution(server, SETTINGS)).admin;
+  const files = unzipSync(await admin.get('/exports/archive'));
+  expect(csvRows(files['tables/journal_lines.csv'])).toHaveLength(6);
+  expect(
+    csvRows(files['tables/employees.csv'])
+      .map((row) => row.monthly_salary)
+      .sort(),
+  ).toEqual(['700.000', '987.654']);
+  expect(csvRows(files['tables/members.csv'])[0]).not.toHaveProperty('invitation_hash');
+  expect(csvRows(files['budget.csv'])).toHaveLength(2);
+
+  for (const kind of IMPORT_KINDS) await imported(copy, kind, files[`${kind}.csv`]);
+  expect([await trialBalance(copy), await stockOf(copy)]).toEqual([
+    await trialBalance(admin),
+    await stockOf(admin),
+  ]);
+});
