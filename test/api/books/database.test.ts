@@ -1,0 +1,47 @@
+import { expect, test } from 'vitest';
+import { testServer } from '../../support/server';
+import { openBooks } from './books';
+
+const server = testServer();
+
+test("SQL from the database's owner can't unbalance, alter, extend or delete a posted entry", async () => {
+  const { id: orgId, admin, bank, rent, post } = await openBooks(server);
+  const posted = await post(rent, bank, 100);
+  const draft = await post(rent, bank, 100, { status: 'draft' });
+  const addLines = (entry, firstNo, debit, credit) => `
+    insert into journal_lines (org_id, entry_id, line_no, date, account_id, debit, credit) values
+      ('${orgId}', '${entry.id}', ${firstNo}, '${entry.date}', '${rent.id}', ${debit}, 0),
+      ('${orgId}', '${entry.id}', ${firstNo + 1}, '${entry.date}', '${bank.id}', 0, ${credit});`;
+  const change = (entry, columns) =>
+    `update journal_entries set ${columns} where id = '${entry.id}';`;
+  const markPosted = change(
+    draft,
+    `status = 'posted', number = 'X', posted_by = '${admin.memberId}', posted_at = now()`,
+  );
+
+  const attempts = [
+    [`update journal_lines set debit = 99 where debit > 0`, 'never changed'],
+    [`update journal_lines set debit = debit * 2, credit = credit * 2`, 'never changed'],
+    [`delete from journal_lines`, 'never changed'],
+    [`truncate journal_entries cascade`, 'never changed'],
+    [`delete from journal_entries where id = '${posted.id}'`, 'never changed'],
+    [change(posted, `date = '2020-01-01'`), 'never changed'],
+    [change(posted, `line_count = 4`), 'never changed'],
+    [
+      change(posted, `status = 'draft', number = null, posted_by = null, posted_at = null`),
+      'never changed',
+    ],
+    [change(posted, `status = 'reversed', reference = 'Other'`), 'never changed'],
+    [change(posted, `status = 'reversed'`), 'has no reversal'],
+    [addLines(posted, 3, 5, 5), 'only when their entry is posted'],
+    [addLines(posted, 1, 5, 5), 'duplicate key'],
+    [addLines(posted, -1, 5, 5), 'check constraint'],
+    [addLines(draft, 1, 100, 100), 'only when their entry is posted'],
+    [markPosted, 'not balanced'],
+    [markPosted + addLines(draft, 1, 100, 90), 'not balanced'],
+  ];
+  for (const [statement, complaint] of attempts) {
+    await expect(server.sql(statement), statement).rejects.toThrow(complaint);
+  }
+  expect(await admin.get(`/journal/${posted.id}`)).toEqual(posted);
+});
