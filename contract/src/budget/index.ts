@@ -1,1 +1,3 @@
-export {};
+export * from './affordability';
+export * from './lines';
+export * from './rules';

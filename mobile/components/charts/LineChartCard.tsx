@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { LineChart } from 'react-native-chart-kit/v2';
+import { LineChart, type LineChartDotRenderProps } from 'react-native-chart-kit/v2';
 import { colors, size, tones } from '@/constants/theme';
 import { chartTheme, shortFigure } from './chart-theme';
 import { ChartCard } from './ChartCard';
@@ -15,6 +15,8 @@ interface LineChartCardProps {
   /** For a value that holds until it changes, such as stock. */
   stepped?: boolean;
   formatValue?: (value: number) => string;
+  /** Draws a point in place of the plain dot. */
+  renderDot?: (dot: LineChartDotRenderProps) => ReactNode;
   children?: ReactNode;
 }
 
@@ -24,6 +26,7 @@ export function LineChartCard({
   level,
   stepped,
   formatValue = shortFigure,
+  renderDot,
   children,
 }: LineChartCardProps): ReactNode {
   const values = [0, level?.value ?? 0, ...points.map(({ value }) => value ?? 0)];
@@ -38,6 +41,7 @@ export function LineChartCard({
       legend={false}
       curve={stepped ? 'step' : 'linear'}
       showDots={!stepped}
+      renderDot={renderDot}
       showHorizontalGridLines
       connectNulls={false}
       yDomain={{ min: Math.min(...values), max: Math.max(...values) * HEADROOM || 1, nice: true }}

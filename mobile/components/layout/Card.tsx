@@ -9,13 +9,15 @@ interface CardProps {
   patterned?: boolean;
   /** Without padding, for rows that reach its edges. */
   flush?: boolean;
+  /** As tall as its place, to match its neighbours in a row. */
+  fill?: boolean;
   children: ReactNode;
 }
 
-export function Card({ patterned, flush, children }: CardProps): ReactNode {
+export function Card({ patterned, flush, fill, children }: CardProps): ReactNode {
   return (
     <Surface value="card">
-      <View style={[styles.card, !flush && styles.padded]}>
+      <View style={[styles.card, !flush && styles.padded, fill && styles.fill]}>
         {patterned && <Arches />}
         {children}
       </View>
@@ -31,5 +33,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
+  fill: { flexGrow: 1 },
   padded: { gap: space.md, padding: space.lg },
 });

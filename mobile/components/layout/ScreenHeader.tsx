@@ -1,18 +1,15 @@
-import { usePathname } from 'expo-router';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { destinationAt, DESTINATIONS } from '@/constants/destinations';
 import { size, space } from '@/constants/theme';
 import { useIsDesk } from '@/hooks';
 import { Button } from '../controls/Button';
 import { offered, type Command, type Offered } from '../controls/command';
 import { IconButton } from '../controls/IconButton';
-import { goBack } from '../navigation/navigate';
 import { ActionMenu } from '../overlay/ActionMenu';
 import { AppText } from '../text/AppText';
 import type { IconName } from '../text/Icon';
-import { SplitContext } from './SplitView';
+import { SplitContext, useLeaveScreen } from './SplitView';
 
 export interface HeaderActions {
   /** Icon buttons, such as Edit. */
@@ -40,14 +37,8 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
-  const split = use(SplitContext);
-  const pathname = usePathname();
-  const inPane = split?.pane === 'detail';
-  const leave = (): void => {
-    const list = DESTINATIONS[destinationAt(pathname) ?? 'home'].href;
-    if (inPane && pathname === list) split.open(undefined);
-    else goBack(list);
-  };
+  const inPane = use(SplitContext)?.pane === 'detail';
+  const leave = useLeaveScreen();
   return (
     <View style={styles.header}>
       {canLeave && !inPane && (

@@ -1,8 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { createContext, type ComponentType, type ReactNode } from 'react';
+import { router, useLocalSearchParams, usePathname } from 'expo-router';
+import { createContext, use, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { destinationAt, DESTINATIONS } from '@/constants/destinations';
 import { size } from '@/constants/theme';
 import { useIsDesk } from '@/hooks';
+import { goBack } from '../navigation/navigate';
 
 interface Split {
   pane: 'list' | 'detail';
@@ -12,6 +14,15 @@ interface Split {
 
 /** Null unless a list and its record stand side by side. */
 export const SplitContext = createContext<Split | null>(null);
+
+/** Closes the record beside a list, or else goes back. */
+export function useLeaveScreen(): () => void {
+  const split = use(SplitContext);
+  const pathname = usePathname();
+  const list = DESTINATIONS[destinationAt(pathname) ?? 'home'].href;
+  return () =>
+    split?.pane === 'detail' && pathname === list ? split.open(undefined) : goBack(list);
+}
 
 interface SplitViewProps {
   List: ComponentType;

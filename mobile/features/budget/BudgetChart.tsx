@@ -1,0 +1,80 @@
+import type { BudgetLine } from '@stewardry/contract/budget';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, BarChartCard, IconButton, Inline, Stack } from '@/components';
+import { size } from '@/constants/theme';
+import { useWidth } from '@/hooks';
+import { LEVEL_LOOKS } from './UsedPill';
+
+const LABEL_LENGTH = 9;
+
+function pressure({ usedPercent, level }: BudgetLine): number {
+  return usedPercent === null && level === 'over' ? Number.MAX_VALUE : Number(usedPercent);
+}
+
+/** The fullest lines first, a few at a time, so that any number of lines stays readable. */
+export function BudgetChart({ lines }: { lines: readonly BudgetLine[] }): ReactNode {
+  const { t } = useTranslation('budget');
+  const [width, measure] = useWidth(size.sideBar + size.field);
+  const [wantedPage, setPage] = useState(0);
+  const costs = lines
+    .filter(({ income }) => !income)
+    .sort((first, second) => pressure(second) - pressure(first));
+  if (costs.length === 0) return null;
+
+  const perPage = Math.max(Math.floor(width / size.emblem), 1);
+  const lastPage = Math.ceil(costs.length / perPage) - 1;
+  const page = Math.min(wantedPage, lastPage);
+  const groups = costs.slice(page * perPage, (page + 1) * perPage).map((line) => {
+    const sharesAccount = costs.some(
+      (other) => other !== line && other.accountId === line.accountId,
+    );
+    const [firstWord = ''] = ((sharesAccount && line.departmentName) || line.accountName).split(
+      ' ',
+    );
+    return {
+      label:
+        firstWord.length > LABEL_LENGTH ? `${firstWord.slice(0, LABEL_LENGTH - 2)}…` : firstWord,
+      bars: [
+        { value: Number(line.amount) },
+        { value: Number(line.used), tone: LEVEL_LOOKS[line.level].tone },
+      ],
+    };
+  });
+  const place = { from: page * perPage + 1, to: page * perPage + groups.length, all: costs.length };
+  return (
+    <View onLayout={measure}>
+      <BarChartCard
+        title={t('chart.title')}
+        series={[
+          { label: t('budget'), tone: 'neutral' },
+          { label: t('actual'), tone: 'good' },
+        ]}
+        groups={groups}
+      >
+        {lastPage > 0 && (
+          <Inline>
+            <IconButton
+              icon="chevron-back"
+              label={t('chart.previous')}
+              disabled={page === 0}
+              onPress={() => setPage(page - 1)}
+            />
+            <Stack grow>
+              <AppText variant="caption" ink="quiet" align="center">
+                {t('chart.place', place)}
+              </AppText>
+            </Stack>
+            <IconButton
+              icon="chevron-forward"
+              label={t('chart.next')}
+              disabled={page === lastPage}
+              onPress={() => setPage(page + 1)}
+            />
+          </Inline>
+        )}
+      </BarChartCard>
+    </View>
+  );
+}
