@@ -9,7 +9,7 @@ import {
 import { inProcess } from '../api-caller';
 import { sampleCalendar } from './calendar';
 import { FISCAL_START_MONTH, type College } from './college';
-import { foundCollege, signEveryoneUp } from './institution';
+import { addWaitingInvitation, foundCollege, signEveryoneUp } from './institution';
 import { addBooks } from './books';
 import { addBudget } from './budget';
 import { addPayables } from './payables';
@@ -31,6 +31,7 @@ const PARTS: ((college: College) => Promise<void>)[] = [
   addPeople,
   addPerformance,
   addTickets,
+  addWaitingInvitation,
 ];
 
 /** Makes Riverside College through the API, as its staff would have over the past year and more. */
@@ -40,7 +41,7 @@ export async function fillSample(db: Database): Promise<void> {
     fiscalYearOf(today, FISCAL_START_MONTH) - 1,
     FISCAL_START_MONTH,
   ).from;
-  const invitationCodes = new Map<string, string>();
+  const mailedCodes = new Map<string, string>();
   let clock: Clock = { now: () => new Date() };
   const dependencies: Dependencies = {
     db,
@@ -48,8 +49,8 @@ export async function fillSample(db: Database): Promise<void> {
     publicUrl: 'http://localhost',
     mail: {
       send({ to, text }) {
-        const code = /invite\?code=(\S+)/.exec(text)?.[1];
-        if (code) invitationCodes.set(to, code);
+        const code = /(?<=invite\?code=)\S+|^\d{6}$/m.exec(text)?.[0];
+        if (code) mailedCodes.set(to, code);
         return Promise.resolve();
       },
     },
@@ -62,7 +63,7 @@ export async function fillSample(db: Database): Promise<void> {
   clock = calendar;
   const people = await foundCollege(inProcess(app), tokens, async (email) => {
     await runDueJobs(dependencies, app.log);
-    return invitationCodes.get(email) ?? '';
+    return mailedCodes.get(email) ?? '';
   });
 
   for (const addPart of PARTS) await addPart({ ...people, firstDay, today, on: calendar.on });

@@ -8,11 +8,13 @@ interface Preferences {
   language: Language;
   /** The server that a phone's user chose in place of the build's own. */
   serverUrl: string | null;
+  /** The institutions whose set-up checklist the user has hidden. */
+  checklistHiddenIn: string[];
 }
 
 function firstPreferences(): Preferences {
   const deviceLanguages = getLocales().map(({ languageTag }) => languageTag);
-  return { language: pickLanguage(deviceLanguages.join()), serverUrl: null };
+  return { language: pickLanguage(deviceLanguages.join()), serverUrl: null, checklistHiddenIn: [] };
 }
 
 export const usePreferences = create<Preferences>()(

@@ -1,1 +1,4 @@
-export {};
+export * from './approvals';
+export * from './books-check';
+export * from './overview';
+export * from './search';

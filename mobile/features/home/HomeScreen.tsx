@@ -1,24 +1,91 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goTo, InstitutionSwitch, Row, RowCard, Screen } from '@/components';
-import { DESTINATIONS, destinationsIn } from '@/constants/destinations';
-import { useOrg } from '@/hooks';
+import { StyleSheet, View } from 'react-native';
+import { describeFailure } from '@/api';
+import {
+  AppText,
+  Banner,
+  goTo,
+  IconButton,
+  InstitutionSwitch,
+  Screen,
+  SearchBox,
+  useCurrentFiscalYear,
+} from '@/components';
+import { size, space } from '@/constants/theme';
+import { NotificationBell } from '@/features/notifications/NotificationBell';
+import { LatestNotifications } from '@/features/notifications/NotificationsScreen';
+import { useDebounced, useIsDesk, useOrg } from '@/hooks';
+import { KeyFigures } from './KeyFigures';
+import { SearchResults } from './SearchResults';
+import { SetUpChecklist } from './SetUpChecklist';
+import { Tiles } from './Tiles';
+import { useOverview } from './useOverview';
+
+function PhoneHeader({ year }: { year: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      <View style={styles.institution}>
+        <InstitutionSwitch remark={year} />
+      </View>
+      <NotificationBell />
+      <IconButton
+        icon="person-circle-outline"
+        label={t('nav.profile')}
+        onPress={() => goTo('profile')}
+      />
+    </View>
+  );
+}
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
-  const org = useOrg();
+  const { t } = useTranslation(['home', 'common']);
+  const { name } = useOrg();
+  const isDesk = useIsDesk();
+  const year = t('common:fiscalYear.named', { year: useCurrentFiscalYear().year });
+  const { data: overview, error, refetch } = useOverview();
+  const [typed, setTyped] = useState('');
+  const q = useDebounced(typed.trim());
+
   return (
-    <Screen destination="home" header={<InstitutionSwitch />}>
-      <RowCard>
-        {destinationsIn(org, 'institution').map((name) => (
-          <Row
-            key={name}
-            icon={`${DESTINATIONS[name].icon}-outline`}
-            title={t(`nav.${name}`)}
-            onPress={() => goTo(name)}
-          />
-        ))}
-      </RowCard>
+    <Screen
+      destination="home"
+      title={name}
+      width="widePage"
+      header={isDesk ? undefined : <PhoneHeader year={year} />}
+      accessory={<AppText ink="quiet">{year}</AppText>}
+    >
+      {error && (
+        <Banner
+          tone="bad"
+          title={describeFailure(error)}
+          action={{ label: t('common:retry'), onPress: refetch }}
+        />
+      )}
+      <KeyFigures overview={overview} />
+      <SearchBox placeholder={t('search')} value={typed} onChange={setTyped} />
+      {q === '' ? (
+        <View style={styles.columns}>
+          <View style={[styles.column, styles.main]}>
+            {overview && <SetUpChecklist counts={overview.counts} />}
+            <Tiles counts={overview?.counts} />
+          </View>
+          <View style={styles.column}>
+            <LatestNotifications />
+          </View>
+        </View>
+      ) : (
+        <SearchResults q={q} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  institution: { flex: 1, flexDirection: 'row' },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.lg },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: size.sideBar + size.tile, gap: space.md },
+  main: { flexGrow: 3, flexBasis: size.table },
+});

@@ -1,4 +1,12 @@
 import type { ArabicFor } from '../../core/languages';
 import type { home as english } from '../en/home';
 
-export const home: ArabicFor<typeof english> = {};
+export const home: ArabicFor<typeof english> = {
+  unbalanced: 'سطور القيد {{number}} لا تساوي إجماليه.',
+  numberGap: 'في السنة المالية {{fiscalYear}} آخر رقم هو {{issued}}، لكن عدد القيود {{entries}}.',
+  wrongTotal:
+    '{{code}} {{name}}، {{month, month}}: الإجمالي {{kept, money}}، ومجموع سطوره {{computed, money}}.',
+  wrongStock: '{{sku}} {{name}}: الرصيد {{kept, quantity}}، ومجموع حركاته {{computed, quantity}}.',
+  wrongLevel:
+    '{{sku}} {{name}} في {{warehouseName}}: الرصيد {{kept, quantity}}، ومجموع حركاته {{computed, quantity}}.',
+};

@@ -1,0 +1,84 @@
+import { decimal, type Role } from '@stewardry/contract';
+import type { Overview } from '@stewardry/contract/home';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, goTo, Touchable } from '@/components';
+import type { DestinationName } from '@/constants/destinations';
+import { space } from '@/constants/theme';
+import { useFormat, useIsDesk, useOrg } from '@/hooks';
+
+const OPENS = {
+  surplus: 'reports',
+  owed: 'payables',
+  budgetUsedPercent: 'budget',
+  budgetLeft: 'budget',
+  overBudget: 'budget',
+  toDecide: 'approvals',
+  myOpenRequests: 'requests',
+  toOrder: 'requests',
+  toReceive: 'orders',
+  lateOrders: 'orders',
+  items: 'items',
+  lowStock: 'items',
+  activeEmployees: 'employees',
+  onLeaveToday: 'leave',
+  myPendingLeave: 'leave',
+  openTickets: 'tickets',
+} as const satisfies Record<string, DestinationName>;
+type Figure = keyof typeof OPENS;
+
+const FIGURES: Record<Role, readonly Figure[]> = {
+  admin: ['surplus', 'budgetUsedPercent', 'owed'],
+  finance: ['surplus', 'budgetUsedPercent', 'owed'],
+  budget: ['budgetUsedPercent', 'budgetLeft', 'overBudget'],
+  purchasing: ['toOrder', 'toReceive', 'lateOrders'],
+  storekeeper: ['items', 'lowStock', 'toReceive'],
+  hr: ['activeEmployees', 'onLeaveToday', 'toDecide'],
+  manager: ['toDecide', 'budgetUsedPercent', 'onLeaveToday'],
+  employee: ['myOpenRequests', 'myPendingLeave', 'openTickets'],
+};
+
+const UNKNOWN = '–';
+
+/** The three figures that matter most to the user's role. */
+export function KeyFigures({ overview }: { overview: Overview | undefined }): ReactNode {
+  const { t } = useTranslation('home');
+  const format = useFormat();
+  const isDesk = useIsDesk();
+  const { role } = useOrg();
+
+  const shown = (figure: Figure): string => {
+    if (figure === 'budgetUsedPercent') {
+      const percent = overview?.[figure];
+      return percent ? format.percent(decimal(percent).round()) : UNKNOWN;
+    }
+    if (figure === 'surplus' || figure === 'owed' || figure === 'budgetLeft') {
+      const amount = overview?.[figure];
+      return amount ? format.money(amount, 0) : UNKNOWN;
+    }
+    return overview ? format.quantity(overview.counts[figure] ?? 0) : UNKNOWN;
+  };
+
+  return (
+    <Card patterned flush>
+      <View style={styles.strip}>
+        {FIGURES[role].map((figure) => (
+          <Touchable key={figure} onPress={() => goTo(OPENS[figure])} style={styles.figure}>
+            <AppText variant="caption" ink="quiet" align="center">
+              {t(`figure.${figure}`)}
+            </AppText>
+            <AppText variant={isDesk ? 'display' : 'heading'} ink="link" align="center">
+              {shown(figure)}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', flexWrap: 'wrap' },
+  figure: { flexGrow: 1, minWidth: '30%', paddingHorizontal: space.xs, paddingVertical: space.md },
+});

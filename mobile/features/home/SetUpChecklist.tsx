@@ -1,0 +1,47 @@
+import type { Overview } from '@stewardry/contract/home';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { goTo, Icon, Row, RowCard, Section } from '@/components';
+import { DESTINATIONS } from '@/constants/destinations';
+import { useOrg } from '@/hooks';
+import { usePreferences } from '@/stores/preferences';
+
+/** Leads an administrator through a new institution, until all is done or they hide it. */
+export function SetUpChecklist({ counts }: Pick<Overview, 'counts'>): ReactNode {
+  const { t } = useTranslation('home');
+  const { id, role } = useOrg();
+  const hiddenIn = usePreferences((preferences) => preferences.checklistHiddenIn);
+  const steps = [
+    ['accounts', counts.accounts],
+    ['departments', counts.departments],
+    ['members', (counts.members ?? 0) + (counts.invited ?? 0) > 1],
+    ['budget', counts.budgetLines],
+    ['warehouses', counts.warehouses],
+    ['items', counts.items],
+    ['suppliers', counts.suppliers],
+    ['employees', counts.activeEmployees],
+  ] as const;
+  const done = steps.filter(([, isDone]) => isDone).length;
+  if (role !== 'admin' || done === steps.length || hiddenIn.includes(id)) return null;
+
+  const hide = (): void => void usePreferences.setState({ checklistHiddenIn: [...hiddenIn, id] });
+  return (
+    <Section
+      title={t('setUp.title', { done, all: steps.length })}
+      action={{ label: t('setUp.hide'), onPress: hide }}
+    >
+      <RowCard>
+        {steps.map(([name, isDone]) => (
+          <Row
+            key={name}
+            icon={`${DESTINATIONS[name].icon}-outline`}
+            title={t(`setUp.${name}`)}
+            subtitle={t(isDone ? 'setUp.done' : `setUp.${name}.why`)}
+            trailing={isDone ? <Icon name="checkmark-circle" ink="link" /> : undefined}
+            onPress={() => goTo(name)}
+          />
+        ))}
+      </RowCard>
+    </Section>
+  );
+}
