@@ -8,9 +8,13 @@ import {
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
+  AppText,
   EmptyState,
   goTo,
+  Icon,
+  Inline,
   LeadCard,
   LegendEntry,
   LongTable,
@@ -18,39 +22,37 @@ import {
   Row,
   RowCard,
   Section,
+  Touchable,
 } from '@/components';
+import { size } from '@/constants/theme';
 import { useFormat } from '@/hooks';
 import { useLanguage } from '@/stores/preferences';
 import { AGE_TONES, AgeMeter, OverduePill, useAgeName } from './ages';
 
 type SupplierRow = AgedBalance & { supplierId?: string; supplierName: string };
 
-/** The parts that add up to the payables account. Each opens what lies behind it. */
-function AgeBreakdown({ report }: { report: AgedPayables }): ReactNode {
-  const { totals, unassigned, accountId } = report;
-  const { t } = useTranslation('payables');
-  const language = useLanguage();
+/** Each age opens the orders behind it. */
+function AgeFigures({ aged }: { aged: AgedBalance }): ReactNode {
   const format = useFormat();
   const nameOf = useAgeName();
   return (
-    <RowCard>
-      {AGES.filter((age) => !decimal(totals[age]).eq(0)).map((age) => (
-        <Row
+    <Inline>
+      {AGES.filter((age) => !decimal(aged[age]).eq(0)).map((age) => (
+        <Touchable
           key={age}
-          title={<LegendEntry label={nameOf(age)} tone={AGE_TONES[age]} />}
-          value={format.amount(totals[age])}
+          style={styles.age}
           onPress={() => router.setParams({ view: 'due', age, supplierId: undefined })}
-        />
+        >
+          <LegendEntry label={nameOf(age)} tone={AGE_TONES[age]} />
+          <Inline gap="xxs">
+            <AppText variant="strong" ink="link" figure>
+              {format.amount(aged[age])}
+            </AppText>
+            <Icon name="chevron-forward" size={size.smallIcon} ink="link" />
+          </Inline>
+        </Touchable>
       ))}
-      {accountId !== null && !decimal(unassigned).eq(0) && (
-        <Row
-          title={translate(language, 'payables.aged.unassigned')}
-          subtitle={t('unassigned.detail')}
-          value={format.amount(unassigned)}
-          href={`/accounts/${accountId}`}
-        />
-      )}
-    </RowCard>
+    </Inline>
   );
 }
 
@@ -65,7 +67,7 @@ function SupplierBalances({ report }: { report: AgedPayables }): ReactNode {
         {
           title: t('suppliers:supplier'),
           slot: 'title',
-          share: 2,
+          share: 1.7,
           cell: (row) => row.supplierName,
         },
         ...AGES.map((age) => ({
@@ -86,7 +88,8 @@ function AgedReport({ report }: { report: AgedPayables }): ReactNode {
   const { t } = useTranslation(['payables', 'common']);
   const language = useLanguage();
   const format = useFormat();
-  if (report.rows.length === 0 && decimal(report.unassigned).eq(0)) {
+  const hasUnassigned = !decimal(report.unassigned).eq(0);
+  if (report.rows.length === 0 && !hasUnassigned) {
     return (
       <EmptyState
         icon="wallet-outline"
@@ -105,8 +108,19 @@ function AgedReport({ report }: { report: AgedPayables }): ReactNode {
         action={<OverduePill aged={report.totals} />}
       >
         <AgeMeter aged={report.totals} />
+        <AgeFigures aged={report.totals} />
       </LeadCard>
-      <AgeBreakdown report={report} />
+      {hasUnassigned && (
+        <RowCard>
+          <Row
+            icon="help-outline"
+            title={translate(language, 'payables.aged.unassigned')}
+            subtitle={t('unassigned.detail')}
+            value={format.amount(report.unassigned)}
+            href={`/accounts/${report.accountId}`}
+          />
+        </RowCard>
+      )}
       {report.rows.length > 0 && (
         <Section title={t('common:nav.suppliers')}>
           <SupplierBalances report={report} />
@@ -129,3 +143,7 @@ export function AgedPayablesView({ views }: { views: ReactNode }): ReactNode {
     </ReportScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  age: { minWidth: size.field, minHeight: size.target, flexGrow: 1 },
+});

@@ -49,14 +49,19 @@ export function BillList({ views }: { views: ReactNode }): ReactNode {
           share: 1.8,
           cell: (bill) => bill.supplierName,
         },
-        { title: t('order'), slot: 'subtitle', cell: (bill) => bill.number },
+        {
+          title: t('order'),
+          slot: 'subtitle',
+          cell: ({ number }) => number,
+          phoneCell: (bill) =>
+            bill.age === 'credit'
+              ? bill.number
+              : `${bill.number}\n${t('invoice.due', { day: format.shortDay(bill.dueDate) })}`,
+        },
         { title: t('invoice'), cell: (bill) => bill.invoiceNumber ?? t('notInvoiced') },
         {
           title: t('invoice.dueDate'),
-          slot: 'subtitle',
-          cell: (bill) => bill.age !== 'credit' && format.shortDay(bill.dueDate),
-          phoneCell: (bill) =>
-            bill.age !== 'credit' && t('invoice.due', { day: format.shortDay(bill.dueDate) }),
+          cell: (bill) => bill.age !== 'credit' && format.day(bill.dueDate),
         },
         { title: t('age'), slot: 'badge', share: 1.2, cell: (bill) => <AgePill age={bill.age} /> },
         { title: t('owed'), slot: 'value', cell: (bill) => format.amount(bill.owed) },

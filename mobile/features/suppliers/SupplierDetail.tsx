@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useAction, useApiQuery } from '@/api';
 import {
+  Button,
   Facts,
   goTo,
   Inline,
@@ -24,6 +25,7 @@ import {
 import { AgeMeter, OverduePill } from '@/features/payables/ages';
 import { useCan, useFormat } from '@/hooks';
 import { showToast } from '@/stores/overlays';
+import { LatestOrders } from './LatestOrders';
 import { LatestPrices } from './PricesPaid';
 
 function BalanceCard({ supplier, aged }: { supplier: Supplier; aged: AgedBalance }): ReactNode {
@@ -98,6 +100,7 @@ function SupplierRecord({ supplier }: { supplier: Supplier }): ReactNode {
           ]}
         />
       </Section>
+      <LatestOrders supplierId={supplier.id} />
       <LatestPrices id={supplier.id} />
     </>
   );
@@ -107,6 +110,8 @@ export function SupplierDetail({ id }: { id: string }): ReactNode {
   const { t } = useTranslation(['suppliers', 'common']);
   const read = useApiQuery(suppliersApi.get, { params: { id } });
   const editable = useCan('suppliers.write') && read.data;
+  const mayOrder = useCan('orders.write') && read.data?.archived === false;
+  const order = (): void => router.push({ pathname: '/orders/new', params: { supplierId: id } });
   const update = useAction(suppliersApi.update, {
     onSaved: ({ archived }) => showToast(t(archived ? 'archived' : 'restored')),
   });
@@ -133,6 +138,7 @@ export function SupplierDetail({ id }: { id: string }): ReactNode {
             }),
         },
       ]}
+      footer={mayOrder && <Button writes icon="cart-outline" label={t('order')} onPress={order} />}
     >
       <Loaded query={read}>{(supplier) => <SupplierRecord supplier={supplier} />}</Loaded>
     </Screen>

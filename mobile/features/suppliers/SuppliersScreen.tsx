@@ -28,8 +28,13 @@ function SupplierList(): ReactNode {
       columns={[
         { title: '', slot: 'leading', cell: ({ name }) => <Avatar name={name} /> },
         { title: t('common:name'), slot: 'title', share: 1.5, cell: ({ name }) => name },
-        { title: t('contactName'), slot: 'subtitle', cell: ({ contactName }) => contactName },
-        { title: t('email'), slot: 'subtitle', share: 1.7, cell: ({ email }) => email },
+        {
+          title: t('contactName'),
+          slot: 'subtitle',
+          cell: ({ contactName }) => contactName,
+          phoneCell: ({ email, contactName }) => email ?? contactName,
+        },
+        { title: t('email'), share: 1.8, cell: ({ email }) => email },
         { title: t('taxNumber'), cell: ({ taxNumber }) => taxNumber },
       ]}
       href={({ id }) => `/suppliers/${id}`}

@@ -26,6 +26,7 @@ export const suppliers: ArabicFor<typeof english> = {
   statement: 'الكشف',
   pay: 'للسداد',
   contact: 'بيانات التواصل',
+  order: 'أمر شراء جديد',
   orders: 'أوامر الشراء',
   'orders.none': 'لا أوامر بعد',
   'orders.none.detail': 'ستظهر هنا أوامر الشراء الموجّهة إلى هذا المورّد.',

@@ -24,7 +24,7 @@ export const payables = {
   'invoice.number': 'Invoice number',
   'invoice.date': 'Invoice date',
   'invoice.dueDate': 'Due date',
-  'invoice.due': 'due {{day}}',
+  'invoice.due': 'Due {{day}}',
   'invoice.amount.hint': 'With tax, less any credit note for goods already returned.',
   'invoice.difference': 'Difference',
   'invoice.above': '{{amount}} more than the goods received',

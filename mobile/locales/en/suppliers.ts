@@ -23,6 +23,7 @@ export const suppliers = {
   statement: 'Statement',
   pay: 'To pay',
   contact: 'Contact details',
+  order: 'New order',
   orders: 'Orders',
   'orders.none': 'No orders yet',
   'orders.none.detail': 'Orders to this supplier will be listed here.',
