@@ -59,7 +59,10 @@ create table journal_entries (
   check (status = 'draft' or line_count >= 2),
   check ((source_type = 'manual') = (source_id is null))
 );
-create index journal_entries_by_date on journal_entries (org_id, date, id);
+-- The "is not null" here and on the lines keeps an index to the queries that name that column.
+-- While a table is small, the planner may otherwise settle on it for look-ups by id, and a first
+-- import then slows with the square of its size.
+create index journal_entries_by_date on journal_entries (org_id, date, id) where date is not null;
 create index journal_entries_drafts on journal_entries (org_id, date, id) where status = 'draft';
 create index on journal_entries (source_id) where source_id is not null;
 create unique index journal_entries_reversed_once on journal_entries (source_id)
@@ -105,9 +108,10 @@ create table journal_lines (
   constraint journal_lines_one_side
     check (least(debit, credit) = 0 and debit + credit > 0 and debit + credit <> 'NaN')
 );
-create index journal_lines_by_account on journal_lines (org_id, account_id, date, posting_order);
+create index journal_lines_by_account on journal_lines (org_id, account_id, date, posting_order)
+  where account_id is not null;
 create index journal_lines_by_date on journal_lines (org_id, date)
-  include (account_id, department_id, debit, credit);
+  include (account_id, department_id, debit, credit) where date is not null;
 create index journal_lines_by_supplier on journal_lines (org_id, supplier_id, date, posting_order)
   where supplier_id is not null;
 call isolate_by_org('journal_lines');

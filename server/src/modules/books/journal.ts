@@ -4,6 +4,7 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { departmentName, memberName } from '#modules/institution';
 import { fetchPage, isOneOf, matches, notFound, type OrgContext } from '#platform';
 import { accountsUnder } from './accounts';
+import { FIRST_DAY, LAST_DAY } from './posted-sums';
 
 const SUMMARY_COLUMNS = [
   'e.id',
@@ -44,8 +45,7 @@ export async function journalFilter(
 ): Promise<RawBuilder<SqlBool>> {
   const conditions = [
     sql`e.org_id = ${ctx.org.id}`,
-    from && sql`e.date >= ${from}`,
-    to && sql`e.date <= ${to}`,
+    sql`e.date between ${from ?? FIRST_DAY} and ${to ?? LAST_DAY}`,
     // Written out, so that the stored plan can use a partial index.
     status && sql`e.status = ${sql.lit(status)}`,
     sourceType && sql`e.source_type = ${sql.lit(sourceType)}`,
