@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
 import { dotted, Facts, LeadCard, Loaded, Screen, Section } from '@/components';
+import { CanWeAffordIt } from '@/features/budget/CanWeAffordIt';
 import { OrderPayments } from '@/features/payables/OrderPayments';
 import { useCan, useFormat } from '@/hooks';
 import { OrderNotices } from './OrderNotices';
@@ -75,6 +76,7 @@ function OrderPage({ order }: { order: Order }): ReactNode {
       </LeadCard>
       <OrderNotices order={order} />
       <OrderPayments order={order} />
+      {order.status === 'draft' && (order.mayDecide || buys) && <CanWeAffordIt orderId={id} />}
       <OrderLines order={order} />
       <PaperTrail trail={order.trail} />
       <OrderFacts order={order} />

@@ -22,6 +22,7 @@ import {
   Section,
 } from '@/components';
 import { useAccountSource } from '@/features/books/useAccountSource';
+import { CanWeAffordIt } from '@/features/budget/CanWeAffordIt';
 import { useCan, useFormat } from '@/hooks';
 import { PaperTrail } from './PaperTrail';
 import { PurchaseTimeline } from './PurchaseTimeline';
@@ -91,6 +92,9 @@ function RequestPage({ request }: { request: PurchaseRequest }): ReactNode {
           title={t('rejectedBy', { name: rejection.byName })}
           message={rejection.note}
         />
+      )}
+      {undecided && (mayDecide || buys) && (
+        <CanWeAffordIt requestId={id} expenseAccountId={chosenAccountId} />
       )}
       {mayDecide && status === 'submitted' && request.expenseAccountId === null && (
         <Inline>

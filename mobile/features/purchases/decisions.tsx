@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
 import { Button, IconButton } from '@/components';
+import { useOverBudgetQuestion } from '@/features/budget/useOverBudgetQuestion';
 import { NoteSheet } from './NoteSheet';
 
 const APIS = { request: requestsApi, order: ordersApi };
@@ -50,7 +51,9 @@ export function ApproveButtons({
   const { t } = useTranslation('purchases');
   const [open, setOpen] = useState(false);
   const approve = useAction(APIS[kind].approve, { savedMessage: t('approve.done', { number }) });
-  const confirm = (): Promise<boolean> => Promise.resolve(true);
+  const askIfOverBudget = useOverBudgetQuestion();
+  const confirm = (): Promise<boolean> =>
+    askIfOverBudget(kind === 'order' ? { orderId: id } : { requestId: id, expenseAccountId });
   const approveAtOnce = async (): Promise<void> => {
     if (await confirm()) approve.run({ params: { id }, body: { expenseAccountId } });
   };

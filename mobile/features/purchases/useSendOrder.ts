@@ -2,6 +2,7 @@ import { orderNeedsApproval, ordersApi, type Order } from '@stewardry/contract/p
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
 import type { Command } from '@/components';
+import { useOverBudgetQuestion } from '@/features/budget/useOverBudgetQuestion';
 import { useOrg } from '@/hooks';
 import { askToConfirm } from '@/stores/overlays';
 
@@ -10,6 +11,7 @@ export function useSendOrder(order: Order): Command {
   const { t } = useTranslation('purchases');
   const { role, approvalThreshold } = useOrg();
   const send = useAction(ordersApi.send);
+  const askIfOverBudget = useOverBudgetQuestion();
   const { id, number, supplierEmail } = order;
   const forApproval = orderNeedsApproval(order, role, approvalThreshold);
   const label = t(forApproval ? 'send.forApproval' : 'send');
@@ -19,11 +21,13 @@ export function useSendOrder(order: Order): Command {
     return supplierEmail ? t('send.byMail', { email: supplierEmail }) : t('send.byHand');
   };
   const onPress = async (): Promise<void> => {
-    const confirmed = await askToConfirm({
-      title: t('send.title', { number }),
-      message: consequence(),
-      confirmLabel: label,
-    });
+    const confirmed =
+      (await askIfOverBudget({ orderId: id })) &&
+      (await askToConfirm({
+        title: t('send.title', { number }),
+        message: consequence(),
+        confirmLabel: label,
+      }));
     if (confirmed) send.run({ params: { id } });
   };
   return { label, pending: send.pending, onPress };
