@@ -1,5 +1,5 @@
 import { plusDays, ROLES, type Role } from '@stewardry/contract';
-import { signInApi } from '@stewardry/contract/identity';
+import { profileApi, signInApi } from '@stewardry/contract/identity';
 import {
   departmentsApi,
   invitationsApi,
@@ -30,7 +30,7 @@ export function signEveryoneUp(transport: Transport): Promise<Record<Role, strin
 export async function foundCollege(
   transport: Transport,
   tokens: Record<Role, string>,
-  invitationCodeOf: (email: string) => Promise<string>,
+  lastCodeOf: (email: string) => Promise<string>,
 ): Promise<Pick<College, 'as' | 'memberIds' | 'departmentIds'>> {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const { id: orgId } = await apiCaller(transport, { token: tokens.admin })(orgsApi.create, {
@@ -42,6 +42,9 @@ export async function foundCollege(
     },
   });
   const as = await eachOf(ROLES, (role) => apiCaller(transport, { token: tokens[role], orgId }));
+  await as.admin(profileApi.confirmEmail, {
+    body: { code: await lastCodeOf(SAMPLE_LOGINS.admin.email) },
+  });
   await as.admin(orgsApi.update, { body: { address: '12 Mill Lane\nRiverside, OR 97401' } });
   const departmentIds = await eachOf(DEPARTMENTS, async (name) => {
     return (await as.admin(departmentsApi.create, { body: { name } })).id;
@@ -52,9 +55,7 @@ export async function foundCollege(
     await as.admin(membersApi.invite, {
       body: { email, role, departmentId: departmentIds[department] },
     });
-    return (
-      await as[role](invitationsApi.accept, { body: { code: await invitationCodeOf(email) } })
-    ).id;
+    return (await as[role](invitationsApi.accept, { body: { code: await lastCodeOf(email) } })).id;
   });
   await as.admin(departmentsApi.update, {
     params: { id: departmentIds.Science },

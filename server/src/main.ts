@@ -46,10 +46,10 @@ async function start(): Promise<void> {
     trustProxy: settings.TRUSTED_PROXIES,
     logger: { level: settings.LOG_LEVEL, serializers },
   });
+  const jobs = await startJobs(dependencies, app.log, [forgetExpired]);
   await app
     .listen({ host: settings.HOST, port: settings.PORT })
     .catch(blame("HOST and PORT can't be used"));
-  const jobs = await startJobs(dependencies, app.log, [forgetExpired]);
 
   const stop = async (): Promise<void> => {
     await Promise.all([app.close(), jobs.stop()]);

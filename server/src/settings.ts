@@ -38,7 +38,9 @@ const schema = z.object({
     .regex(/^\w+:\/\/[^/@]+(\/|$)/)
     .optional(),
   SMS_TOKEN: z.string().optional(),
-  LOG_LEVEL: z.enum(['info', 'warn', 'error'], 'info, warn or error').default('info'),
+  LOG_LEVEL: z
+    .enum(['info', 'warn', 'error', 'fatal'], 'info, warn, error or fatal')
+    .default('info'),
 });
 
 export type Settings = z.output<typeof schema>;

@@ -16,6 +16,7 @@ import {
 } from '@/components';
 import { size } from '@/constants/theme';
 import { useRoleName } from '@/features/institution/useRoleName';
+import { MyEmployment } from '@/features/people/MyEmployment';
 import { useOrg } from '@/hooks';
 import { AccountSheet } from './AccountSheet';
 import { ConfirmEmailBanner } from './ConfirmEmailBanner';
@@ -65,9 +66,10 @@ export function ProfileScreen(): ReactNode {
         facts={[
           { label: t('email'), value: profile?.email },
           { label: t('common:nav.institution'), value: name, href: '/institutions' },
-          { label: t('common:department'), value: me.departmentName },
+          me.employeeId === null && { label: t('common:department'), value: me.departmentName },
         ]}
       />
+      <MyEmployment />
       {naming && profile && (
         <AccountSheet part="name" profile={profile} onClose={() => setNaming(false)} />
       )}

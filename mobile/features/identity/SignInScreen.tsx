@@ -38,8 +38,10 @@ export function SignInScreen(): ReactNode {
   const requestCode = useAction(signInApi.requestCode, {
     onSaved: () => goOn('/sign-in-code', { sentBy: 'email' }),
   });
+  const hasChoice = options.data?.sms === true;
   const askForCode = (): void => {
-    if (check(field.email, typedEmail()).ok) requestCode.run({ body: { email: typedEmail() } });
+    if (!hasChoice && check(field.email, typedEmail()).ok)
+      requestCode.run({ body: { email: typedEmail() } });
     else goOn('/sign-in-code');
   };
 
@@ -71,7 +73,7 @@ export function SignInScreen(): ReactNode {
       <Button
         writes
         secondary
-        label={t('code.byEmail')}
+        label={t(hasChoice ? 'code.send' : 'code.byEmail')}
         pending={requestCode.pending}
         onPress={askForCode}
       />

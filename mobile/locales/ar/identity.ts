@@ -22,6 +22,7 @@ export const identity: ArabicFor<typeof english> = {
   'byCode.lead': 'سنرسل إليك رمزًا، ولا حاجة إلى كلمة مرور.',
   code: 'الرمز',
   'code.hint': '6 أرقام. يصلح لمرة واحدة خلال {{minutes}} دقائق.',
+  'code.send': 'أرسل إليّ رمزًا',
   'code.byEmail': 'أرسل رمزًا إلى بريدي',
   'code.bySms': 'أرسل رمزًا إلى هاتفي',
   'code.sentByEmail': 'ابحث عن الرمز في بريد \u2066{{email}}\u2069.',

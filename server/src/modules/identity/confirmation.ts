@@ -53,3 +53,13 @@ export async function confirmPhone(
     return profile;
   });
 }
+
+/** Codes that already went to the phone end with it. */
+export async function removePhone(ctx: UserContext): Promise<Profile> {
+  await ctx.db
+    .deleteFrom('oneTimeCodes')
+    .where('email', '=', ctx.user.email)
+    .where('phone', 'is not', null)
+    .execute();
+  return updateProfile(ctx, { phone: null });
+}

@@ -1,6 +1,12 @@
 import { profileApi, signInApi } from '@stewardry/contract/identity';
 import { Refusal, route, type Route } from '#platform';
-import { confirmEmail, confirmPhone, requestEmailCode, requestPhoneCode } from './confirmation';
+import {
+  confirmEmail,
+  confirmPhone,
+  removePhone,
+  requestEmailCode,
+  requestPhoneCode,
+} from './confirmation';
 import { changePassword, signInWithPassword } from './passwords';
 import { getProfile, updateProfile } from './profile';
 import { clearRefreshCookie, cookieRefreshToken, handOver } from './refresh-cookie';
@@ -52,5 +58,5 @@ export const identityRoutes: Route[] = [
   secretRoute(profileApi.confirmEmail, confirmEmail),
   secretRoute(profileApi.requestPhoneCode, requestPhoneCode),
   secretRoute(profileApi.confirmPhone, confirmPhone),
-  route(profileApi.removePhone, (ctx) => updateProfile(ctx, { phone: null })),
+  route(profileApi.removePhone, removePhone),
 ];
