@@ -7,6 +7,7 @@ import {
   ledgerApi,
   trialBalanceReport,
 } from '../books';
+import { budgetApi } from '../budget';
 import type { Endpoint } from '../core';
 import { activityApi, departmentsApi, membersApi } from '../institution';
 import { agedPayablesReport, payablesApi, supplierStatementReport } from '../payables';
@@ -30,6 +31,7 @@ export const EXPORTED_LISTS = {
   accounts: accountsApi.chart,
   journal: journalApi.list,
   ledger: ledgerApi.list,
+  budget: budgetApi.list,
   items: itemsApi.list,
   stock: warehousesApi.list,
   warehouses: warehousesApi.list,
@@ -76,6 +78,7 @@ export type ReportName = keyof typeof EXPORTED_REPORTS;
 export const IMPORTS_OFFERED = new Map<Endpoint, ImportKind[]>([
   [accountsApi.chart, ['accounts']],
   [journalApi.list, ['journal']],
+  [budgetApi.list, ['budget']],
   [itemsApi.list, ['items', 'stock']],
   [warehousesApi.list, ['stock']],
   [movementsApi.list, ['stock']],

@@ -95,7 +95,7 @@ export function SpreadsheetActions<E extends Endpoint>({
               exports.map((offer) => (
                 <FormatButtons
                   key={offer.title}
-                  heading={translate(language, offer.title)}
+                  heading={t('exportOf', { name: translate(language, offer.title) })}
                   hint={t('exportHint')}
                   file={{ ...offer, params, query }}
                   onSaved={close}

@@ -99,10 +99,12 @@ function FieldMatch({ flow, layout, field }: LayoutProps & { field: ImportField 
       <Row
         title={name}
         subtitle={
-          column && (
+          column ? (
             <AppText variant="caption" ink="quiet" numberOfLines={1}>
               {dotted(...column.samples)}
             </AppText>
+          ) : (
+            isLacking && isFillable(field) && t('columns.orFill')
           )
         }
         badge={

@@ -5,6 +5,7 @@ export const imports: ArabicFor<typeof english> = {
   import: 'استيراد',
   export: 'تصدير',
   importOrExport: 'استيراد أو تصدير',
+  exportOf: 'تصدير: {{name}}',
   exportHint: 'كل الصفوف، بحسب عوامل التصفية الحالية.',
   'format.xlsx': 'Excel',
   'format.csv': 'CSV',
@@ -73,6 +74,7 @@ export const imports: ArabicFor<typeof english> = {
   'columns.noHeaderTitle': 'لم نجد صفًا لعناوين الأعمدة',
   'columns.noHeaderMessage':
     'كل صف يُعدّ سجلًا. اختر الأعمدة أدناه، ويجوز استعمال العمود مرتين، كباركود هو الرمز أيضًا.',
+  'columns.orFill': 'أو اكتب قيمة أدناه',
   'columns.sameForAll': '{{name}} لكل الصفوف',
   'columns.sameForAllHint': 'تُستعمل هذه القيمة حيث لا يذكر الملف غيرها.',
   'columns.encoding': 'الحروف غير صحيحة؟',

@@ -2,6 +2,7 @@ export const imports = {
   import: 'Import',
   export: 'Export',
   importOrExport: 'Import or export',
+  exportOf: 'Export: {{name}}',
   exportHint: 'Every row, with the filters that are set now.',
   'format.xlsx': 'Excel',
   'format.csv': 'CSV',
@@ -70,6 +71,7 @@ export const imports = {
   'columns.noHeaderTitle': 'No row of column names was found',
   'columns.noHeaderMessage':
     'Every row counts as a record. Choose each column below; one may serve twice, such as a barcode that is also the code.',
+  'columns.orFill': 'Or type one below',
   'columns.sameForAll': '{{name}} for all rows',
   'columns.sameForAllHint': 'Used wherever the file gives none.',
   'columns.encoding': 'Letters look wrong?',

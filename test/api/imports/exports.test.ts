@@ -105,7 +105,9 @@ test("an export has its list's filters and its role's visibility", async () => {
 });
 
 test("a list's refusal is an ordinary reply, not a broken file", async () => {
-  const { status, body } = await admin.try.get(`/exports/team-scores/${college.id}/csv`);
+  const { status, body } = await admin.try.get(
+    `/exports/team-scores/${college.id}/csv?periodStart=2026-03-01`,
+  );
   expect([status, body.code]).toEqual([404, 'common.notFound']);
 });
 
@@ -117,7 +119,7 @@ test('an export goes on past the first page', async () => {
 });
 
 test('every list and report of the institution exports in both formats', async () => {
-  const filters = 'from=2026-01-01&to=2026-12-31&month=2026-03-01';
+  const filters = 'from=2026-01-01&to=2026-12-31&month=2026-03-01&date=2026-03-04';
   const whole = [...EXPORTS].filter(([, { source }]) => !source.path.includes(':id'));
   for (const [name, { endpoint }] of whole) {
     const path = `${endpoint.path.replace('/orgs/:orgId', '')}?${name === 'ledger' ? 'type=asset' : filters}`;

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { beforeAll, expect, test } from 'vitest';
@@ -36,6 +37,8 @@ test.each(
     'currency signs, and zeros on the other side': () =>
       journal({ amount: '"$1,284.50"', none: '$ -' }),
     'a space after each comma': () => journal({ amount: '"1,284.50"' }, ', '),
+    'a row of units and a rule': () =>
+      text([HEADER, ['-', '', '', '', 'USD', 'USD'], ...lines(), ['-----']]),
     'American dates': () => journal({ date: '1/31/26' }),
     'dates as serial numbers': () => journal({ date: '46053' }),
     'titles, blank rows and a total': () =>
@@ -177,8 +180,8 @@ test.each([
 });
 
 test('a workbook that would unpack far larger is refused without being unpacked', async () => {
-  const book = await workbook({ One: [['name'], ['Acme']] });
+  const book = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': randomBytes(200_000) }));
   const unpackedSizeAt = book.indexOf('PK\x01\x02') + 24;
-  book.writeUInt32LE(2_000_000_000, unpackedSizeAt);
+  book.writeUInt32LE(200_000_000, unpackedSizeAt);
   expect((await trial('suppliers', book)).message).toContain('too large once unpacked');
 });

@@ -59,7 +59,7 @@ export async function importFile(
       date: dayIn(ctx.org.timeZone, new Date(importedBefore)),
     });
   }
-  await IMPORTERS[kind]?.(run, rows);
+  await IMPORTERS[kind](run, rows);
   if (findings.problemCount > 0) throw refuseFile(findings, layout);
 
   const { counts, changes, notes } = findings;

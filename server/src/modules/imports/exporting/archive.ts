@@ -1,9 +1,11 @@
+import type { BudgetLine } from '@stewardry/contract/budget';
 import { Zip, ZipDeflate } from 'fflate';
+import { readBudgetYear } from '#modules/budget';
 import { listItems } from '#modules/stock';
 import { listSuppliers } from '#modules/suppliers';
 import type { OrgContext } from '#platform';
 import { archivedToo } from '../every-page';
-import { BOOKS_LISTS } from './books-lists';
+import { BOOKS_LISTS, BUDGET_COLUMNS } from './books-lists';
 import { csvChunks } from './csv';
 import type { ExportTable } from './export-table';
 import { listTable } from './list-table';
@@ -14,10 +16,22 @@ import { storedTables } from './stored-tables';
 
 const UNFILTERED = { params: {}, query: {}, body: undefined };
 
+async function* everyBudget(ctx: OrgContext): AsyncGenerator<BudgetLine[]> {
+  const years = await ctx.db
+    .selectFrom('budgetLines')
+    .select('fiscalYear')
+    .distinct()
+    .where('orgId', '=', ctx.org.id)
+    .orderBy('fiscalYear')
+    .execute();
+  for (const { fiscalYear } of years) yield (await readBudgetYear(ctx, fiscalYear)).lines;
+}
+
 async function importableTables(ctx: OrgContext): Promise<Record<string, ExportTable>> {
   return {
     accounts: await BOOKS_LISTS.accounts(ctx, UNFILTERED),
     journal: BOOKS_LISTS.journal(ctx, UNFILTERED),
+    budget: listTable(ctx, BUDGET_COLUMNS, everyBudget(ctx)),
     items: listTable(
       ctx,
       ITEM_COLUMNS,

@@ -1,8 +1,22 @@
 import { inTreeOrder } from '@stewardry/contract/books';
+import type { BudgetLine } from '@stewardry/contract/budget';
 import { listLedger, readChart } from '#modules/books';
+import { listBudgetLines } from '#modules/budget';
 import { paged, type ListExporters } from './exporter';
 import { listJournalLines } from './journal-lines';
-import { listTable } from './list-table';
+import { listTable, type ListColumns } from './list-table';
+
+export const BUDGET_COLUMNS: ListColumns<BudgetLine> = {
+  fiscalYear: 'fiscalYear',
+  account: 'accountCode',
+  accountName: 'accountName',
+  department: 'departmentName',
+  amount: 'amount',
+  actual: 'used',
+  committed: 'committed',
+  available: 'available',
+  usedPercent: 'usedPercent',
+};
 
 export const BOOKS_LISTS = {
   accounts: async (ctx, { query }) =>
@@ -44,4 +58,5 @@ export const BOOKS_LISTS = {
     credit: 'credit',
     balance: 'balance',
   }),
+  budget: paged(listBudgetLines, BUDGET_COLUMNS),
 } satisfies Partial<ListExporters>;

@@ -46,7 +46,7 @@ export const PEOPLE_LISTS = {
   }),
   attendance: paged(listAttendance, { date: 'date', ...PERSON, ...WORKDAY }),
   attendanceDay: (ctx, { query }) =>
-    paged(getRoster, { date: () => query.date ?? ctx.today, ...PERSON, ...WORKDAY })(ctx, {
+    paged(getRoster, { date: () => query.date, ...PERSON, ...WORKDAY })(ctx, {
       query,
     }),
   attendanceMonth: paged(attendanceByEmployee, {

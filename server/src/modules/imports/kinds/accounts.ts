@@ -4,7 +4,7 @@ import { readChart, saveAccountsByCode } from '#modules/books';
 import { quoted } from '../findings';
 import type { ImportRun, Row } from '../run';
 import { saveInBatches } from '../save-in-batches';
-import { indexBy, keyFor, planChanges, withoutRepeats } from './matched-records';
+import { indexBy, keyFor, planChanges, wholeRecords, withoutRepeats } from './matched-records';
 
 const accountByCode = accountInput
   .omit({ parentId: true })
@@ -27,17 +27,14 @@ export async function importAccounts(run: ImportRun, given: readonly Row[]): Pro
   const rows = await withoutRepeats(run, withoutHeadings(run, given), 'code');
   const stored = indexBy((await readChart(ctx, {})).accounts, ({ code }) => code);
   const inFile = indexBy(rows, ({ code }) => code);
-  const { creations, updates } = await planChanges(run, rows, {
+  const plan = await planChanges(run, rows, {
     schema: accountByCode,
     titleFields: ['code', 'name'],
     find: ({ code }) => stored.get(keyFor(code)),
     convert: ({ parent }) => ({ parentCode: stored.get(keyFor(parent))?.code ?? parent }),
   });
 
-  const accounts = [
-    ...creations,
-    ...updates.map((update) => ({ ...update, input: update.input.whole })),
-  ];
+  const accounts = wholeRecords(plan);
   for (const { input } of accounts) {
     // A parent's own problem already stops the import, and its children shouldn't repeat it.
     const parentRow = inFile.get(keyFor(input.parentCode))?.row;

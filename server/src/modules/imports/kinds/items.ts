@@ -26,16 +26,15 @@ async function checkBarcodes({ findings }: ImportRun, rows: readonly Row[]): Pro
     if (row.barcode === undefined) continue;
     const key = barcodeKey(row.barcode);
     const first = firstRows.get(key);
-    const place = { row: row.row, field: 'barcode' } as const;
     const cell = quoted(row.barcode);
-    if (isDoubtful(key)) findings.note(place, 'imports.doubtfulBarcode', { cell });
+    if (isDoubtful(key))
+      findings.note({ row: row.row, field: 'barcode' }, 'imports.doubtfulBarcode', { cell });
     if (!first) firstRows.set(key, row);
-    else if (row.sku === undefined || keyFor(row.sku) !== keyFor(first.sku)) {
-      findings.problem(place, 'imports.repeatedBarcode', {
-        cell,
-        other: first.row,
-        name: quoted(first.name ?? ''),
-      });
+    else if (row.name !== first.name || keyFor(row.sku) !== keyFor(first.sku)) {
+      // Where the barcode serves as the SKU too, this is one problem and not two.
+      const field = row.sku === row.barcode ? 'sku' : 'barcode';
+      const params = { cell, other: first.row, name: quoted(first.name ?? first.sku ?? '') };
+      findings.problem({ row: row.row, field }, 'imports.repeatedBarcode', params);
     }
   }
 }

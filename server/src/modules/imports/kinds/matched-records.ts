@@ -76,12 +76,19 @@ export async function planChanges<Input extends object>(
   { schema, titleFields, find, convert }: Matching<Input>,
 ): Promise<Plan<Input>> {
   const { ctx, findings } = run;
+  const [keyField] = IMPORTS[run.kind].required;
   const plan: Plan<Input> = { creations: [], updates: [] };
 
   for await (const row of paced(rows)) {
     const stored = find(row);
     const cells = Object.entries({ ...row, ...convert?.(row) });
     const given = Object.fromEntries(cells.filter(([, value]) => value !== undefined));
+    // A code typed in another case finds its record, and doesn't rename it.
+    if (
+      stored &&
+      keyFor(row[keyField]) === keyFor(Reflect.get(stored, keyField) as string | undefined)
+    )
+      delete given[keyField];
     const checked = check(schema, { ...stored, ...given }, ctx.org.minorUnit);
     if (!checked.ok) for (const problem of checked.problems) findings.refused(row.row, problem);
     if (!checked.ok || findings.isFaulty(row.row)) continue;
@@ -109,6 +116,11 @@ export async function planChanges<Input extends object>(
     );
   }
   return plan;
+}
+
+/** For a command that itself tells new records from stored ones. */
+export function wholeRecords<Input>({ creations, updates }: Plan<Input>): FromRows<Input>[] {
+  return [...creations, ...updates.map(({ rows, input }) => ({ rows, input: input.whole }))];
 }
 
 export async function saveMatched<Input extends object>(

@@ -1,4 +1,10 @@
-import { formatAmount, formatDay, formatQuantity, isMessageKey } from '@stewardry/contract';
+import {
+  formatAmount,
+  formatDay,
+  formatPrice,
+  formatQuantity,
+  isMessageKey,
+} from '@stewardry/contract';
 import { IMPORTS, type ImportField } from '@stewardry/contract/imports';
 import { kindOfColumn } from '../columns';
 import type { ImportRun, Row } from '../run';
@@ -9,6 +15,7 @@ function shownCell({ ctx, say }: ImportRun, field: ImportField, value: string): 
   if (kind === 'word' && isMessageKey(word)) return say(word);
   if (kind === 'day') return formatDay(value, ctx.language);
   if (kind === 'money') return formatAmount(value, ctx.org.currency);
+  if (kind === 'price') return formatPrice(value, ctx.org.currency);
   return kind === 'quantity' ? formatQuantity(value) : value;
 }
 

@@ -1,7 +1,7 @@
 import type { MessageKey } from '@stewardry/contract';
 import { kindOfColumn } from '../columns';
 import { NUMBER_KINDS } from './cells';
-import { plainName, type Cell } from './header';
+import type { Cell } from './header';
 import { readNumber } from './numbers';
 import type { Table } from './table';
 

@@ -42,6 +42,7 @@ export function readNumber(cell: Cell): Readings<DecimalMark> {
   if (cell.length > MAX_LENGTH) return {};
   const signed = toLatinDigits(cell)
     .replace(/[\uFF00-\uFFEF\s]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/\p{Cf}/gu, '')
     .replace(/[−–—]/g, '-')
     .replace(/[’٬]/g, "'")
     .replaceAll('،', ',')

@@ -11,6 +11,7 @@ const MAX_COLUMNS = 500;
 const ZIP_SIGNATURE = '504b0304';
 // Both .xls files and workbooks with a password begin so.
 const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
+const NOT_TEXT = /(?![\t\n])\p{Cc}|^%PDF/u;
 const SPACES_BEFORE_QUOTED_CELL = /(^|[,;\t]) *("[^"]*(?:""[^"]*)*")/gm;
 const INVISIBLE_AT_ENDS =
   /^[\u200B-\u200F\u202A-\u202E\u2066-\u2069]|[\u200B\u200E\u200F\u202C\u2069]$/g;
@@ -57,16 +58,15 @@ function readText(bytes: Buffer, task: ReadingTask): SheetsFile | Unreadable {
   // A title says nothing about the separator, so the parser is shown the table without it.
   const lines = text.split('\n', 2 * HEADER_SEARCH_ROWS).filter((line) => line.trim() !== '');
   const words = lines.map((line) => line.split(/[,;\t|]/, MAX_COLUMNS));
-  const table = lines.slice(Math.max(findHeader(words, task.vocabulary).row - 1, 0)).join('\n');
+  const header = findHeader(words, task.vocabulary);
+  const table = lines.slice(Math.max(header.row - 1, 0)).join('\n');
+  if (header.row === 0 && NOT_TEXT.test(table)) return { cause: 'notASpreadsheet' };
   const { delimiter } = Papa.parse(table, { preview: 1 }).meta;
 
   const { data, errors } = Papa.parse<string[]>(text, {
     delimiter,
     transform: (cell) => unguardText(tidy(cell)),
   });
-  if (data[0]?.some((cell) => /(?![\t\n])\p{Cc}|^%PDF/u.test(cell))) {
-    return { cause: 'notASpreadsheet' };
-  }
   if (errors[0]) return { cause: 'strayQuote', row: (errors[0].row ?? 0) + 1 };
   return { sheets: [{ name: '', rows: data }], text: { encoding, separator: delimiter } };
 }
