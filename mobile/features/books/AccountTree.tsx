@@ -18,6 +18,7 @@ interface AccountTreeProps {
   /** The days that the balances cover. */
   period: DayRange | null;
   onToggle: (id: string) => void;
+  lead: ReactNode;
 }
 
 function Branch({
@@ -54,7 +55,7 @@ function Branch({
 }
 
 /** An account opens its ledger. On a parent the name folds, and the balance opens the ledger. */
-export function AccountTree({ rows, period, onToggle }: AccountTreeProps): ReactNode {
+export function AccountTree({ rows, period, onToggle, lead }: AccountTreeProps): ReactNode {
   const { t } = useTranslation(['books', 'common']);
   const say = useSay();
   const format = useFormat();
@@ -67,6 +68,7 @@ export function AccountTree({ rows, period, onToggle }: AccountTreeProps): React
   return (
     <RecordList
       items={rows}
+      lead={lead}
       columns={[
         {
           title: t('account'),
@@ -110,6 +112,11 @@ export function AccountTree({ rows, period, onToggle }: AccountTreeProps): React
 const styles = StyleSheet.create({
   branch: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: space.sm },
   leaf: { marginStart: size.smallIcon + space.sm },
-  fold: { minHeight: size.target, marginVertical: -space.sm, borderRadius: radius.bar },
+  fold: {
+    minHeight: size.target,
+    marginVertical: -space.md,
+    paddingVertical: space.md,
+    borderRadius: radius.bar,
+  },
   label: { flexShrink: 1 },
 });

@@ -1,10 +1,11 @@
-import { fiscalYearRange } from '@stewardry/contract';
+import { decimal, fiscalYearRange } from '@stewardry/contract';
 import { accountsApi } from '@stewardry/contract/books';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction, useApiQuery } from '@/api';
 import {
+  Banner,
   Button,
   Chip,
   EmptyState,
@@ -62,6 +63,12 @@ export function AccountsScreen(): ReactNode {
     .filter(({ hasChildren }) => hasChildren)
     .map(({ id }) => id);
   const create = keepsBooks && { label: t('account.add'), onPress: () => setAdding(true) };
+  const opening: Command = {
+    label: t('opening.title'),
+    icon: 'flag-outline',
+    writes: true,
+    onPress: () => router.push('/accounts/opening'),
+  };
   const toggle = (id: string): void =>
     setFoldedIds(
       foldedIds.includes(id) ? foldedIds.filter((other) => other !== id) : [...foldedIds, id],
@@ -102,15 +109,7 @@ export function AccountsScreen(): ReactNode {
       accessory={
         !isEmpty && <SpreadsheetActions endpoint={accountsApi.chart} query={{ fiscalYear }} />
       }
-      menu={[
-        keepsBooks &&
-          !isEmpty && {
-            label: t('opening.title'),
-            icon: 'flag-outline',
-            writes: true,
-            onPress: () => router.push('/accounts/opening'),
-          },
-      ]}
+      menu={[keepsBooks && !isEmpty && opening]}
     >
       {!isEmpty && (
         <FilterBar
@@ -129,6 +128,17 @@ export function AccountsScreen(): ReactNode {
                 fiscalYear === undefined ? null : fiscalYearRange(fiscalYear, fiscalStartMonth)
               }
               onToggle={toggle}
+              lead={
+                keepsBooks &&
+                fiscalYear === undefined &&
+                accounts.every(({ balance }) => decimal(balance).eq(0)) && (
+                  <Banner
+                    tone="neutral"
+                    title={t('opening.invitation')}
+                    action={{ ...opening, label: t('opening.enter') }}
+                  />
+                )
+              }
             />
           )
         }

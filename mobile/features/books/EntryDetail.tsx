@@ -7,7 +7,7 @@ import {
   type EntryLine,
 } from '@stewardry/contract/books';
 import { router } from 'expo-router';
-import { use, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction, useApiQuery } from '@/api';
 import {
@@ -15,14 +15,13 @@ import {
   Button,
   dotted,
   Facts,
-  goBack,
   Inline,
   LeadCard,
   Loaded,
   RecordTable,
   Screen,
   Section,
-  SplitContext,
+  useLeaveScreen,
 } from '@/components';
 import { useFormat, useOrg } from '@/hooks';
 import { askToConfirm } from '@/stores/overlays';
@@ -104,14 +103,14 @@ function EntryContent({ entry }: { entry: Entry }): ReactNode {
 
 function EntryPage({ entry }: { entry: Entry }): ReactNode {
   const { t } = useTranslation(['books', 'common']);
-  const split = use(SplitContext);
+  const leave = useLeaveScreen();
   const askToPost = usePostingQuestion();
   const [reversing, setReversing] = useState(false);
   const { id, version } = entry;
   const post = useAction(journalApi.post, { savedMessage: t('entry.posted') });
   const remove = useAction(journalApi.remove, {
     savedMessage: t('entry.deleted'),
-    onSaved: () => (split ? split.open(undefined) : goBack('/journal')),
+    onSaved: leave,
   });
 
   async function confirmPosting(): Promise<void> {

@@ -27,13 +27,13 @@ interface EntryLineFieldsProps {
   index: number;
   initial: LineValues;
   /** The accounts whose budget is divided among departments. */
-  dividedAccountIds?: readonly string[];
+  dividedAccounts: ReadonlySet<string>;
   onEnter: () => void;
   onRemove?: () => void;
 }
 
 export function EntryLineFields(props: EntryLineFieldsProps): ReactNode {
-  const { form, columns, index, initial, dividedAccountIds = [], onEnter, onRemove } = props;
+  const { form, columns, index, initial, dividedAccounts, onEnter, onRemove } = props;
   const { t } = useTranslation('books');
   const isDesk = useIsDesk();
   const accounts = useAccountSource();
@@ -43,7 +43,7 @@ export function EntryLineFields(props: EntryLineFieldsProps): ReactNode {
     control: form.control,
     name: [`lines.${index}.accountId`, `lines.${index}.departmentId`],
   });
-  const isDivided = accountId !== null && dividedAccountIds.includes(accountId);
+  const isDivided = accountId !== null && dividedAccounts.has(accountId);
   const showsAll = isDesk || expanded || isDivided;
   const enterKey = isDesk ? { blurOnSubmit: false, onSubmitEditing: onEnter } : {};
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText, Inline, LineGrid, Section, TextButton, type GridColumn } from '@/components';
+import { useDividedAccounts } from '@/features/budget/useDividedAccounts';
 import { useFormat, useIsDesk, useOrg } from '@/hooks';
 import { BLANK_LINE, hasAmount, typedTotals } from './entry-values';
 import { EntryLineFields, type LinesForm } from './EntryLineFields';
@@ -33,6 +34,7 @@ export function EntryLines({
   const isDesk = useIsDesk();
   const { currency } = useOrg();
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
+  const dividedAccounts = useDividedAccounts(useWatch({ control, name: 'date' }));
   const form = { control, shownFields, getValues, setValue, setFocus };
   const columns: GridColumn[] = [
     { title: t('account'), share: 2 },
@@ -66,7 +68,7 @@ export function EntryLines({
         {fields.map((line, index) => (
           <EntryLineFields
             key={line.id}
-            {...{ form, columns, index }}
+            {...{ form, columns, index, dividedAccounts }}
             initial={line}
             onEnter={() => enterOn(index)}
             onRemove={fields.length > FEWEST_LINES ? () => remove(index) : undefined}

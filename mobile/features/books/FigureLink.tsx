@@ -7,14 +7,14 @@ import { useFormat } from '@/hooks';
 
 export interface Figure {
   amount: string;
-  /** The lines behind it. */
-  href: Href;
+  /** The address of the lines behind it, or what opens them. */
+  href: Href | (() => void);
 }
 
 interface FigureLinkProps extends Figure {
   /** What the figure is, for screen readers. */
   name: string;
-  /** Shown before a lesser figure, which is set smaller. */
+  /** Shown above a lesser figure, which is set smaller. */
   caption?: string;
   strong?: boolean;
 }
@@ -24,7 +24,7 @@ export function FigureLink({ amount, href, name, caption, strong }: FigureLinkPr
   return (
     <Touchable
       aria-label={`${name}: ${text}`}
-      onPress={() => router.push(href)}
+      onPress={typeof href === 'function' ? href : () => router.push(href)}
       style={[styles.target, caption === undefined && styles.withinLine]}
     >
       <TextOrNode variant="caption" ink="quiet" style={styles.text}>
@@ -44,16 +44,13 @@ export function FigureLink({ amount, href, name, caption, strong }: FigureLinkPr
 
 const styles = StyleSheet.create({
   target: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: space.xs,
+    justifyContent: 'center',
     minHeight: size.target,
     minWidth: size.target,
     maxWidth: '100%',
     borderRadius: radius.bar,
   },
   // The target reaches into the row's padding, and makes the row no taller.
-  withinLine: { marginVertical: -space.md },
-  text: { flexShrink: 1 },
+  withinLine: { alignItems: 'flex-end', marginVertical: -space.md },
+  text: { maxWidth: '100%' },
 });

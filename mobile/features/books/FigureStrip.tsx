@@ -11,7 +11,7 @@ export function FigureStrip({
 }): ReactNode {
   const format = useFormat();
   return (
-    <Inline gap="lg">
+    <Inline gap="xl">
       {figures.map(([label, amount]) => (
         <Stack key={label} gap="xxs">
           <AppText variant="caption" ink="quiet">

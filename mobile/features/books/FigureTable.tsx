@@ -1,13 +1,15 @@
 import { decimal } from '@stewardry/contract';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, RecordTable, type Column } from '@/components';
+import { AppText, RecordTable, TextButton, type Column } from '@/components';
 import { size, space } from '@/constants/theme';
 import { useIsDesk, useWidth } from '@/hooks';
 import { FigureLink, type Figure } from './FigureLink';
 
 const LABEL_SHARE = 2;
 const MOST_INDENTS = 5;
+const ROWS_AT_A_TIME = 100;
 
 export interface FigureRow {
   label: string;
@@ -31,6 +33,9 @@ export function indentFor(depth = 0): { paddingStart: number } {
 
 /** Rows of figures, each of which opens the lines behind it. */
 export function FigureTable({ heading, titles, main = 0, rows }: FigureTableProps): ReactNode {
+  const { t } = useTranslation();
+  const [mostShown, setMostShown] = useState(ROWS_AT_A_TIME);
+  const shown = rows.filter(({ kind }, index) => index < mostShown || kind === 'total');
   const [width, measure] = useWidth(useIsDesk() ? size.page : 0);
   const columnsFit = width >= Math.max(size.table, (titles.length + LABEL_SHARE) * size.textArea);
 
@@ -75,10 +80,16 @@ export function FigureTable({ heading, titles, main = 0, rows }: FigureTableProp
   return (
     <View onLayout={measure}>
       <RecordTable
-        items={rows}
+        items={shown}
         columns={[label, ...figures]}
         isStrong={({ kind }) => kind === 'total'}
       />
+      {shown.length < rows.length && (
+        <TextButton
+          label={t('showMore')}
+          onPress={() => setMostShown(mostShown + ROWS_AT_A_TIME)}
+        />
+      )}
     </View>
   );
 }
@@ -87,8 +98,7 @@ const styles = StyleSheet.create({
   lesser: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: space.lg,
-    marginBottom: -space.md,
-    marginTop: -space.sm,
+    columnGap: space.xl,
+    marginVertical: -space.xs,
   },
 });

@@ -8,7 +8,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, PeriodChip, ReportScreen, useCurrentFiscalYear } from '@/components';
-import { journalAddress, ledgerAddress, usePeriodInAddress, yearEnding } from './addresses';
+import { ledgerAddress, openJournal, usePeriodInAddress, yearEnding } from './addresses';
 import { FigureTable, type FigureRow } from './FigureTable';
 import { NothingPosted } from './NothingPosted';
 import { useSay } from './useSay';
@@ -30,7 +30,7 @@ function TrialBalanceTable({ trial }: { trial: TrialBalance }): ReactNode {
 
   const totals = [trial.debit, trial.credit].map((amount) => ({
     amount,
-    href: journalAddress(trial),
+    href: () => openJournal(trial),
   }));
   const agrees = trial.debit === trial.credit;
   return (

@@ -1,6 +1,7 @@
 import { check, field, plusDays, plusMonths, type Day, type DayRange } from '@stewardry/contract';
 import type { AccountType, PeriodQuery } from '@stewardry/contract/books';
 import { router, useLocalSearchParams, type Href } from 'expo-router';
+import { goTo } from '@/components';
 
 const ALL_TIME = { from: 'start', to: 'end' };
 
@@ -24,8 +25,8 @@ export function incomeStatementAddress(scope: LedgerScope): Href {
   return { pathname: '/reports/income-statement', params: paramsFor(scope) };
 }
 
-export function journalAddress(period: PeriodQuery): Href {
-  return { pathname: '/journal', params: paramsFor(period) };
+export function openJournal(period: PeriodQuery): void {
+  goTo('journal', paramsFor(period));
 }
 
 export function trialBalanceAddress(period: PeriodQuery): Href {

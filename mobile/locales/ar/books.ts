@@ -60,7 +60,7 @@ export const books: ArabicFor<typeof english> = {
   'nothingPosted.message': 'تظهر السطور فور ترحيل قيودها.',
   'nothingPosted.widen': 'جرّب تواريخ أخرى أو قسمًا آخر.',
   'nothingPosted.report': 'اختر تواريخ أخرى أو رحّل قيدًا.',
-  'journal.search': 'الرقم أو المرجع أو البيان أو المبلغ',
+  'journal.search': 'الرقم أو النص أو المبلغ',
   'journal.empty.title': 'لا توجد قيود بعد',
   'journal.empty.message':
     'سجّل هنا الإيرادات والفواتير والرواتب. أما المشتريات فتُرحَّل قيودها تلقائيًا.',
@@ -190,4 +190,6 @@ export const books: ArabicFor<typeof english> = {
   'payables.about': 'تُرحَّل إليه مستحقات الموردين من المشتريات.',
   'payables.unset': 'لم يُختر بعد',
   'payables.unsetAbout': 'إن لم تختر حسابًا فستنشئه أول عملية شراء.',
+  'opening.invitation': 'كل الأرصدة صفر. هل تنقل دفاترك من نظام آخر؟',
+  'opening.enter': 'إدخال الأرصدة الافتتاحية',
 };

@@ -59,7 +59,7 @@ export const books = {
   'nothingPosted.message': 'Lines appear as soon as their entry is posted.',
   'nothingPosted.widen': 'Try other dates, or another department.',
   'nothingPosted.report': 'Choose other dates, or post an entry.',
-  'journal.search': 'Number, reference, memo or amount',
+  'journal.search': 'Number, words or amount',
   'journal.empty.title': 'No entries yet',
   'journal.empty.message':
     'Record income, bills and payroll here. Purchases post their own entries.',
@@ -192,4 +192,6 @@ export const books = {
   'payables.about': 'Purchases post what you owe suppliers here.',
   'payables.unset': 'None chosen yet',
   'payables.unsetAbout': 'Unless you choose one, the first purchase creates it.',
+  'opening.invitation': 'Every account is at zero. Are you bringing books from elsewhere?',
+  'opening.enter': 'Enter opening balances',
 };

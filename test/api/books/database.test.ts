@@ -45,3 +45,17 @@ test("SQL from the database's owner can't unbalance, alter, extend or delete a p
   }
   expect(await admin.get(`/journal/${posted.id}`)).toEqual(posted);
 });
+
+test('checking the books finds a kept total or a counter that has strayed from the lines', async () => {
+  const { id, admin, bank, rent, post } = await openBooks(server);
+  await post(rent, bank, 100);
+  expect(await admin.get('/reports/check')).toMatchObject({ agrees: true, entries: 1, lines: 2 });
+
+  await server.sql('update account_totals set debit = 99 where account_id = $1', [rent.id]);
+  await server.sql('update document_counters set last_number = 2 where org_id = $1', [id]);
+  const { tests } = await admin.get('/reports/check');
+  expect(tests.filter(({ findings }) => findings.length > 0)).toMatchObject([
+    { name: 'numbers' },
+    { name: 'totals', findings: [expect.stringContaining('Rent')] },
+  ]);
+});

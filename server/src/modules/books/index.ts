@@ -11,7 +11,6 @@ export { listLedger } from './ledger';
 export { payablesAccountId } from './payables-account';
 export { firstOpenDay, requireOpenDay } from './period-lock';
 export { postEntries, postEntry } from './post-entries';
-export { postedSums } from './posted-sums';
 export { reverseEntry } from './reverse-entry';
 export { booksRoutes } from './routes';
 export { RowsRefused, type RowProblem } from './row-problems';
