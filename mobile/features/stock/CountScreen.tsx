@@ -121,11 +121,20 @@ function CountPage({ count }: CountProps): ReactNode {
     (count.recountLines > 0 || filter === 'recount') && 'recount',
   ]).map((value) => ({ value, label: t(`count.filter.${value}`) }));
   const unreviewed = count.differingLines > 0 && filter !== 'differences';
-  const review = { label: t('count.review'), onPress: () => setFilter('differences') };
+  // A review starts the list afresh, so that no earlier search hides a difference.
+  const [reviews, setReviews] = useState(0);
+  const review = {
+    label: t('count.review'),
+    onPress: (): void => {
+      setFilter('differences');
+      setReviews(reviews + 1);
+    },
+  };
 
   return (
     <>
       <ListScreen
+        key={reviews}
         title={t('count')}
         endpoint={countsApi.lines}
         params={{ id: count.id }}

@@ -46,7 +46,7 @@ create table items (
   check ((barcode is null) = (barcode_key is null)),
   check (on_hand = 0 or not (service or proposed or archived))
 ) with (fillfactor = 85);
-create index on items (org_id, name_key, id);
+create index on items (org_id, name_key, id) include (archived, service, low_stock, search);
 create index on items (org_id, name_key, id) where low_stock;
 call isolate_by_org('items');
 
@@ -100,12 +100,16 @@ create table movements (
   check (to_warehouse_id <> warehouse_id)
 );
 create index on movements (org_id, at, seq);
-create index on movements (org_id, kind, at, seq);
 create index on movements (org_id, item_id, at, seq);
 create index on movements (org_id, warehouse_id, at, seq);
 create index on movements (org_id, to_warehouse_id, at, seq) where to_warehouse_id is not null;
 create index on movements (org_id, ref_id) where ref_id is not null;
 create index on movements (org_id, ref_number) where ref_number is not null;
+-- Under row-level security an enum can't be an index condition, so each kind has its own index.
+create index on movements (org_id, at, seq) where kind = 'receive';
+create index on movements (org_id, at, seq) where kind = 'issue';
+create index on movements (org_id, at, seq) where kind = 'transfer';
+create index on movements (org_id, at, seq) where kind = 'adjust';
 create index movements_use on movements (org_id, at)
   include (department_id, item_id, qty, unit_price) where kind = 'issue' and ref_type is null;
 call isolate_by_org('movements');

@@ -66,7 +66,7 @@ export async function listMovements(
     .select(COLUMNS)
     .where('m.orgId', '=', ctx.org.id)
     .where(movedBetween(ctx, query));
-  if (kind) movements = movements.where('m.kind', '=', kind);
+  if (kind) movements = movements.where('m.kind', '=', sql.lit(kind));
   if (itemId) movements = movements.where('m.itemId', '=', itemId);
   if (refId) movements = movements.where('m.refId', '=', refId);
   if (q) movements = movements.where(await searchFor(ctx, q));

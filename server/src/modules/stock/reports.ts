@@ -11,7 +11,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { departmentName } from '#modules/institution';
 import { fetchPage, invalid, matches, type OrgContext } from '#platform';
 import { movedBetween } from './days';
-import { BY_ITEM_NAME } from './item-queries';
+import { byName } from './item-queries';
 
 function totalOf(rows: readonly { value: string }[]): string {
   return sum(rows.map(({ value }) => value)).toFixed();
@@ -69,16 +69,19 @@ export async function getStockUse(ctx: OrgContext, query: StockUseQuery): Promis
 }
 
 export function listUsedItems(ctx: OrgContext, query: UsedItemQuery): Promise<Page<UsedItem>> {
-  const used = sql<{ itemId: string; qty: string; value: string | null }>`(
-    select item_id, sum(qty) as qty, sum(value) as value
-    from ${issuesIn(ctx, periodOf(ctx, query))}
-    where department_id ${query.departmentId ? sql`= ${query.departmentId}` : sql`is null`}
-    group by item_id)`;
+  const issues = sql`${issuesIn(ctx, periodOf(ctx, query))}
+    where department_id ${query.departmentId ? sql`= ${query.departmentId}` : sql`is null`}`;
+  const used = sql<{ itemId: string }>`(select distinct item_id from ${issues})`;
+  // Summed for the page's items alone.
   const items = ctx.db
     .selectFrom('items as i')
     .innerJoin(used.as('used'), 'used.itemId', 'i.id')
-    .select(['i.id', 'i.sku', 'i.name', 'i.unit', 'used.qty', 'used.value'])
+    .select(['i.id', 'i.sku', 'i.name', 'i.unit'])
+    .select([
+      sql<string>`(select sum(qty) from ${issues} and item_id = i.id)`.as('qty'),
+      sql<string | null>`(select sum(value) from ${issues} and item_id = i.id)`.as('value'),
+    ])
     .where('i.orgId', '=', ctx.org.id)
     .where(matches('i.search', query.q));
-  return fetchPage(items, query, BY_ITEM_NAME);
+  return fetchPage(items, query, byName('i'));
 }
