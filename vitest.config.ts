@@ -7,6 +7,7 @@ export default defineConfig({
     globalSetup: 'test/support/template-database.ts',
     // Each worker holds up to 30 connections, and PostgreSQL allows 100 by default.
     maxWorkers: 2,
+    chaiConfig: { truncateThreshold: 300 },
     execArgv: ['--import', './dev/typescript.js'],
     testTimeout: 120_000,
     hookTimeout: 120_000,

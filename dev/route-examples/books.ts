@@ -46,7 +46,7 @@ export const BOOKS_EXAMPLES: Examples = {
     return { body: { fiscalYear: fiscalYear + 1, percentChange: 3 } };
   },
   'GET /budget/check': async (scene) => ({
-    query: { requestId: await newId(scene, 'requests', { submit: true }) },
+    query: { orderId: (await scene.api.post(`/orders/${await newId(scene, 'orders')}/send`)).id },
   }),
   'GET /ledger': ({ bankId }) => ({ query: { accountId: bankId } }),
   'PATCH /books': async (scene) => {

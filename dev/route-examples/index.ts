@@ -4,7 +4,7 @@ import { allEndpoints } from '@stewardry/contract/api';
 import { EXPORTS } from '@stewardry/contract/imports';
 import * as z from 'zod';
 import { BOOKS_EXAMPLES } from './books';
-import { addReadAndEdit, onNew, type Example, type Examples } from './example';
+import { addAndRead, addReadAndEdit, onNew, type Example, type Examples } from './example';
 import { PEOPLE_EXAMPLES } from './people';
 import { PURCHASES_EXAMPLES } from './purchases';
 import { NEW, unique, type Scene } from './records';
@@ -26,7 +26,8 @@ async function ownNotification(scene: Scene): Promise<Example> {
 const EXAMPLES: Examples = {
   'PATCH ': () => ({ body: { address: '1 River Road', timeZone: 'UTC', approvalThreshold: 0 } }),
   ...addReadAndEdit('departments'),
-  ...addReadAndEdit('members'),
+  ...addAndRead('members'),
+  'PATCH /members/:id': onNew('members', { role: 'hr', version: 1 }),
   'POST /members/:id/resend': onNew('members'),
   'DELETE /members/:id': onNew('members'),
   'GET /notifications/:id': ownNotification,

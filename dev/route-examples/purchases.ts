@@ -12,7 +12,9 @@ async function sentOrder(scene: Scene): Promise<Saved> {
   return scene.api.post(`/orders/${(await create(scene, 'orders')).id}/send`);
 }
 
-async function receivedOrder(scene: Scene): Promise<Saved & { receipts: Saved[] }> {
+async function receivedOrder(
+  scene: Scene,
+): Promise<Saved & { trail: { id: string; kind: string }[] }> {
   const order = await sentOrder(scene);
   return scene.api.post(`/orders/${order.id}/receive`, part(order, 10));
 }
@@ -87,7 +89,9 @@ export const PURCHASES_EXAMPLES: Examples = {
     await scene.api.post(`/journal/${items[0]?.id}/reverse`);
     return { id, body: { expenseAccountId: scene.accountId, departmentId: scene.departmentId } };
   },
-  'GET /receipts/:id': async (scene) => ({ id: (await receivedOrder(scene)).receipts[0]?.id }),
+  'GET /receipts/:id': async (scene) => ({
+    id: (await receivedOrder(scene)).trail.find(({ kind }) => kind === 'receipt')?.id,
+  }),
 
   'POST /orders/:id/invoices': invoice,
   'POST /orders/:id/payments': payment,
