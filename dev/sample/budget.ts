@@ -5,9 +5,10 @@ import { FISCAL_START_MONTH, type College } from './college';
 import type { DepartmentName } from './logins';
 
 const LINES: [code: string, amount: number, department?: DepartmentName][] = [
-  ['4010', 700_000],
+  ['4010', 1_180_000],
   ['4100', 120_000],
-  ['5010', 560_000],
+  ['5010', 965_000],
+  ['5020', 78_000],
   ['5210', 24_000, 'Science'],
   ['5220', 16_000, 'Library'],
   ['5230', 14_000, 'Administration'],
@@ -17,6 +18,8 @@ const LINES: [code: string, amount: number, department?: DepartmentName][] = [
   ['5260', 15_000, 'Catering'],
   ['5300', 20_000, 'Facilities'],
   ['5400', 42_000],
+  ['5500', 22_000],
+  ['5600', 8_000],
 ];
 
 /** Today these are cut to a share of what they have spent, so that one warns and one is over. */

@@ -40,6 +40,9 @@ export function BarChartCard({ title, series, groups, children }: BarChartCardPr
       theme={chartTheme}
       legend={false}
       yTickCount={3}
+      barWidthRatio={0.82}
+      barGapRatio={0.04}
+      labelStrategy={width / groups.length >= size.raisedTab ? 'show' : 'auto'}
       accessibilityLabel={title}
       formatXLabel={(position) => groups[Number(position)]?.label ?? ''}
       formatYLabel={shortFigure}

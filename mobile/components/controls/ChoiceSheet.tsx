@@ -44,6 +44,7 @@ export function ChoiceChip<Value>(props: ChoiceProps<Value>): ReactNode {
       <Chip
         label={text ?? props.label}
         accessibleName={text && `${props.label}: ${text}`}
+        selected={props.value !== null && props.choices.some(({ value }) => value === null)}
         icon="chevron-down"
         onPress={() => setOpen(true)}
       />

@@ -9,7 +9,8 @@ import {
 } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { colors, radius, size, space, surfaces } from '@/constants/theme';
-import { useLettering } from '../text/AppText';
+import { useWidth } from '@/hooks';
+import { AppText, useLettering } from '../text/AppText';
 import { Surface } from '../text/surface';
 import { useInputFrame } from './input-frame';
 
@@ -21,17 +22,23 @@ export interface InputProps extends Omit<
   label: string;
   invalid?: boolean;
   figure?: boolean;
+  /** Names a figure from within the box, for as long as both fit. */
+  insetLabel?: string;
   round?: boolean;
   /** An icon or icon button at the end. */
   trailing?: ReactNode;
   ref?: Ref<NativeInput>;
 }
 
+// A generous guess at a character's width.
+const CHARACTER_WIDTH = space.sm + 1;
+
 /** The bare text box. Forms use it through `TextField` and `NumberField`. */
 export function Input({
   label,
   invalid,
   figure,
+  insetLabel,
   round,
   trailing,
   ref,
@@ -44,8 +51,11 @@ export function Input({
     figure: holdsFigure,
     align: holdsFigure ? 'end' : 'start',
   });
+  const [width, measure] = useWidth();
+  const showsInset =
+    holdsFigure && `${insetLabel}   ${input.value}`.length * CHARACTER_WIDTH < width;
   return (
-    <View>
+    <View onLayout={insetLabel ? measure : undefined}>
       <TextInput
         {...input}
         ref={ref}
@@ -69,6 +79,13 @@ export function Input({
           trailing !== undefined && styles.beforeTrailing,
         ]}
       />
+      {showsInset && (
+        <View aria-hidden style={styles.inset}>
+          <AppText variant="caption" color={surfaces.card.quiet}>
+            {insetLabel}
+          </AppText>
+        </View>
+      )}
       {trailing !== undefined && (
         <View style={styles.trailing}>
           <Surface value="card">{trailing}</Surface>
@@ -85,6 +102,12 @@ const styles = StyleSheet.create({
   readOnly: { backgroundColor: colors.disabled },
   text: { width: '100%', paddingStart: space.lg, paddingEnd: space.md },
   beforeTrailing: { paddingEnd: size.target + space.xs },
+  inset: {
+    ...StyleSheet.absoluteFillObject,
+    justifyContent: 'center',
+    paddingStart: space.md,
+    pointerEvents: 'none',
+  },
   trailing: {
     position: 'absolute',
     top: 0,

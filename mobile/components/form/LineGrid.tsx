@@ -58,6 +58,7 @@ export function LineGrid({ columns, onAdd, children }: LineGridProps): ReactNode
 export interface CellLabels {
   label: string;
   placeholder: string;
+  insetLabel: string;
   hideLabel: true;
 }
 
@@ -77,7 +78,13 @@ export function GridLine({ columns, index, cells, note, onRemove }: GridLineProp
   const line = index + 1;
   const fields = columns.map(({ title, share = 1, half }, column) => {
     const label = t('line.field', { label: title, line });
-    const content = cells[column]?.({ label, placeholder: isDesk ? '' : title, hideLabel: true });
+    const inBox = isDesk ? '' : title;
+    const content = cells[column]?.({
+      label,
+      placeholder: inBox,
+      insetLabel: inBox,
+      hideLabel: true,
+    });
     if (!content && !isDesk) return null;
     return (
       <View

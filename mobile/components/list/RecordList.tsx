@@ -28,11 +28,13 @@ function idOf(item: unknown): string | undefined {
 /** Any number of records as one card. It scrolls by itself and mounts only the rows in view. */
 export function RecordList<Item>(props: RecordListProps<Item>): ReactNode {
   const { items, href, isStrong, lead, tail, swipeActions, onEndReached } = props;
-  const columns = offered(props.columns);
   const [asTable, measure] = useTableLayout();
   const refreshControl = usePullToRefresh();
   const split = use(SplitContext);
   const beside = split?.pane === 'list' ? split : null;
+  const columns = offered(props.columns).filter(
+    ({ spare }) => !(spare && asTable && beside?.openId),
+  );
 
   const renderItem = ({ item, index }: { item: Item; index: number }): React.JSX.Element => (
     <Surface value="card">

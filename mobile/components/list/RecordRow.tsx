@@ -21,6 +21,8 @@ export interface Column<Item> {
   share?: number;
   /** Aligned to the end, in even digits. The `value` slot is by default. */
   figure?: boolean;
+  /** Left out of a table while a record is open beside it. */
+  spare?: boolean;
 }
 
 interface RecordRowProps<Item> {

@@ -13,6 +13,23 @@ function pressure({ usedPercent, level }: BudgetLine): number {
   return usedPercent === null && level === 'over' ? Number.MAX_VALUE : Number(usedPercent);
 }
 
+function height({ amount, used }: BudgetLine): number {
+  return Math.max(Number(amount), Number(used), 1);
+}
+
+/** Lines share a page only with those of a like size, since salaries would flatten all the rest. */
+function pagesOf(lines: readonly BudgetLine[], perPage: number): BudgetLine[][] {
+  const pages: BudgetLine[][] = [];
+  for (const line of lines) {
+    const isAlike = (other: BudgetLine): boolean =>
+      Math.abs(Math.log10(height(other) / height(line))) <= 1;
+    const page = pages.find((taken) => taken.length < perPage && taken.every(isAlike));
+    if (page) page.push(line);
+    else pages.push([line]);
+  }
+  return pages;
+}
+
 /** The fullest lines first, a few at a time, so that any number of lines stays readable. */
 export function BudgetChart({ lines }: { lines: readonly BudgetLine[] }): ReactNode {
   const { t } = useTranslation('budget');
@@ -23,10 +40,10 @@ export function BudgetChart({ lines }: { lines: readonly BudgetLine[] }): ReactN
     .sort((first, second) => pressure(second) - pressure(first));
   if (costs.length === 0) return null;
 
-  const perPage = Math.max(Math.floor(width / size.emblem), 1);
-  const lastPage = Math.ceil(costs.length / perPage) - 1;
+  const pages = pagesOf(costs, Math.max(Math.floor(width / size.emblem), 1));
+  const lastPage = pages.length - 1;
   const page = Math.min(wantedPage, lastPage);
-  const groups = costs.slice(page * perPage, (page + 1) * perPage).map((line) => {
+  const groups = (pages[page] ?? []).map((line) => {
     const sharesAccount = costs.some(
       (other) => other !== line && other.accountId === line.accountId,
     );
@@ -42,7 +59,7 @@ export function BudgetChart({ lines }: { lines: readonly BudgetLine[] }): ReactN
       ],
     };
   });
-  const place = { from: page * perPage + 1, to: page * perPage + groups.length, all: costs.length };
+  const place = { page: page + 1, pages: pages.length };
   return (
     <View onLayout={measure}>
       <BarChartCard

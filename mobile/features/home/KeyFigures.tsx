@@ -1,4 +1,4 @@
-import { decimal, type Role } from '@stewardry/contract';
+import type { Role } from '@stewardry/contract';
 import type { Overview } from '@stewardry/contract/home';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,7 +51,7 @@ export function KeyFigures({ overview }: { overview: Overview | undefined }): Re
   const shown = (figure: Figure): string => {
     if (figure === 'budgetUsedPercent') {
       const percent = overview?.[figure];
-      return percent ? format.percent(decimal(percent).round()) : UNKNOWN;
+      return percent ? format.percent(Math.floor(Number(percent))) : UNKNOWN;
     }
     if (figure === 'surplus' || figure === 'owed' || figure === 'budgetLeft') {
       const amount = overview?.[figure];

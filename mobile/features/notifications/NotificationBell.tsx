@@ -30,10 +30,10 @@ export function NotificationBell(): ReactNode {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: space.xs,
-    end: space.xs,
+    top: space.xxs,
+    end: 0,
     minWidth: space.lg,
-    paddingHorizontal: space.xxs,
+    paddingHorizontal: space.xs,
     borderRadius: radius.pill,
     backgroundColor: colors.brightGold,
     pointerEvents: 'none',

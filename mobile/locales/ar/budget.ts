@@ -33,7 +33,7 @@ export const budget: ArabicFor<typeof english> = {
   'empty.message': 'حدّد مبلغًا لكل حساب، وتابع الإنفاق مقابله أولًا بأول.',
   'empty.forReaders': 'ستظهر البنود المتاحة لك بعد أن يحددها موظف الموازنة.',
   'chart.title': 'الموازنة مقابل الفعلي',
-  'chart.place': 'الأعلى استهلاكًا أولًا: {{from}}–{{to}} من {{all}}',
+  'chart.place': 'الأعلى استهلاكًا أولًا · {{page}} من {{pages}}',
   'chart.previous': 'البنود السابقة',
   'chart.next': 'البنود التالية',
   byMonth: 'حسب الشهر',

@@ -31,7 +31,7 @@ export const budget = {
   'empty.forReaders':
     'The lines that you may see will appear once the budget officer has set them.',
   'chart.title': 'Budget against actual',
-  'chart.place': 'Fullest first: {{from}}–{{to}} of {{all}}',
+  'chart.place': 'Fullest first · {{page}} of {{pages}}',
   'chart.previous': 'Fuller lines',
   'chart.next': 'Further lines',
   byMonth: 'By month',

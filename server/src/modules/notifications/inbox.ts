@@ -43,16 +43,6 @@ export async function getNotification(ctx: OrgContext, id: string): Promise<Noti
   return inWords(ctx, row);
 }
 
-export async function countUnread(ctx: OrgContext): Promise<number> {
-  const { unread } = await ctx.db
-    .selectFrom('notifications')
-    .select(sql<number>`count(*)::integer`.as('unread'))
-    .where(ownedBy(ctx))
-    .where(sql<SqlBool>`not read`)
-    .executeTakeFirstOrThrow();
-  return unread;
-}
-
 export async function markNotification(
   ctx: OrgContext,
   id: string,

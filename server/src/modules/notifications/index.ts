@@ -1,3 +1,3 @@
-export { countUnread } from './inbox';
+export { listNotifications } from './inbox';
 export * from './notify';
 export { notificationsRoutes } from './routes';

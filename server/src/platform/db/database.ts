@@ -45,11 +45,15 @@ function reportUnavailable(cause: unknown): never {
 }
 
 function queryBuilderOn(client: pg.PoolClient, isOpen: () => boolean): Db {
+  // Statements behind a failed one fail too, and must not hide why.
+  let firstFailure: unknown;
   const query = (text: string, values: unknown[]): Promise<pg.QueryResult> => {
     // By then the connection may be serving another institution.
     if (!isOpen()) throw new Error('A query was sent after its transaction ended');
     const name = statementName(text, values.length);
-    return client.query({ name, text, values }).catch(reportFailure);
+    return client
+      .query({ name, text, values })
+      .catch((error: unknown) => reportFailure((firstFailure ??= error)));
   };
   const connection = { query, release: () => undefined } as unknown as PostgresPoolClient;
   const pool = { connect: () => Promise.resolve(connection), end: () => Promise.resolve() };

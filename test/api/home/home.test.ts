@@ -1,0 +1,66 @@
+import { beforeAll, expect, test } from 'vitest';
+import { create } from '../../../dev/route-examples/records';
+import { testServer } from '../../support/server';
+import { stage } from '../every-route/stage';
+
+const server = testServer();
+let admin, addMember, scene;
+beforeAll(async () => {
+  ({ admin, addMember, scene } = await stage(server));
+  await create(scene, 'journal', { status: 'posted', reference: 'Zebra rent' });
+  await create(scene, 'requests', { submit: true, purpose: 'Zebra feed' });
+  await create(scene, 'suppliers', { name: 'Zebra Ltd' });
+  await create(scene, 'employees', { fullName: 'Zebra Keeper' });
+  await create(scene, 'leave');
+});
+
+test("Home gives the books' figures only to those who keep them", async () => {
+  expect(await admin.get('/home')).toMatchObject({
+    surplus: '-10.00',
+    counts: { toDecide: 2, suppliers: 2 },
+  });
+  const { counts, ...amounts } = await (await addMember('employee')).get('/home');
+  expect(amounts).toEqual({});
+  expect(Object.values(counts).filter(Boolean)).toEqual([]);
+});
+
+test.each([
+  ['admin', ['requests', 'suppliers', 'employees', 'journal']],
+  ['finance', ['suppliers', 'journal']],
+  ['purchasing', ['requests', 'suppliers']],
+  ['hr', ['employees']],
+  ['employee', []],
+])('search finds for %s just %j', async (role, kinds) => {
+  const { groups } = await (await addMember(role)).get('/search?q=zebra');
+  expect(groups.map(({ kind }) => kind)).toEqual(kinds);
+});
+
+test("the queue holds a manager's own department alone", async () => {
+  const own = await (
+    await addMember('manager', { departmentId: scene.departmentId })
+  ).get('/approvals');
+  expect(own).toMatchObject({
+    requests: [{ purpose: 'Zebra feed' }],
+    orders: [],
+    leave: [{ days: 1 }],
+  });
+  expect(await (await addMember('manager')).get('/approvals')).toEqual({
+    requests: [],
+    orders: [],
+    leave: [],
+  });
+});
+
+test('checking the books names each kept total that was changed from outside', async () => {
+  expect((await admin.get('/reports/check')).agrees).toBe(true);
+  await server.sql('update account_totals set debit = debit + 1 where account_id = $1', [
+    scene.accountId,
+  ]);
+  await server.sql('update stock_levels set on_hand = on_hand + 1');
+  await server.sql("update document_counters set last_number = 2 where prefix = 'JE'");
+
+  const { agrees, tests } = await admin.get('/reports/check');
+  expect(agrees).toBe(false);
+  expect(tests.map(({ findings }) => findings.length)).toEqual([0, 1, 1, 1]);
+  expect(tests[2].findings[0]).toContain('the total is $11.00, and its lines give $10.00');
+});
