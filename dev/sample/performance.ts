@@ -22,7 +22,7 @@ const KPIS: [name: string, unit: string, target: number, KpiPeriod, DepartmentNa
 ];
 
 export async function addPerformance({ as, departmentIds, today, on }: College): Promise<void> {
-  const random = seededRandom('scores');
+  const random = seededRandom('kpi scores');
   for (const [name, unit, target, period, department] of KPIS) {
     const departmentId = department && departmentIds[department];
     const { id } = await as.hr(kpisApi.create, {

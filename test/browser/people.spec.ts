@@ -6,7 +6,6 @@ import {
   expectAccessible,
   input,
   openAs,
-  pick,
   sheet,
   test,
   text,

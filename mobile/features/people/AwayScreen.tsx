@@ -27,10 +27,13 @@ export function AwayScreen(): ReactNode {
   const calendar = useApiQuery(leaveApi.awayByDay, { query: { month, departmentId } });
   const columns = useLeaveColumns({ named: true, status: false });
 
+  const days = calendar.data?.days ?? [];
+  const mostAway = Math.max(...days.map(({ away }) => away));
   const markOf = (date: Day): DayMark | undefined => {
-    const away = calendar.data?.days.find((counted) => counted.date === date)?.away;
+    const away = days.find((counted) => counted.date === date)?.away;
     if (!away) return undefined;
-    return { tone: 'warning', icon: 'person', figure: away, label: t('away.count', { away }) };
+    const tone = away === mostAway ? 'warning' : 'neutral';
+    return { tone, icon: 'person', figure: away, label: t('away.count', { away }) };
   };
   const turnTo = (next: Day): void => {
     setMonth(next);

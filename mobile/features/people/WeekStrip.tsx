@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   strip: { width: '100%', maxWidth: size.sheet, alignSelf: 'center' },
   days: { flexDirection: 'row' },
   share: { flex: 1 },
-  target: { padding: size.hairline, borderRadius: radius.card },
+  target: { padding: space.xxs, borderRadius: radius.card },
   pill: {
     paddingVertical: space.sm,
     borderRadius: radius.card,

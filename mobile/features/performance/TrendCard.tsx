@@ -1,7 +1,9 @@
 import { periodsSpanning, type Trend } from '@stewardry/contract/performance';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LineChartDotRenderProps } from 'react-native-chart-kit/v2';
 import { AppText, dotted, Inline, LineChartCard, Rows, Stack, TextButton } from '@/components';
+import { LabelledDot } from '@/components/charts/LabelledDot';
 import { shortFigure } from '@/components/charts/chart-theme';
 import { useFormat } from '@/hooks';
 import { PercentPill } from './PercentPill';
@@ -9,6 +11,32 @@ import { useScoreFormat } from './useScoreFormat';
 
 const ON_TARGET = 100;
 const LISTED_AT_FIRST = 3;
+const MOST_LABELS = 6;
+
+function percentLabel(percent: number): string {
+  return `${shortFigure(percent)}%`;
+}
+
+/** Labels the latest point, and as many before it as there is room for. */
+function drawDot(
+  points: readonly { value: number | null }[],
+  { x, y, value, dataIndex: index }: LineChartDotRenderProps,
+): ReactNode {
+  if (typeof value !== 'number') return null;
+  const age = points.length - 1 - index;
+  const labelled = age % Math.ceil(points.length / MOST_LABELS) === 0;
+  const neighbours = (points[index - 1]?.value ?? value) + (points[index + 1]?.value ?? value);
+  const inwards = age === 0 ? 'end' : 'start';
+  return (
+    <LabelledDot
+      x={x}
+      y={y}
+      label={labelled ? percentLabel(value) : undefined}
+      anchor={(age === 0) === (index === 0) ? 'middle' : inwards}
+      below={neighbours > 2 * value && value > ON_TARGET / 2}
+    />
+  );
+}
 
 /** One KPI's percentages over time, with the values written out under the chart. */
 export function TrendCard({ trend }: { trend: Trend }): ReactNode {
@@ -27,7 +55,8 @@ export function TrendCard({ trend }: { trend: Trend }): ReactNode {
       title={trend.kpiName}
       points={points}
       level={{ label: t('kpi.target'), value: ON_TARGET }}
-      formatValue={(percent) => `${shortFigure(percent)}%`}
+      formatValue={percentLabel}
+      renderDot={(dot) => drawDot(points, dot)}
     >
       <Rows>
         {listed.map((score) => (

@@ -114,7 +114,7 @@ export const people = {
   'history.selfApproved': 'Self-approved by an administrator',
   'history.corrected': 'Dates corrected; they were {{dates}}',
   'balance.title': 'Days taken',
-  'balance.left': '{{days}} of {{allowance}} left',
+  'balance.left': '{{days}} left of {{allowance}}',
   'balance.over': '{{days}} over the allowance of {{allowance}}',
   'balance.pending': '{{days}} pending',
   'allowance.passed': '{{days}} over the allowance for {{year}}',
