@@ -11,7 +11,8 @@ export function memoryApi(stored = {}) {
   const plans = [];
   let reachable = true;
 
-  function answer(method, path, body) {
+  function answer(endpoint, path, body) {
+    const { method } = endpoint;
     const exact = stored[path];
     if (Array.isArray(exact) && method === 'GET') return { items: exact, nextCursor: null };
     if (Array.isArray(exact))

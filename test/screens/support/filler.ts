@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import * as z from 'zod';
+
+const TEXTS = {
+  uuid: randomUUID,
+  date: () => '2027-03-01',
+  'date-time': () => '2027-03-01T09:00:00.000Z',
+  decimal: () => '12.5',
+};
+
+function fill(schema, name = '') {
+  if (name === 'nextCursor') return null;
+  if (schema.anyOf) return fill(schema.anyOf[0], name);
+  if (schema.enum) return schema.enum[0];
+  const [type] = [schema.type].flat();
+  if (type === 'array') return [fill(schema.items, name)];
+  if (type === 'string')
+    return TEXTS[schema.format]?.() ?? (/^check(In|Out)$/.test(name) ? '08:00' : `Some ${name}`);
+  if (type === 'boolean') return false;
+  if (type === 'integer' || type === 'number') return name.endsWith('ear') ? 2027 : 1;
+  return Object.fromEntries(
+    Object.entries(schema.properties ?? {}).map(([key, part]) => [key, fill(part, key)]),
+  );
+}
+
+/** A reply of the right shape that means nothing, with one row in each list. */
+export function fillerFor({ reply }) {
+  return fill(z.toJSONSchema(reply, { unrepresentable: 'any' }));
+}
