@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Read } from '@/api';
 import { size, space } from '@/constants/theme';
-import { useIsDesk, useOrg } from '@/hooks';
+import { OrgContext, useIsDesk } from '@/hooks';
 import { useLanguage } from '@/stores/preferences';
 import { Button } from '../controls/Button';
 import type { Command } from '../controls/command';
@@ -24,7 +24,9 @@ export function useSpreadsheets(endpoint: Endpoint): {
   exports: Export[];
 } {
   const { t } = useTranslation('imports');
-  const { role } = useOrg();
+  const role = use(OrgContext)?.role;
+  // The list of institutions stands outside any of them.
+  if (!role) return { imports: [], exports: [] };
   const offers = spreadsheetsOf(endpoint);
   return {
     imports: offers.imports
