@@ -122,7 +122,7 @@ export function GridLine({ columns, index, cells, note, onRemove }: GridLineProp
   return (
     <Card flush>
       <View style={styles.cardFields}>{fields}</View>
-      <View style={styles.cardFoot}>
+      <View style={[styles.cardFoot, Boolean(note) && styles.withNote]}>
         <Inline grow>{remark}</Inline>
         {remove}
       </View>
@@ -156,6 +156,7 @@ const styles = StyleSheet.create({
     paddingStart: space.lg,
     paddingEnd: space.xs,
   },
+  withNote: { minHeight: size.target },
   whole: { width: '100%' },
   half: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
 });

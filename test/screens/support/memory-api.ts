@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { fillPath } from '@stewardry/contract';
 import { ApiError } from '@/api/client';
+import { fillerFor } from './filler';
 
 /**
  * The API client over an in-memory store. It keeps rows and knows no rule of the business.
  * `stored` maps a path, without `/orgs/<id>`, to an array (a collection) or to any other reply.
+ * Whatever isn't stored is answered with filler.
  */
 export function memoryApi(stored = {}) {
   const calls = [];
@@ -21,19 +23,19 @@ export function memoryApi(stored = {}) {
     const [, collection, id] = /^(.*)\/([^/]*)$/.exec(path) ?? [];
     const rows = Array.isArray(stored[collection]) ? stored[collection] : [];
     const row = rows.find((candidate) => candidate.id === id);
-    if (!row)
-      throw new ApiError('refused', 404, { code: 'common.notFound', message: 'Not stored' });
+    if (!row) return fillerFor(endpoint);
     if (method === 'DELETE') rows.splice(rows.indexOf(row), 1);
     return method === 'PATCH' ? Object.assign(row, body, { version: row.version + 1 }) : row;
   }
 
-  async function call({ method, path: pattern }, request) {
+  async function call(endpoint, request) {
+    const { method, path: pattern } = endpoint;
     const path = fillPath(pattern.replace('/orgs/:orgId', ''), request.params ?? {}) || '/';
     calls.push({ method, path, ...request });
     if (!reachable) throw new ApiError('unreachable');
     const planned = plans.findIndex(({ only }) => !only || only === `${method} ${path}`);
     if (planned >= 0) await plans.splice(planned, 1)[0].happen();
-    return JSON.parse(JSON.stringify(answer(method, path, request.body)));
+    return JSON.parse(JSON.stringify(answer(endpoint, path, request.body)));
   }
 
   // `only`, such as 'POST /departments', makes a plan wait for that call.

@@ -24,13 +24,14 @@ export async function writeOnce(
 
   const requestHash = sha256(JSON.stringify([request.method, request.url, content]));
   // A retry that overtakes the first try waits here until that one has ended.
-  await sql`select pg_advisory_xact_lock(hashtextextended(${user.id + key}, 0))`.execute(db);
-  const earlier = await db
+  const turn = sql`select pg_advisory_xact_lock(hashtextextended(${user.id + key}, 0))`.execute(db);
+  const stored = db
     .selectFrom('idempotentWrites')
     .select(['requestHash', 'reply'])
     .where('userId', '=', user.id)
     .where('key', '=', key)
     .executeTakeFirst();
+  const [, earlier] = await Promise.all([turn, stored]);
   if (earlier) {
     if (!earlier.requestHash.equals(requestHash)) throw conflict('common.keyReused');
     return earlier.reply;
