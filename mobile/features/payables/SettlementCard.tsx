@@ -2,16 +2,7 @@ import { decimal, type Day } from '@stewardry/contract';
 import type { Settlement } from '@stewardry/contract/payables';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Card,
-  Inline,
-  Meter,
-  RowDivider,
-  Stack,
-  StatusPill,
-  type StatusLook,
-} from '@/components';
+import { AppText, Card, Inline, Meter, Stack, StatusPill, type StatusLook } from '@/components';
 import { useFormat, useToday } from '@/hooks';
 
 const STANDINGS = {
@@ -69,7 +60,7 @@ export function SettlementCard({ settlement }: { settlement: Settlement }): Reac
           align="end"
         />
       </Inline>
-      <RowDivider />
+      <Meter parts={[{ share, tone: 'good' }]} />
       <Inline spread>
         <Figure label={t('paid')} value={format.amount(paid)} />
         <Figure
@@ -78,7 +69,6 @@ export function SettlementCard({ settlement }: { settlement: Settlement }): Reac
           align="end"
         />
       </Inline>
-      <Meter parts={[{ share, tone: 'good' }]} />
       <Inline spread>
         <StatusPill label={t(`standing.${standing}`)} {...STANDINGS[standing]} />
         {owed.gt(0) && settlement.dueDate ? (

@@ -35,7 +35,7 @@ function SupplierList(): ReactNode {
           phoneCell: ({ email, contactName }) => email ?? contactName,
         },
         { title: t('email'), share: 1.8, cell: ({ email }) => email },
-        { title: t('taxNumber'), cell: ({ taxNumber }) => taxNumber },
+        { title: t('taxNumber'), spare: true, cell: ({ taxNumber }) => taxNumber },
       ]}
       href={({ id }) => `/suppliers/${id}`}
       create={mayWrite && { label: t('add'), onPress: () => router.push('/suppliers/new') }}

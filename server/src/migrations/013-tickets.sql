@@ -26,7 +26,7 @@ create table tickets (
 );
 create index on tickets (org_id, created_at, id);
 create index on tickets (org_id, created_by, created_at, id);
-create index on tickets (org_id, status, created_at, id);
+create index on tickets (org_id, created_by) where resolved_at is null;
 call isolate_by_org('tickets');
 
 create table ticket_events (

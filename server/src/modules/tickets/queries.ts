@@ -115,6 +115,6 @@ export function ticketsCounts(ctx: OrgContext): Promise<TicketsCounts> {
       sql<number>`count(*)::integer`.as('open'),
       sql<number>`(count(*) filter (where priority = 'high'))::integer`.as('urgent'),
     ])
-    .where('status', 'in', ['open', 'in_progress'])
+    .where('resolvedAt', 'is', null)
     .executeTakeFirstOrThrow();
 }
