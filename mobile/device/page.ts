@@ -20,3 +20,5 @@ export function textEdge(edge: 'start' | 'end', _rightToLeft: boolean): 'left' |
 export function usePageTitle(_title: string | undefined): void {}
 
 export function useWarningOnClose(_unsaved: boolean): void {}
+
+export function useFocusReturn(): void {}

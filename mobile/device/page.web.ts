@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Language } from '@stewardry/contract';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import type { ViewProps } from 'react-native';
 
 export function announceLanguage(language: Language): void {
@@ -30,4 +30,16 @@ export function useWarningOnClose(unsaved: boolean): void {
     addEventListener('beforeunload', warn);
     return () => removeEventListener('beforeunload', warn);
   }, [unsaved]);
+}
+
+/** Noted while rendering: by the time a dialog's effects run, its `autoFocus` has moved the focus. */
+export function useFocusReturn(): void {
+  const [opener] = useState(() => document.activeElement);
+  useEffect(
+    () => () => {
+      const isLost = document.activeElement === document.body;
+      if (isLost && opener instanceof HTMLElement) opener.focus();
+    },
+    [opener],
+  );
 }

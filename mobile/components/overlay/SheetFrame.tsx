@@ -11,6 +11,7 @@ import {
 import { ReactNativeModal } from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '@/constants/theme';
+import { useFocusReturn } from '@/device/page';
 import { useIsDesk } from '@/hooks';
 import { IconButton } from '../controls/IconButton';
 import { Directed } from '../layout/Directed';
@@ -37,6 +38,7 @@ export function SheetFrame({
 }: SheetProps & { above?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
+  useFocusReturn();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   return (
