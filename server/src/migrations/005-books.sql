@@ -64,6 +64,10 @@ create table journal_entries (
 -- import then slows with the square of its size.
 create index journal_entries_by_date on journal_entries (org_id, date, id) where date is not null;
 create index journal_entries_drafts on journal_entries (org_id, date, id) where status = 'draft';
+create index journal_entries_reversed on journal_entries (org_id, date, id)
+  where status = 'reversed';
+create index journal_entries_not_manual on journal_entries (org_id, date, id)
+  where source_type <> 'manual';
 create index on journal_entries (source_id) where source_id is not null;
 create unique index journal_entries_reversed_once on journal_entries (source_id)
   where source_type = 'reversal';

@@ -185,3 +185,13 @@ test('a locked day takes no posting until an administrator reopens it with a rea
   );
   expect(logged).toEqual([{ params: reopening }]);
 });
+
+test('the account filter also holds for an account with thousands of lines', async () => {
+  const { admin, bank, rent, fees, post, entry } = await openBooks(server);
+  const lines = Array.from({ length: 1000 }, () => entry(bank, bank, 1).lines).flat();
+  await post(bank, bank, 1, { lines, reference: 'First' });
+  await post(rent, fees, 1, { reference: 'Elsewhere' });
+  await post(bank, bank, 1, { lines, reference: 'Second', status: 'draft' });
+  const { items } = await admin.get(`/journal?accountId=${bank.id}`);
+  expect(items.map(({ reference }) => reference)).toEqual(['Second', 'First']);
+});

@@ -2,8 +2,8 @@ import { readTypedNumber, type Page } from '@stewardry/contract';
 import type { Entry, EntryLine, EntrySummary, JournalQuery } from '@stewardry/contract/books';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { departmentName, memberName } from '#modules/institution';
-import { fetchPage, isOneOf, matches, notFound, type OrgContext } from '#platform';
-import { accountsUnder } from './accounts';
+import { fetchPage, matches, notFound, type OrgContext } from '#platform';
+import { namesAccount } from './account-filter';
 import { FIRST_DAY, LAST_DAY } from './posted-sums';
 
 const SUMMARY_COLUMNS = [
@@ -27,15 +27,6 @@ function matchesWord(word: string): RawBuilder<SqlBool> {
   const amount = readTypedNumber(word);
   if (amount === null || amount === word) return matches('e.search', word);
   return sql`(${matches('e.search', word)} or ${matches('e.search', amount)})`;
-}
-
-async function namesAccount(ctx: OrgContext, accountId: string): Promise<RawBuilder<SqlBool>> {
-  const ids = (await accountsUnder(ctx, [accountId])).map(({ id }) => id);
-  const named = sql`org_id = ${ctx.org.id} and ${isOneOf('account_id', ids)}`;
-  return sql`e.id in (
-    select entry_id from journal_lines where ${named}
-    union all
-    select entry_id from journal_draft_lines where ${named})`;
 }
 
 /** The journal's search and filters, as a condition on `journal_entries as e`. */
