@@ -21,22 +21,25 @@ import type { Scanned } from '@/features/barcodes/usePhotoScan';
 import { OpenOrderWarning } from '@/features/purchases/OpenOrderWarning';
 import { useFormat } from '@/hooks';
 import { showToast } from '@/stores/overlays';
-import type { MovementValues } from './movement-values';
+import { quantityAbove, type MovementValues } from './movement-values';
 import { useItemSource } from './useItemSource';
 
 interface BeforeAndAfterProps {
   itemId: string;
   warehouseId: string;
   change: Decimal;
+  /** What the lines above do to the same item. */
+  earlier: Decimal;
 }
 
-function BeforeAndAfter({ itemId, warehouseId, change }: BeforeAndAfterProps): ReactNode {
+function BeforeAndAfter({ itemId, warehouseId, change, earlier }: BeforeAndAfterProps): ReactNode {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const item = useApiQuery(itemsApi.get, { params: { id: itemId } }).data;
   const warehouse = useApiQuery(warehousesApi.get, { params: { id: warehouseId } }).data;
   if (!item || !warehouse) return null;
-  const before = item.stock.find((level) => level.warehouseId === warehouseId)?.onHand ?? 0;
+  const level = item.stock.find((held) => held.warehouseId === warehouseId);
+  const before = earlier.plus(level?.onHand ?? 0);
   const after = change.plus(before);
   const state = after.lt(0) ? 'short' : change.eq(0) ? 'now' : 'nowAndAfter';
   return (
@@ -64,12 +67,22 @@ function MovementLine({ form, index, ...grid }: MovementLineProps): ReactNode {
     control: form.control,
     name: ['kind', 'warehouseId', 'toWarehouseId', `lines.${index}.itemId`, `lines.${index}.qty`],
   });
+  const qtyAbove = useWatch({
+    control: form.control,
+    compute: ({ lines }: MovementValues) => quantityAbove(lines, index),
+  });
+  const earlier = warehouseChange(kind, qtyAbove);
   const change = warehouseChange(kind, typedOrZero(qty));
   const note = itemId && warehouseId && (
     <Stack grow gap="xxs">
-      <BeforeAndAfter itemId={itemId} warehouseId={warehouseId} change={change} />
+      <BeforeAndAfter itemId={itemId} warehouseId={warehouseId} change={change} earlier={earlier} />
       {kind === 'transfer' && toWarehouseId !== null && (
-        <BeforeAndAfter itemId={itemId} warehouseId={toWarehouseId} change={change.neg()} />
+        <BeforeAndAfter
+          itemId={itemId}
+          warehouseId={toWarehouseId}
+          change={change.neg()}
+          earlier={earlier.neg()}
+        />
       )}
     </Stack>
   );

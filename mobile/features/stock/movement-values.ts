@@ -1,4 +1,4 @@
-import { decimal } from '@stewardry/contract';
+import { decimal, sum, typedOrZero } from '@stewardry/contract';
 import type { ItemWithStock, MovementKind, Warehouse } from '@stewardry/contract/stock';
 
 export interface MovementValues {
@@ -27,4 +27,10 @@ export function likelyWarehouseId(
   const [fullest] = [...(item?.stock ?? [])].sort((a, b) => decimal(b.onHand).cmp(a.onHand));
   const only = warehouses.length === 1 ? warehouses[0] : undefined;
   return fullest?.warehouseId ?? only?.id ?? null;
+}
+
+/** How much of a line's item the lines above it already move. */
+export function quantityAbove(lines: MovementValues['lines'], index: number): string {
+  const same = lines.slice(0, index).filter(({ itemId }) => itemId === lines[index]?.itemId);
+  return sum(same.map(({ qty }) => typedOrZero(qty))).toFixed();
 }

@@ -46,7 +46,7 @@ create table items (
   check ((barcode is null) = (barcode_key is null)),
   check (on_hand = 0 or not (service or proposed or archived))
 ) with (fillfactor = 85);
-create index on items (org_id, name_key, id) include (archived, service, low_stock, search);
+create index on items (org_id, name_key, id);
 create index on items (org_id, name_key, id) where low_stock;
 call isolate_by_org('items');
 

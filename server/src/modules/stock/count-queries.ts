@@ -10,7 +10,7 @@ import type {
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { memberName } from '#modules/institution';
 import { fetchPage, matches, notFound, type OrgContext } from '#platform';
-import { byName } from './item-queries';
+import { BY_ITEM_NAME } from './item-queries';
 import { warehouseName } from './warehouse-queries';
 
 const COLUMNS = [
@@ -129,5 +129,5 @@ export async function listCountLines(
     .where(wantedLines(open, query))
     .where(matches('i.search', query.q));
   if (query.itemId) lines = lines.where('i.id', '=', query.itemId);
-  return fetchPage(lines, query, byName('i'));
+  return fetchPage(lines, query, BY_ITEM_NAME);
 }

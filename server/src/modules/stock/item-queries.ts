@@ -8,15 +8,7 @@ import {
   type ListedItem,
 } from '@stewardry/contract/stock';
 import { sql, type SqlBool } from 'kysely';
-import {
-  fetchPage,
-  isOneOf,
-  matches,
-  notFound,
-  Refusal,
-  type OrgContext,
-  type Tables,
-} from '#platform';
+import { fetchPage, isOneOf, matches, notFound, Refusal, type OrgContext } from '#platform';
 import { byId, usable } from './usable';
 
 const HISTORY_WEEKS = 26;
@@ -39,17 +31,13 @@ export const ITEM_COLUMNS = [
   'i.version',
 ] as const;
 
-export function byName<Alias extends string>(
-  items: Alias,
-): { direction: 'asc'; keys: [[`${Alias}.nameKey`, 'text'], [`${Alias}.id`, 'uuid']] } {
-  return {
-    direction: 'asc',
-    keys: [
-      [`${items}.nameKey`, 'text'],
-      [`${items}.id`, 'uuid'],
-    ],
-  };
-}
+export const BY_ITEM_NAME = {
+  direction: 'asc',
+  keys: [
+    ['i.nameKey', 'text'],
+    ['i.id', 'uuid'],
+  ],
+} as const;
 
 const stock = sql<ItemWithStock['stock']>`(
   select coalesce(json_agg(json_build_object('warehouseId', w.id, 'warehouseName', w.name,
@@ -62,28 +50,23 @@ export function listItems(
   query: ItemQuery,
 ): Promise<Page<ListedItem>> {
   const { lowStock, service, warehouseId, archived = false } = query;
-  // The index alone answers for `k`, so a search reads only the rows that it finds. The offset
-  // keeps the planner from folding the two into one.
-  const row = sql<Tables.Items>`(
-    select * from items where org_id = k.org_id and id = k.id offset 0)`;
   let items = db
-    .selectFrom('items as k')
-    .crossJoinLateral(row.as('i'))
+    .selectFrom('items as i')
     .select(ITEM_COLUMNS)
-    .where('k.orgId', '=', org.id)
-    .where('k.archived', '=', sql.lit(archived))
-    .where(matches('k.search', query.q))
+    .where('i.orgId', '=', org.id)
+    .where('i.archived', '=', sql.lit(archived))
+    .where(matches('i.search', query.q))
     .where(sql<SqlBool>`(not i.proposed or i.proposed_by = ${member.id})`);
-  if (lowStock !== undefined) items = items.where('k.lowStock', '=', sql.lit(lowStock));
-  if (service !== undefined) items = items.where('k.service', '=', sql.lit(service));
-  if (!warehouseId) return fetchPage(items, query, byName('k'));
+  if (lowStock !== undefined) items = items.where('i.lowStock', '=', sql.lit(lowStock));
+  if (service !== undefined) items = items.where('i.service', '=', sql.lit(service));
+  if (!warehouseId) return fetchPage(items, query, BY_ITEM_NAME);
   const held = items
-    .innerJoin('stockLevels as l', 'l.itemId', 'k.id')
+    .innerJoin('stockLevels as l', 'l.itemId', 'i.id')
     .select('l.onHand as inWarehouse')
     .where('l.orgId', '=', org.id)
     .where('l.warehouseId', '=', warehouseId)
     .where('l.onHand', '>', sql.lit('0'));
-  return fetchPage(held, query, byName('k'));
+  return fetchPage(held, query, BY_ITEM_NAME);
 }
 
 export function getItem({ db, org }: OrgContext, id: string): Promise<ItemWithStock> {

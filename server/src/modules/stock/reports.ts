@@ -11,7 +11,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { departmentName } from '#modules/institution';
 import { fetchPage, invalid, matches, type OrgContext } from '#platform';
 import { movedBetween } from './days';
-import { byName } from './item-queries';
+import { BY_ITEM_NAME } from './item-queries';
 
 function totalOf(rows: readonly { value: string }[]): string {
   return sum(rows.map(({ value }) => value)).toFixed();
@@ -83,5 +83,5 @@ export function listUsedItems(ctx: OrgContext, query: UsedItemQuery): Promise<Pa
     ])
     .where('i.orgId', '=', ctx.org.id)
     .where(matches('i.search', query.q));
-  return fetchPage(items, query, byName('i'));
+  return fetchPage(items, query, BY_ITEM_NAME);
 }

@@ -2,7 +2,7 @@ import type { ListQuery, Page } from '@stewardry/contract';
 import type { Holding, Warehouse, WarehouseQuery } from '@stewardry/contract/stock';
 import { sql, type RawBuilder } from 'kysely';
 import { fetchPage, matches, notFound, type OrgContext } from '#platform';
-import { byName } from './item-queries';
+import { BY_ITEM_NAME } from './item-queries';
 import { usable } from './usable';
 
 const COLUMNS = [
@@ -87,7 +87,7 @@ export async function listHoldings(
     .where(matches('i.search', query.q));
   const [{ name }, page] = await Promise.all([
     getWarehouse(ctx, warehouseId),
-    fetchPage(holdings, query, byName('i')),
+    fetchPage(holdings, query, BY_ITEM_NAME),
   ]);
   return { ...page, items: page.items.map((holding) => ({ ...holding, warehouseName: name })) };
 }
