@@ -10,6 +10,7 @@ import {
 import { budgetApi } from '../budget';
 import type { Endpoint } from '../core';
 import { activityApi, departmentsApi, membersApi } from '../institution';
+import { notificationsApi } from '../notifications';
 import { agedPayablesReport, payablesApi, supplierStatementReport } from '../payables';
 import { attendanceApi, attendanceReport, employeesApi, leaveApi } from '../people';
 import { kpisApi, scoresApi } from '../performance';
@@ -57,6 +58,7 @@ export const EXPORTED_LISTS = {
   members: membersApi.list,
   departments: departmentsApi.list,
   activity: activityApi.list,
+  notifications: notificationsApi.list,
 };
 export type ListName = keyof typeof EXPORTED_LISTS;
 

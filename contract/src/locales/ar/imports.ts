@@ -93,6 +93,7 @@ export const imports: ArabicFor<typeof english> = {
   'file.bills': 'الفواتير المفتوحة',
   'file.prices': 'الأسعار المدفوعة',
   'file.activity': 'سجل النشاط',
+  'file.notifications': 'الإشعارات',
   'file.employees': 'الموظفون',
   'file.leave': 'الإجازات',
   'file.attendance': 'الحضور',

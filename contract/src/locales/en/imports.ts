@@ -93,6 +93,7 @@ export const imports = {
   'file.bills': 'Open bills',
   'file.prices': 'Prices paid',
   'file.activity': 'Activity log',
+  'file.notifications': 'Notifications',
   'file.employees': 'Employees',
   'file.leave': 'Leave',
   'file.attendance': 'Attendance',

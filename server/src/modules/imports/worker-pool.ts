@@ -5,7 +5,7 @@ import type { ReadingTask, SheetsFile, Unreadable } from './reading/read-sheets'
 const pool = workerPool<ReadingTask | WorkbookTask, unknown>('spreadsheet', import.meta.url, {
   maxThreads: 2,
   idleTimeout: 2000,
-  resourceLimits: { maxOldGenerationSizeMb: 400 },
+  resourceLimits: { maxOldGenerationSizeMb: 400, maxYoungGenerationSizeMb: 8 },
 });
 
 export async function readSheetsAside(task: ReadingTask): Promise<SheetsFile | Unreadable> {

@@ -1,4 +1,5 @@
 import { listActivity, listDepartments, listMembers } from '#modules/institution';
+import { listNotifications } from '#modules/notifications';
 import { listTickets } from '#modules/tickets';
 import { sayFor } from '../run';
 import { paged, type ListExporters } from './exporter';
@@ -20,6 +21,7 @@ export const INSTITUTION_LISTS = {
     before: ({ before }) => (before ? JSON.stringify(before) : null),
     after: ({ after }) => (after ? JSON.stringify(after) : null),
   }),
+  notifications: paged(listNotifications, { time: 'at', subject: 'text', description: 'detail' }),
   tickets: paged(listTickets, {
     number: 'number',
     time: 'createdAt',

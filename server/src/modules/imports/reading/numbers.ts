@@ -7,7 +7,7 @@ export type Readings<Convention extends string> = Partial<Record<Convention, str
 
 const CURRENCY_SIGN = new RegExp(
   [
-    String.raw`[A-Z]{0,2}\p{Sc}`,
+    String.raw`[A-Z]{0,2}\p{Sc}(?:[A-Z]{2})?`,
     `(?<![A-Z])(?:${CURRENCIES.join('|')})(?![A-Z])`,
     String.raw`(?<![A-Za-z])(?:Rp|Rs|KSh|kr|zł|R)(?![A-Za-z])\.?`,
     String.raw`[درجل]\.\s?\p{sc=Arabic}\.?|ريال|دينار|درهم|جنيه`,
