@@ -16,7 +16,7 @@ function addressOf(file) {
 
 test.each(ROUTE_FILES)('%s renders with its records', async (file) => {
   await openApp(
-    addressOf(file),
+    addressOf(file) + (file.includes('ledger') ? '?type=expense' : ''),
     {},
     { role: file.startsWith('(auth)') ? null : 'admin', language },
   );

@@ -18,8 +18,9 @@ function fill(schema, name = '') {
     return TEXTS[schema.format]?.() ?? (/^check(In|Out)$/.test(name) ? '08:00' : `Some ${name}`);
   if (type === 'boolean') return false;
   if (type === 'integer' || type === 'number') return name.endsWith('ear') ? 2027 : 1;
+  const keys = schema.propertyNames?.enum ?? Object.keys(schema.properties ?? {});
   return Object.fromEntries(
-    Object.entries(schema.properties ?? {}).map(([key, part]) => [key, fill(part, key)]),
+    keys.map((key) => [key, fill(schema.properties?.[key] ?? schema.additionalProperties, key)]),
   );
 }
 
