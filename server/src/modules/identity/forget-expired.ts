@@ -15,8 +15,10 @@ export async function forgetExpired(db: Db, now: Date): Promise<void> {
   }
   await db
     .deleteFrom('signIns as s')
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('refreshTokens').select('hash').whereRef('signInId', '=', 's.id'))),
+    .where((eb) =>
+      eb.not(
+        eb.exists(eb.selectFrom('refreshTokens').select('hash').whereRef('signInId', '=', 's.id')),
+      ),
     )
     .execute();
 }

@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { hash } from '@node-rs/argon2';
 import type { InputOf } from '@stewardry/contract';
 import type { CodeRequest, signInApi, Tokens } from '@stewardry/contract/identity';
-import { invalid, newId, type PublicContext } from '#platform';
+import { invalid, newId } from '#platform';
 import { newCode, redeemCode, sendCode } from './codes';
 import { codeLimits, spend } from './limits';
 import { mailSecurityNotice } from './security-mail';
