@@ -2,7 +2,7 @@ import { plusDays, type Day } from '@stewardry/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Surface, Touchable } from '@/components';
+import { AppText, dotted, Surface, Touchable } from '@/components';
 import { Stepper } from '@/components/controls/Stepper';
 import { colors, radius, size, space, tones } from '@/constants/theme';
 import { useFormat, useToday } from '@/hooks';
@@ -27,7 +27,7 @@ export function WeekStrip({ day: chosen, onChange }: WeekStripProps): ReactNode 
         onStep={(by) => onChange(plusDays(chosen, by * DAYS_IN_WEEK))}
       >
         <AppText variant="section" align="center" aria-live="polite" style={styles.share}>
-          {format.day(chosen, 'EEEE d MMM yyyy')}
+          {dotted(chosen === today ? t('today') : format.day(chosen, 'EEEE'), format.day(chosen))}
         </AppText>
       </Stepper>
       <Surface value="card">
@@ -49,7 +49,7 @@ export function WeekStrip({ day: chosen, onChange }: WeekStripProps): ReactNode 
                 ]}
               >
                 <AppText variant="tab" {...DAY_TEXT}>
-                  {day === today ? t('today') : format.day(day, 'EEE')}
+                  {format.day(day, 'EEE')}
                 </AppText>
                 <AppText variant="heading" {...DAY_TEXT}>
                   {format.day(day, 'd')}

@@ -1,9 +1,10 @@
+import { monthStart } from '@stewardry/contract';
 import type { Attendance, LeaveDates } from '@stewardry/contract/people';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks';
 
 interface PeopleFormats {
-  /** `3 Mar – 5 Mar` */
+  /** `3 – 5 Mar` */
   dates: (dates: LeaveDates) => string;
   /** `22:00 – 06:00 next day`, or blank without times. */
   shift: (times: Pick<Attendance, 'checkIn' | 'checkOut'>) => string;
@@ -17,8 +18,9 @@ export function usePeopleFormat(): PeopleFormats {
   return {
     dates({ fromDate, toDate }) {
       if (fromDate === toDate) return format.shortDay(toDate);
+      const sameMonth = monthStart(fromDate) === monthStart(toDate);
       return fromDate.slice(0, 4) === toDate.slice(0, 4)
-        ? `${format.day(fromDate, 'd MMM')} – ${format.shortDay(toDate)}`
+        ? `${format.day(fromDate, sameMonth ? 'd' : 'd MMM')} – ${format.shortDay(toDate)}`
         : `${format.day(fromDate)} – ${format.day(toDate)}`;
     },
     shift({ checkIn, checkOut }) {

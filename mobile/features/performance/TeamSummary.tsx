@@ -1,7 +1,7 @@
 import type { Kpi, TeamScores } from '@stewardry/contract/performance';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted, LeadCard, Meter, StatusPill } from '@/components';
+import { LeadCard, Meter, StatusPill } from '@/components';
 import { useFormat } from '@/hooks';
 import { Figures } from '../people/Figures';
 
@@ -18,9 +18,10 @@ export function TeamSummary({
   const target = { target: format.quantity(kpi.target), unit: kpi.unit };
   return (
     <LeadCard
+      tag={kpi.departmentName}
       status={kpi.archived && <StatusPill tone="neutral" label={t('common:archived')} />}
       title={kpi.name}
-      subtitle={dotted(t(`kpi.target.${kpi.period}`, target), kpi.departmentName)}
+      subtitle={t(`kpi.target.${kpi.period}`, target)}
     >
       <Figures
         figures={[

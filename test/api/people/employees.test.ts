@@ -33,14 +33,18 @@ describe('who sees what', () => {
     const paths = [
       ...lists.map((name) => `/${name}?limit=200`),
       ...perEmployee,
+      '/search?q=teacher',
+      '/approvals',
+      '/exports/employees/csv',
+      '/exports/leave/csv',
       `/leave/${leave.id}`,
       `/kpis/${kpi.id}/team?periodStart=2027-03-01`,
     ];
     const replies = await Promise.all(paths.map((path) => member.try.get(path)));
-    return JSON.stringify(replies.map(({ body }) => body));
+    return JSON.stringify(replies.map(({ body }) => (Buffer.isBuffer(body) ? String(body) : body)));
   }
   const salariesSeenBy = async (member) =>
-    [...new Set((await everythingSeenBy(member)).match(/(?<=")7\d{3}\.\d\d/g))].sort();
+    [...new Set((await everythingSeenBy(member)).match(/\b7\d{3}\.\d\d/g))].sort();
 
   test('a salary reaches only HR, administrators and the person', async () => {
     const all = ['7111.11', '7222.22', '7333.33', '7444.44'];

@@ -99,6 +99,7 @@ describe('deciding', () => {
     await manager.post(`${link}/reject`, { note: 'Exams' });
     expect(await noticesAbout(manager, link)).toEqual(['Elias asks for leave']);
     expect(await noticesAbout(teacher, link)).toEqual(['Mei rejected your leave']);
+    expect(await noticesAbout(hr, link)).toContain("Elias's leave request was rejected");
     expect(await noticesAbout(admin, link)).toEqual([]);
     expect(await teacher.get(link)).toMatchObject({ status: 'rejected', note: 'Exams' });
   });

@@ -6,7 +6,6 @@ import { workedBetween } from '#modules/people';
 import { isOneOf, type OrgContext } from '#platform';
 
 export interface PerformanceCounts {
-  kpis: number;
   /** Scores that the caller's own departments lack for each KPI's last ended period. */
   toScore: number;
 }
@@ -31,10 +30,5 @@ export async function performanceCounts(ctx: OrgContext): Promise<PerformanceCou
         select from kpi_scores s
         where s.org_id = k.org_id and s.kpi_id = k.id and s.period_start = due.first_day
           and s.employee_id = e.id))`;
-  return db
-    .selectFrom('kpis')
-    .select([sql<number>`count(*)::integer`.as('kpis'), toScore.as('toScore')])
-    .where('orgId', '=', org.id)
-    .where('archived', '=', false)
-    .executeTakeFirstOrThrow();
+  return db.selectNoFrom(toScore.as('toScore')).executeTakeFirstOrThrow();
 }
