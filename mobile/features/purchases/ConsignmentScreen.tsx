@@ -90,7 +90,7 @@ function Quantities({ kind, form, lines }: Omit<PartProps, 'order'>): ReactNode 
                   form={form}
                   name={`quantities.${index}`}
                   label={t('line.qtyOf', { name: line.itemName })}
-                  placeholder={format.quantity(0)}
+                  placeholder={t('line.qty')}
                   hideLabel
                 />
               </FieldRow>

@@ -53,6 +53,7 @@ function RequestList(): ReactNode {
           title: t('request.requester'),
           slot: 'subtitle',
           share: 1.35,
+          spare: true,
           cell: ({ requesterName }) => requesterName,
         },
         !seesOthers && {

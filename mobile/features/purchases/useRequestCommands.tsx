@@ -8,7 +8,14 @@ import {
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
-import { Button, goTo, Inline, offered, type Command, type ScreenProps } from '@/components';
+import {
+  Button,
+  Inline,
+  offered,
+  useLeaveScreen,
+  type Command,
+  type ScreenProps,
+} from '@/components';
 import { useOrg } from '@/hooks';
 import { askToConfirm } from '@/stores/overlays';
 import { ApproveButtons, RejectButton } from './decisions';
@@ -24,7 +31,7 @@ export function useRequestCommands(
   const target = { params: { id } };
   const submit = useAction(requestsApi.submit);
   const withdraw = useAction(requestsApi.withdraw, { savedMessage: t('request.withdrawn') });
-  const remove = useAction(requestsApi.remove, { onSaved: () => goTo('requests') });
+  const remove = useAction(requestsApi.remove, { onSaved: useLeaveScreen() });
   const copy = useAction(requestsApi.copy, {
     savedMessage: t('request.copied'),
     onSaved: (draft) => router.push(`/requests/${draft.id}`),
