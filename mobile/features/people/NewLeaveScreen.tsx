@@ -1,11 +1,5 @@
 import { check } from '@stewardry/contract';
-import {
-  LEAVE_TYPES,
-  leaveApi,
-  leaveDates,
-  type LeaveDates,
-  type LeaveType,
-} from '@stewardry/contract/people';
+import { LEAVE_TYPES, leaveApi, leaveDates, type LeaveDates } from '@stewardry/contract/people';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -36,7 +30,7 @@ export function NewLeaveScreen(): ReactNode {
   const form = useApiForm(leaveApi.request, {
     defaults: {
       employeeId: (keepsPeople ? address.employeeId : undefined) ?? me.employeeId,
-      type: 'annual' as LeaveType,
+      type: 'annual',
       fromDate: null as string | null,
       toDate: null as string | null,
       reason: '',
