@@ -109,3 +109,32 @@ test('from the starter chart and opening balances to a balance sheet whose figur
   await button(page, '1000 Cash and bank, Balance: 5,000.00').click();
   await expect(page.getByRole('button', { name: 'Opening balances' })).toContainText('5,000.00 Dr');
 });
+
+test('closing lists a waiting draft, which is edited and posted before the lock', async ({
+  page,
+  server,
+}) => {
+  const { admin, bank, rent, post } = await openBooks(server);
+  const { id } = await post(rent, bank, 30, { status: 'draft', reference: 'Hall' });
+  await openAs(page, admin, '/reports/closing');
+  await page.getByRole('button', { name: 'Hall' }).click();
+  await button(page, 'Edit').click();
+  await input(page, 'Reference').fill('Hall, March');
+  await button(page, 'Post').click();
+  await button(page, 'Post entry').click();
+  await expect(text(page, 'JE-2025-0001')).toBeVisible();
+  expect(await admin.get(`/journal/${id}`)).toMatchObject({
+    reference: 'Hall, March',
+    total: '30.00',
+  });
+
+  await button(page, 'Back').click();
+  await expect(text(page, 'No drafts are waiting')).toBeVisible();
+  await input(page, 'Lock through').fill('2025-03-31');
+  await button(page, 'Lock the books').click();
+  await button(page, 'Lock').click();
+  await button(page, 'Reopen').click();
+  await input(sheet(page), 'Reason').fill('A late bill');
+  await button(sheet(page), 'Reopen').click();
+  await expect(text(page, 'Locked through 28 Feb 2025')).toBeVisible();
+});

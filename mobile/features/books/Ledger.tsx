@@ -8,7 +8,15 @@ import {
 } from '@stewardry/contract/books';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, dotted, LeadCard, ListScreen, PeriodChip, type ScreenProps } from '@/components';
+import {
+  Chip,
+  dotted,
+  LeadCard,
+  ListScreen,
+  PeriodChip,
+  TextOrNode,
+  type ScreenProps,
+} from '@/components';
 import { useCan, useFormat } from '@/hooks';
 import { usePeriodInAddress } from './addresses';
 import { DepartmentChip, useDepartmentInAddress } from './DepartmentChip';
@@ -57,9 +65,13 @@ export function Ledger({ accountId, type, card, ...header }: LedgerProps): React
   const departmentId = useDepartmentInAddress();
   const [latestFirst, setLatestFirst] = useState(period === null);
   const sides = useSideColumns<LedgerLine>();
-  const otherAccount = (line: LedgerLine): string | false =>
-    line.accountId !== accountId &&
-    accountLabel({ code: line.accountCode, name: line.accountName });
+  const details = (line: LedgerLine): string =>
+    dotted(
+      line.accountId !== accountId &&
+        accountLabel({ code: line.accountCode, name: line.accountName }),
+      line.departmentName,
+      line.memo,
+    );
 
   return (
     <ListScreen
@@ -90,9 +102,14 @@ export function Ledger({ accountId, type, card, ...header }: LedgerProps): React
         { title: t('reference'), slot: 'title', share: 1.8, cell: ({ reference }) => reference },
         {
           title: t('ledger.details'),
-          slot: 'subtitle',
+          slot: 'below',
           share: 1.8,
-          cell: (line) => dotted(otherAccount(line), line.departmentName, line.memo),
+          cell: details,
+          phoneCell: (line) => (
+            <TextOrNode variant="caption" ink="quiet">
+              {details(line)}
+            </TextOrNode>
+          ),
         },
         ...sides,
         {

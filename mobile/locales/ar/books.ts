@@ -50,7 +50,7 @@ export const books: ArabicFor<typeof english> = {
   'ledger.of': 'دفتر أستاذ {{name}}',
   'ledger.wholeType': 'كل حسابات هذا النوع',
   'ledger.opening': 'أول المدة',
-  'ledger.inPeriod': 'خلال الفترة',
+  'ledger.inPeriod': 'الإجمالي',
   'ledger.atEnd': 'الرصيد',
   'ledger.details': 'التفاصيل',
   'ledger.balanceAfter': 'الرصيد {{amount}}',

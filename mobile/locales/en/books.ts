@@ -49,7 +49,7 @@ export const books = {
   'ledger.of': 'Ledger of {{name}}',
   'ledger.wholeType': 'Every account of this type',
   'ledger.opening': 'Opening',
-  'ledger.inPeriod': 'in the period',
+  'ledger.inPeriod': 'total',
   'ledger.atEnd': 'balance',
   'ledger.details': 'Details',
   'ledger.balanceAfter': 'Balance {{amount}}',
