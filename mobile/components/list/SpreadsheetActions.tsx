@@ -71,6 +71,7 @@ export function SpreadsheetActions<E extends Endpoint>({
   if (exports.length === 0) return null;
 
   const close = (): void => setOpen(null);
+  const headingFor = (name: string): string => (open === 'export' ? name : t('exportOf', { name }));
   const everything = imports.length > 0 ? 'importOrExport' : 'export';
   const startImport = (): unknown =>
     imports.length > 1 ? setOpen('import') : imports[0]?.onPress();
@@ -97,7 +98,7 @@ export function SpreadsheetActions<E extends Endpoint>({
               exports.map((offer) => (
                 <FormatButtons
                   key={offer.title}
-                  heading={t('exportOf', { name: translate(language, offer.title) })}
+                  heading={headingFor(translate(language, offer.title))}
                   hint={t('exportHint')}
                   file={{ ...offer, params, query }}
                   onSaved={close}
