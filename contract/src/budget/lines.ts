@@ -113,7 +113,7 @@ export const budgetApi = {
   get: endpoint({
     method: 'GET',
     path: '/orgs/:orgId/budget/:id',
-    access: 'budget.read',
+    access: 'member',
     summary: 'Read a line with its months, revisions and commitments',
     reply: budgetLineDetail,
   }),

@@ -1,4 +1,4 @@
-import { decimal } from '@stewardry/contract';
+import { decimal, fiscalYearRange } from '@stewardry/contract';
 import { lineName, type BudgetYear } from '@stewardry/contract/budget';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import {
   Section,
   type Column,
 } from '@/components';
-import { useCan, useFormat } from '@/hooks';
+import { useCan, useFormat, useOrg } from '@/hooks';
 import { withAccountSums, type BudgetRow } from './budget-rows';
 import { BudgetChart } from './BudgetChart';
 import { UsedMeter, UsedPill } from './UsedPill';
@@ -48,6 +48,12 @@ function useBudgetColumns(): Column<BudgetRow>[] {
       phoneCell: inWords,
     },
     {
+      title: t('committed'),
+      figure: true,
+      spare: true,
+      cell: (row) => !(row.kind === 'line' && row.income) && format.amount(row.committed),
+    },
+    {
       title: t('available'),
       figure: true,
       cell: (row) => row.kind === 'line' && !row.income && format.amount(row.available),
@@ -67,9 +73,10 @@ function useBudgetColumns(): Column<BudgetRow>[] {
   ];
 }
 
-function Unbudgeted({ lines, outside }: BudgetYear): ReactNode {
+function Unbudgeted({ fiscalYear, lines, outside }: BudgetYear): ReactNode {
   const { t } = useTranslation('budget');
   const format = useFormat();
+  const { from, to } = fiscalYearRange(fiscalYear, useOrg().fiscalStartMonth);
   const accounts = outside.filter(
     ({ accountId }) => !lines.some((line) => line.accountId === accountId),
   );
@@ -86,7 +93,7 @@ function Unbudgeted({ lines, outside }: BudgetYear): ReactNode {
               !decimal(committed).eq(0) && t('plusCommitted', { amount: format.amount(committed) }),
             )}
             value={format.amount(used)}
-            href={`/accounts/${accountId}`}
+            href={`/accounts/${accountId}?from=${from}&to=${to}`}
           />
         ))}
       </RowCard>
@@ -101,12 +108,10 @@ export function BudgetLines({ year, empty }: { year: BudgetYear; empty: ReactNod
   const readsAll = useCan('budget.readAll');
   const [typed, setTyped] = useState('');
   const [onlyAtRisk, setOnlyAtRisk] = useState(false);
-  const wanted = typed.trim().toLowerCase();
+  const words = typed.toLowerCase().split(/\s+/);
   const shown = year.lines.filter((line) => {
-    return (
-      `${line.accountCode} ${lineName(line)}`.toLowerCase().includes(wanted) &&
-      !(onlyAtRisk && line.level === 'ok')
-    );
+    const text = `${line.accountCode} ${lineName(line)}`.toLowerCase();
+    return words.every((word) => text.includes(word)) && !(onlyAtRisk && line.level === 'ok');
   });
   const isWhole = readsAll && shown.length === year.lines.length;
   const { spending } = year;
@@ -127,7 +132,7 @@ export function BudgetLines({ year, empty }: { year: BudgetYear; empty: ReactNod
           />
         </RowCard>
       )}
-      {year.lines.length > SEARCH_ABOVE && (
+      {(year.lines.length > SEARCH_ABOVE || typed !== '') && (
         <FilterBar
           search={<SearchBox placeholder={t('search')} value={typed} onChange={setTyped} />}
           filters={

@@ -134,6 +134,38 @@ test('people are told once at 90% and once above 100%, also when postings race',
   }
 });
 
+test('cutting a line alerts as spending does, and raising it lets it alert again', async () => {
+  const { admin, addMember, plan, spend } = await books();
+  const officer = await addMember('budget');
+  const told = async () =>
+    (await officer.get('/notifications')).items.map(({ kind }) => kind.split('.').at(-1)).reverse();
+  const line = await plan(1000);
+  await spend(500);
+  await admin.patch(`/budget/${line.id}`, { amount: 400 });
+  expect(await told()).toEqual(['over']);
+
+  await spend(1);
+  await admin.patch(`/budget/${line.id}`, { amount: 1000 });
+  await spend(399);
+  expect(await told()).toEqual(['over', 'warning']);
+});
+
+test("a department's named manager can open the line that they are alerted to, in any role", async () => {
+  const { admin, addMember, plan, spend } = await books();
+  const head = await addMember('employee');
+  const { id: departmentId } = await admin.post('/departments', {
+    name: 'Science',
+    managerMemberId: head.memberId,
+  });
+  await plan(100, { departmentId });
+  const other = await plan(100);
+  await spend(95, { departmentId });
+
+  const [alert] = (await head.get('/notifications')).items;
+  expect(await head.get(alert.link)).toMatchObject({ usedPercent: '95' });
+  expect((await head.try.get(`/budget/${other.id}`)).status).toBe(403);
+});
+
 test("a manager reads only their department's lines", async () => {
   const { addMember, plan, department } = await books();
   const departmentId = await department('Science');
@@ -160,6 +192,7 @@ describe('a purchase', () => {
       admin.post('/requests', { lines: [{ itemId, qty: 1, estUnitCost }], submit: true, ...more });
     return {
       ...made,
+      itemId,
       request,
       orderFrom: ({ id }) => admin.post('/orders', { ...order, requestId: id }),
     };
@@ -190,6 +223,21 @@ describe('a purchase', () => {
       committed: '0.00',
       available: '100.00',
     });
+  });
+
+  test('shows its budget line to its approver, and not to a manager who only asked for it', async () => {
+    const { addMember, cost, itemId, plan, department, request } = await purchasing();
+    const departmentId = await department('Science');
+    const manager = await addMember('manager', { departmentId });
+    await plan(1000, { departmentId: await department('Library') });
+    const charged = { departmentId, expenseAccountId: cost.id };
+    const decided = await request(5, charged);
+    const own = await manager.post('/requests', {
+      ...charged,
+      lines: [{ itemId, qty: 1, estUnitCost: 5 }],
+    });
+    expect((await manager.get(`/budget/check?requestId=${decided.id}`)).verdict).toBe('fits');
+    expect((await manager.try.get(`/budget/check?requestId=${own.id}`)).status).toBe(403);
   });
 
   test('with no account is not checked until its order is', async () => {

@@ -13,6 +13,8 @@ interface Purchase {
   cost: string;
   accountId: string | null;
   departmentId: string | null;
+  /** Who asked for it, and so doesn't decide it. */
+  authorId: string | null;
   /** The documents under which it may be committed already. */
   documentIds: string[];
 }
@@ -28,6 +30,7 @@ async function findPurchase(
       cost: order.total,
       accountId: order.expenseAccountId,
       departmentId: order.departmentId,
+      authorId: null,
       documentIds,
     };
   }
@@ -38,6 +41,7 @@ async function findPurchase(
     cost: request.estTotal,
     accountId,
     departmentId: request.departmentId,
+    authorId: request.requesterId,
     documentIds: [requestId],
   };
 }
@@ -46,9 +50,9 @@ export async function checkAffordability(
   ctx: OrgContext,
   subject: PurchaseSubject,
 ): Promise<Affordability> {
-  const { cost, accountId, departmentId, documentIds } = await findPurchase(ctx, subject);
+  const { cost, accountId, departmentId, authorId, documentIds } = await findPurchase(ctx, subject);
   const readsAny = can(ctx.member.role, 'budget.readAll') || can(ctx.member.role, 'orders.write');
-  if (!readsAny && !(await mayDecide(ctx, departmentId, null))) throw forbidden();
+  if (!readsAny && !(await mayDecide(ctx, departmentId, authorId))) throw forbidden();
   if (accountId === null) return { verdict: 'noAccount', cost, line: null };
 
   const { lines } = await computeYear(ctx, currentYear(ctx), { accountIds: [accountId] });

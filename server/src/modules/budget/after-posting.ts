@@ -5,18 +5,20 @@ import { notify } from '#modules/notifications';
 import { isOneOf, type Hooks, type OrgContext } from '#platform';
 import { computeYear } from './figures';
 
-async function raiseAlert(
-  ctx: OrgContext,
-  line: BudgetLine,
-  level: 'warning' | 'over',
-): Promise<void> {
-  const { id, departmentId, used, amount } = line;
-  await ctx.db
+/** Tells people of a line's level, unless they have been told. Of two who race, one does. */
+export async function raiseAlert(ctx: OrgContext, line: BudgetLine): Promise<void> {
+  const { id, departmentId, used, amount, level } = line;
+  if (level === 'ok') return;
+  const risen = await ctx.db
     .updateTable('budgetLines')
     .set({ alerted: level })
     .where('orgId', '=', ctx.org.id)
     .where('id', '=', id)
-    .execute();
+    .where('version', '=', line.version)
+    .where('alerted', '<', level)
+    .returning('id')
+    .executeTakeFirst();
+  if (!risen) return;
   const managers = await approversFor(ctx, departmentId, null);
   await notify(
     ctx,
@@ -30,7 +32,7 @@ async function raiseAlert(
   );
 }
 
-/** The postings of a year take turns at its number counter, so each alert is raised once. */
+/** The postings of a year take turns at its number counter, so each sees all spending before it. */
 export const alertOnSpending: Hooks['afterPosting'] = async (ctx, postings) => {
   const yearOf = ({ date }: { date: string }): number =>
     fiscalYearOf(date, ctx.org.fiscalStartMonth);
@@ -53,7 +55,7 @@ export const alertOnSpending: Hooks['afterPosting'] = async (ctx, postings) => {
       .lines) {
       const { alerted = 'over' } = watched.find(({ id }) => id === line.id) ?? {};
       const hasRisen = BUDGET_LEVELS.indexOf(line.level) > BUDGET_LEVELS.indexOf(alerted);
-      if (hasRisen && line.level !== 'ok') await raiseAlert(ctx, line, line.level);
+      if (hasRisen) await raiseAlert(ctx, line);
     }
   }
 };

@@ -7,6 +7,7 @@ import {
 import { claimAccount } from '#modules/books';
 import { logActivity, requireDepartments } from '#modules/institution';
 import { nextVersion, type OrgContext } from '#platform';
+import { raiseAlert } from './after-posting';
 import { findLine } from './read-line';
 import { explainTakenLine, rearmAlerts, saveBudgetLines } from './save-lines';
 
@@ -75,6 +76,7 @@ export async function updateBudgetLine(
       .execute();
   }
   await rearmAlerts(ctx, line.fiscalYear, [accountId]);
+  await raiseAlert(ctx, line);
   const details = {
     params: logged(line),
     link: `/budget/${id}`,
