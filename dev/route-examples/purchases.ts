@@ -14,7 +14,7 @@ async function sentOrder(scene: Scene): Promise<Saved> {
 
 async function receivedOrder(
   scene: Scene,
-): Promise<Saved & { trail: { id: string; kind: string }[] }> {
+): Promise<Saved & { trail: { id: string; type: string }[] }> {
   const order = await sentOrder(scene);
   return scene.api.post(`/orders/${order.id}/receive`, part(order, 10));
 }
@@ -90,7 +90,7 @@ export const PURCHASES_EXAMPLES: Examples = {
     return { id, body: { expenseAccountId: scene.accountId, departmentId: scene.departmentId } };
   },
   'GET /receipts/:id': async (scene) => ({
-    id: (await receivedOrder(scene)).trail.find(({ kind }) => kind === 'receipt')?.id,
+    id: (await receivedOrder(scene)).trail.find(({ type }) => type === 'receipt')?.id,
   }),
 
   'POST /orders/:id/invoices': invoice,
