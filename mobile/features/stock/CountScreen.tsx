@@ -165,14 +165,14 @@ function CountPage({ count }: CountProps): ReactNode {
         )}
         columns={[
           { title: t('item'), slot: 'title', share: 2, cell: ({ name }) => name },
-          { title: t('sku'), slot: 'subtitle', cell: ({ sku }) => sku },
+          { title: t('sku'), cell: ({ sku }) => sku },
           {
             title: t('count.book'),
             slot: 'subtitle',
             figure: true,
             cell: ({ bookQty, unit }) => `${format.quantity(bookQty)} ${unit}`,
-            phoneCell: ({ bookQty, unit }) =>
-              t('count.bookQty', { qty: format.quantity(bookQty), unit }),
+            phoneCell: ({ bookQty, unit, sku }) =>
+              dotted(t('count.bookQty', { qty: format.quantity(bookQty), unit }), sku),
           },
           {
             title: t('count.counted'),

@@ -99,7 +99,7 @@ function ItemList(): ReactNode {
         {
           title: t('reorderLevel'),
           figure: true,
-          share: 0.9,
+          spare: true,
           cell: ({ service, reorderLevel }) => !service && format.quantity(reorderLevel),
         },
         {

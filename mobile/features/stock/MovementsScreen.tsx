@@ -20,17 +20,11 @@ import { MOVEMENT_ICONS, useMovementWords } from './useMovementWords';
 import { useReportLinks } from './useReportLinks';
 import { useWarehouseSource } from './useWarehouseSource';
 
-type MovementParams = Partial<Record<'id' | 'kind' | 'itemId' | 'warehouseId' | 'refId', string>>;
+type MovementParams = Partial<Record<'kind' | 'itemId' | 'warehouseId' | 'refId', string>>;
 
 function MovementList(): ReactNode {
   const { t } = useTranslation(['stock', 'common']);
-  const {
-    id: openId,
-    itemId,
-    warehouseId,
-    refId,
-    ...params
-  } = useLocalSearchParams<MovementParams>();
+  const { itemId, warehouseId, refId, ...params } = useLocalSearchParams<MovementParams>();
   const kind = MOVEMENT_KINDS.find((known) => known === params.kind);
   const [period, setPeriod] = useState<DayRange | null>(null);
   const query = { kind, itemId, warehouseId, refId, ...period };
@@ -105,8 +99,8 @@ function MovementList(): ReactNode {
               ? dotted(words.day(row), words.where(row), row.byName, row.reason)
               : dotted(words.day(row), words.what(row)),
         },
-        { title: t('warehouse'), share: 1.1, cell: words.where },
-        !openId && { title: t('movement.by'), cell: (row) => row.byName },
+        { title: t('warehouse'), share: 1.1, spare: true, cell: words.where },
+        { title: t('movement.by'), spare: true, cell: (row) => row.byName },
         { title: t('quantity'), slot: 'value', share: 0.7, cell: words.change },
         {
           title: t('movement.balance'),
