@@ -5,6 +5,7 @@ import { initReactI18next } from 'react-i18next';
 import { announceLanguage } from '@/device/page';
 import { usePreferences } from '@/stores/preferences';
 import { ar } from './ar';
+import { isolateLatin } from './direction';
 import { en } from './en';
 
 declare module 'i18next' {
@@ -24,7 +25,8 @@ void i18n.use(initReactI18next).init({
   defaultNS: 'common',
   keySeparator: false,
   resources: { en, ar },
-  interpolation: { escapeValue: false },
+  // React needs no HTML escaped, so the hook serves to keep Latin values whole in Arabic.
+  interpolation: { escape: (value) => (i18n.language === 'ar' ? isolateLatin(value) : value) },
 });
 
 usePreferences.subscribe(({ language }) => {

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { size, type Tone } from '@/constants/theme';
-import { directionProps } from '@/device/page';
 import { useWidth } from '@/hooks';
 import { LegendEntry } from '../feedback/Meter';
 import { Card } from '../layout/Card';
+import { Directed } from '../layout/Directed';
 import { Inline } from '../layout/Stack';
 import { AppText } from '../text/AppText';
 
@@ -22,8 +21,6 @@ interface ChartCardProps {
 
 export function ChartCard({ title, legend = [], draw, children }: ChartCardProps): ReactNode {
   const [width, measure] = useWidth();
-  // Charts run from left to right in every language.
-  const leftToRight = directionProps('ltr');
   return (
     <Card>
       <Inline spread>
@@ -34,9 +31,10 @@ export function ChartCard({ title, legend = [], draw, children }: ChartCardProps
           ))}
         </Inline>
       </Inline>
-      <View {...leftToRight} onLayout={measure} style={[leftToRight.style, { height: size.chart }]}>
+      {/* Charts run from left to right in every language. */}
+      <Directed rightToLeft={false} onLayout={measure} style={{ height: size.chart }}>
         {width > 0 && draw(width)}
-      </View>
+      </Directed>
       {children}
     </Card>
   );

@@ -10,6 +10,7 @@ import {
 import { TextInput } from 'react-native-paper';
 import { colors, radius, size, space, surfaces } from '@/constants/theme';
 import { useWidth } from '@/hooks';
+import { useRightToLeft } from '@/stores/preferences';
 import { AppText, useLettering } from '../text/AppText';
 import { Surface } from '../text/surface';
 import { useInputFrame } from './input-frame';
@@ -47,10 +48,9 @@ export function Input({
   const [focused, setFocused] = useState(false);
   const frame = useInputFrame({ invalid, focused });
   const holdsFigure = figure === true && Boolean(input.value);
-  const { fontFamily, textAlign } = useLettering({
-    figure: holdsFigure,
-    align: holdsFigure ? 'end' : 'start',
-  });
+  const { fontFamily } = useLettering({ figure: holdsFigure });
+  // Figures stand at the end. Unlike text, a text box isn't mirrored by the phone.
+  const textAlign = useRightToLeft() === holdsFigure ? 'left' : 'right';
   const [width, measure] = useWidth();
   const showsInset =
     holdsFigure && `${insetLabel}   ${input.value}`.length * CHARACTER_WIDTH < width;

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DestinationName } from '@/constants/destinations';
 import { size, space } from '@/constants/theme';
@@ -11,6 +11,7 @@ import { Button } from '../controls/Button';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { usePullToRefresh } from '../list/usePullToRefresh';
 import { GroupChips, useGroupOf } from '../navigation/GroupChips';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Ground } from './Ground';
 import { ScreenHeader, type HeaderActions } from './ScreenHeader';
 import { SplitContext } from './SplitView';
@@ -71,7 +72,7 @@ export function Screen(props: ScreenProps): ReactNode {
 
   return (
     <Ground>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AboveKeyboard style={styles.fill}>
         <View role={inPane ? 'complementary' : 'main'} style={[styles.fill, safeArea]}>
           <View style={[column, styles.top]}>
             {header === undefined ? (
@@ -104,7 +105,7 @@ export function Screen(props: ScreenProps): ReactNode {
             </View>
           ) : null}
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Ground>
   );
 }

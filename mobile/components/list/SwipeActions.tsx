@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { I18nManager, StyleSheet } from 'react-native';
+import Swipeable, { type SwipeableProps } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors, size, space } from '@/constants/theme';
+import { useRightToLeft } from '@/stores/preferences';
 import type { Command } from '../controls/command';
 import { TextButton } from '../controls/TextButton';
+import { Directed } from '../layout/Directed';
 
 export function SwipeActions({
   commands,
@@ -14,31 +16,38 @@ export function SwipeActions({
 }): ReactNode {
   // Closed, the buttons aren't there at all, so that no keyboard or screen reader lands on them.
   const [revealed, setRevealed] = useState(false);
+  const rightToLeft = useRightToLeft();
   if (commands.length === 0) return children;
+  const renderActions: SwipeableProps['renderRightActions'] = (_progress, _offset, swipeable) => (
+    <Directed style={[styles.actions, { width: commands.length * size.field }]}>
+      {revealed &&
+        commands.map((command) => (
+          <TextButton
+            key={command.label}
+            {...command}
+            onPress={() => {
+              swipeable.close();
+              command.onPress();
+            }}
+          />
+        ))}
+    </Directed>
+  );
   return (
-    <Swipeable
-      overshootRight={false}
-      childrenContainerStyle={styles.row}
-      onSwipeableOpenStartDrag={() => setRevealed(true)}
-      onSwipeableClose={() => setRevealed(false)}
-      renderRightActions={(_progress, _offset, swipeable) => (
-        <View style={[styles.actions, { width: commands.length * size.field }]}>
-          {revealed &&
-            commands.map((command) => (
-              <TextButton
-                key={command.label}
-                {...command}
-                onPress={() => {
-                  swipeable.close();
-                  command.onPress();
-                }}
-              />
-            ))}
-        </View>
-      )}
-    >
-      <View style={revealed && styles.held}>{children}</View>
-    </Swipeable>
+    // Swipeable measures itself in the system's direction, which may not be the language's.
+    <Directed rightToLeft={I18nManager.getConstants().isRTL}>
+      <Swipeable
+        overshootLeft={false}
+        overshootRight={false}
+        childrenContainerStyle={styles.row}
+        onSwipeableOpenStartDrag={() => setRevealed(true)}
+        onSwipeableClose={() => setRevealed(false)}
+        renderLeftActions={rightToLeft ? renderActions : undefined}
+        renderRightActions={rightToLeft ? undefined : renderActions}
+      >
+        <Directed style={revealed && styles.held}>{children}</Directed>
+      </Swipeable>
+    </Directed>
   );
 }
 

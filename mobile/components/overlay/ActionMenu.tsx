@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { afterSheetLeaves } from '@/device/sheets';
 import type { Command } from '../controls/command';
 import { IconButton } from '../controls/IconButton';
 import { TextButton } from '../controls/TextButton';
@@ -18,7 +19,7 @@ export function ActionMenu({
   if (commands.length === 0) return null;
   const run = (command: Command): void => {
     setOpen(false);
-    command.onPress();
+    afterSheetLeaves(command.onPress);
   };
   return (
     <>

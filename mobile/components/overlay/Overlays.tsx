@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { colors, radius, size, space } from '@/constants/theme';
+import { afterSheetLeaves } from '@/device/sheets';
 import { useOverlays } from '@/stores/overlays';
 import { Button } from '../controls/Button';
 import { Inline } from '../layout/Stack';
@@ -41,7 +42,11 @@ function QuestionSheet(): ReactNode {
   const { t } = useTranslation();
   const question = useOverlays((overlays) => overlays.question);
   if (!question) return null;
-  const { title, message, confirmLabel, cancelLabel = t('cancel'), danger, answer } = question;
+  const { title, message, confirmLabel, cancelLabel = t('cancel'), danger } = question;
+  const answer = (confirmed: boolean): void => {
+    useOverlays.setState({ question: null });
+    afterSheetLeaves(() => question.answer(confirmed));
+  };
   return (
     <SheetFrame title={title} onClose={() => answer(false)}>
       <AppText>{message}</AppText>

@@ -1,19 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useFocusReturn } from '@/device/page';
+import { useSheetsTurn } from '@/device/sheets';
 import { useIsDesk } from '@/hooks';
 import { IconButton } from '../controls/IconButton';
+import { AboveKeyboard } from '../layout/AboveKeyboard';
 import { Directed } from '../layout/Directed';
 import { AppText } from '../text/AppText';
 import { Surface } from '../text/surface';
@@ -41,6 +36,7 @@ export function SheetFrame({
   useFocusReturn();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  if (!useSheetsTurn()) return null;
   return (
     <ReactNativeModal
       isVisible
@@ -57,10 +53,7 @@ export function SheetFrame({
       }
       style={styles.modal}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.place, { paddingTop: insets.top }, isDesk && styles.middle]}
-      >
+      <AboveKeyboard style={[styles.place, { paddingTop: insets.top }, isDesk && styles.middle]}>
         <Directed
           style={[styles.panel, tall && styles.tall, isDesk ? styles.floating : styles.docked]}
         >
@@ -79,7 +72,7 @@ export function SheetFrame({
             </ScrollView>
           </Surface>
         </Directed>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       {above}
     </ReactNativeModal>
   );

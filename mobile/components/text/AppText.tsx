@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { fontFamilies, typeScale, type TextVariant } from '@/constants/theme';
 import { textEdge } from '@/device/page';
+import { fromTheRight, PART_SEPARATOR } from '@/locales/direction';
 import { useRightToLeft } from '@/stores/preferences';
 import { useSurface } from './surface';
 
@@ -40,11 +41,17 @@ export function AppText({
   ink = 'text',
   color,
   style,
+  children,
   ...text
 }: AppTextProps): ReactNode {
   const lettering = useLettering({ variant, figure, align });
   const surface = useSurface();
-  return <Text {...text} style={[lettering, { color: color ?? surface[ink] }, style]} />;
+  const rightToLeft = useRightToLeft();
+  return (
+    <Text {...text} style={[lettering, { color: color ?? surface[ink] }, style]}>
+      {rightToLeft && typeof children === 'string' ? fromTheRight(children) : children}
+    </Text>
+  );
 }
 
 /** Sets plain text as given, and leaves anything else as it is. */
@@ -56,5 +63,5 @@ export function TextOrNode({ children, ...text }: AppTextProps): ReactNode {
 
 /** Joins the parts of a subtitle, leaving out the blank ones. */
 export function dotted(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(PART_SEPARATOR);
 }

@@ -1,0 +1,21 @@
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Platform, type ViewProps } from 'react-native';
+
+function watchKeyboard(onChange: () => void): () => void {
+  const watches = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => watches.forEach((watch) => watch.remove());
+}
+
+// Android reports a closed keyboard as if it were as tall as the system's bars, which leaves a gap.
+function shouldMakeRoom(): boolean {
+  return Platform.OS !== 'android' || Keyboard.isVisible();
+}
+
+/** Keeps its content clear of the keyboard. It must start at the top of the window. */
+export function AboveKeyboard(view: ViewProps): ReactNode {
+  const enabled = useSyncExternalStore(watchKeyboard, shouldMakeRoom);
+  return <KeyboardAvoidingView {...view} behavior="padding" enabled={enabled} />;
+}
