@@ -145,5 +145,5 @@ export function AgedPayablesView({ views }: { views: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  age: { minWidth: size.field, minHeight: size.target, flexGrow: 1 },
+  age: { flexBasis: size.field, minHeight: size.target, flexGrow: 1 },
 });
