@@ -8,7 +8,7 @@ export const booksCheck = z.object({
   lines: z.int(),
   tests: z.array(
     z.object({
-      name: z.enum(['entries', 'numbers', 'totals', 'stock']),
+      name: z.enum(['entries', 'numbers', 'totals', 'stock', 'owed']),
       /** A sentence for each disagreement, up to 100. */
       findings: z.array(z.string()),
     }),

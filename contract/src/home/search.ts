@@ -9,6 +9,7 @@ export const SEARCHED_KINDS = [
   'suppliers',
   'employees',
   'accounts',
+  'budget',
   'journal',
   'warehouses',
   'counts',

@@ -33,7 +33,7 @@ interface ListScreenProps<E extends Endpoint>
 }
 
 /** The search text, which a link may set with `?q=`. */
-function useSearchText(searchable: boolean): [string, (text: string) => void] {
+export function useSearchText(searchable: boolean): [string, (text: string) => void] {
   const { q: linked = '' } = useLocalSearchParams<{ q?: string }>();
   const [edit, setEdit] = useState({ linked, text: linked });
   if (edit.linked !== linked) setEdit({ linked, text: linked });

@@ -12,6 +12,7 @@ import {
   RowCard,
   SearchBox,
   Section,
+  useSearchText,
   type Column,
 } from '@/components';
 import { useCan, useFormat, useOrg } from '@/hooks';
@@ -106,7 +107,7 @@ export function BudgetLines({ year, empty }: { year: BudgetYear; empty: ReactNod
   const format = useFormat();
   const columns = useBudgetColumns();
   const readsAll = useCan('budget.readAll');
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useSearchText(true);
   const [onlyAtRisk, setOnlyAtRisk] = useState(false);
   const words = typed.toLowerCase().split(/\s+/);
   const shown = year.lines.filter((line) => {

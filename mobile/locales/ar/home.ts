@@ -78,5 +78,6 @@ export const home: ArabicFor<typeof english> = {
   'check.entries': 'مدين كل قيد يساوي دائنه',
   'check.numbers': 'أرقام القيود متسلسلة بلا فجوات',
   'check.totals': 'إجماليات الحسابات تساوي سطورها',
+  'check.owed': 'المستحق على كل أمر شراء يساوي قيوده',
   'check.stock': 'رصيد المخزون يساوي حركاته',
 };

@@ -75,5 +75,6 @@ export const home = {
   'check.entries': "Each entry's debits equal its credits",
   'check.numbers': 'Entry numbers run without a gap',
   'check.totals': 'Account totals equal their lines',
+  'check.owed': 'What each order owes equals its entries',
   'check.stock': 'Stock on hand equals its movements',
 };

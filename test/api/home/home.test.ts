@@ -35,6 +35,21 @@ test.each([
   expect(groups.map(({ kind }) => kind)).toEqual(kinds);
 });
 
+test('search finds budget lines for those who may read them', async () => {
+  const { id: accountId } = await admin.post('/accounts', {
+    code: 'YAK',
+    name: 'Yak care',
+    type: 'expense',
+  });
+  const { fiscalYear } = await admin.get('/budget/year');
+  const line = await admin.post('/budget', { fiscalYear, accountId, amount: 50 });
+  expect((await (await addMember('budget')).get('/search?q=yak')).groups).toMatchObject([
+    { kind: 'accounts' },
+    { kind: 'budget', matches: [{ id: line.id, amount: '50.00' }] },
+  ]);
+  expect((await (await addMember('manager')).get('/search?q=yak')).groups).toEqual([]);
+});
+
 test("the queue holds a manager's own department alone", async () => {
   const own = await (
     await addMember('manager', { departmentId: scene.departmentId })
@@ -56,11 +71,13 @@ test('checking the books names each kept total that was changed from outside', a
   await server.sql('update account_totals set debit = debit + 1 where account_id = $1', [
     scene.accountId,
   ]);
+  const order = await create(scene, 'orders');
+  await server.sql('update purchase_orders set owed = 7 where id = $1', [order.id]);
   await server.sql('update stock_levels set on_hand = on_hand + 1');
   await server.sql("update document_counters set last_number = 2 where prefix = 'JE'");
 
   const { agrees, tests } = await admin.get('/reports/check');
   expect(agrees).toBe(false);
-  expect(tests.map(({ findings }) => findings.length)).toEqual([0, 1, 1, 1]);
+  expect(tests.map(({ findings }) => findings.length)).toEqual([0, 1, 1, 1, 1]);
   expect(tests[2].findings[0]).toContain('the total is $11.00, and its lines give $10.00');
 });

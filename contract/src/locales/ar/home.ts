@@ -6,6 +6,7 @@ export const home: ArabicFor<typeof english> = {
   numberGap: 'في السنة المالية {{fiscalYear}} آخر رقم هو {{issued}}، لكن عدد القيود {{entries}}.',
   wrongTotal:
     '{{code}} {{name}}، {{month, month}}: الإجمالي {{kept, money}}، ومجموع سطوره {{computed, money}}.',
+  wrongOwed: '{{number}}: المستحق {{kept, money}}، ومجموع قيوده {{computed, money}}.',
   wrongStock: '{{sku}} {{name}}: الرصيد {{kept, quantity}}، ومجموع حركاته {{computed, quantity}}.',
   wrongLevel:
     '{{sku}} {{name}} في {{warehouseName}}: الرصيد {{kept, quantity}}، ومجموع حركاته {{computed, quantity}}.',

@@ -1,4 +1,5 @@
 import { can, type ListQuery, type Page, type Permission } from '@stewardry/contract';
+import { lineName } from '@stewardry/contract/budget';
 import {
   SEARCHED_KINDS,
   type Match,
@@ -6,6 +7,7 @@ import {
   type SearchResults,
 } from '@stewardry/contract/home';
 import { listAccounts, listEntries } from '#modules/books';
+import { listBudgetLines } from '#modules/budget';
 import { listMembers } from '#modules/institution';
 import { listEmployees } from '#modules/people';
 import { listOrders, listRequests } from '#modules/purchases';
@@ -55,6 +57,11 @@ const SEARCHES: Record<SearchedKind, Lister<Match>> = {
     title: account.name,
     details: [account.code, account.parentName],
     amount: account.balance,
+  })),
+  budget: through('budget.read', listBudgetLines, (line) => ({
+    title: lineName(line),
+    details: [line.accountCode],
+    amount: line.amount,
   })),
   journal: through('books.keep', listEntries, (entry) => ({
     title: entry.reference,
