@@ -38,3 +38,19 @@ test("people's text stays text in documents and messages", () => {
   const name = '{{name}} $t(common.required) $& $1';
   expect(translate('en', 'institution.log.created', { name })).toBe(`Created ${name}`);
 });
+
+test.each([
+  ['common.tooShort', field.exactText(200).min(8), 'secret'],
+  ['common.tooLong', field.text(3), 'four'],
+  ['common.notText', field.text(3), 4],
+  ['common.tooLarge', field.integer(1, 12), 13],
+  ['common.tooSmall', field.integer(1, 12), 0],
+  ['common.notAWholeNumber', field.integer(1, 12), 1.5],
+  ['common.notATime', field.time, '08:30:15'],
+])('a refusal names its own cause: %s', (key, schema, given) => {
+  expect(check(schema, given)).toMatchObject({ problems: [{ key }] });
+});
+
+test.each(['08:00', '08:00:00'])('%s is a time', (given) => {
+  expect(check(field.time, given)).toEqual({ ok: true, value: '08:00' });
+});

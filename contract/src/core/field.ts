@@ -44,7 +44,11 @@ export const day = z.iso
     abort: true,
   });
 
-export const time = z.iso.time({ precision: -1, error: 'common.notATime' });
+/** To the minute. Programs often write `08:30:00`. */
+export const time = z
+  .string('common.notATime')
+  .overwrite((value) => value.replace(/^(\d\d:\d\d):00$/, '$1'))
+  .pipe(z.iso.time({ precision: -1, error: 'common.notATime' }));
 
 /** A whole number, which may come as text in a query or a form. */
 export function integer(min: number, max: number): z.ZodType<number, number | string> {

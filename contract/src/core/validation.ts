@@ -26,7 +26,7 @@ function describe(issue: z.core.$ZodIssue): [MessageKey, MessageParams?] {
   if (issue.input === undefined || issue.input === null || issue.input === '') {
     return ['common.required'];
   }
-  if (isMessageKey(issue.message)) return [issue.message];
+  // Before the schema's own message, which Zod also gives to its limits.
   if (issue.code === 'too_big') {
     const limit = Number(issue.maximum);
     if (issue.origin === 'string') return ['common.tooLong', { limit }];
@@ -37,6 +37,7 @@ function describe(issue: z.core.$ZodIssue): [MessageKey, MessageParams?] {
     if (issue.origin === 'string') return ['common.tooShort', { limit }];
     return [issue.origin === 'array' ? 'common.tooFew' : 'common.tooSmall', { limit }];
   }
+  if (isMessageKey(issue.message)) return [issue.message];
   if (issue.code === 'invalid_value') {
     return ['common.notAChoice', { choices: issue.values.map(String).join(', ') }];
   }
