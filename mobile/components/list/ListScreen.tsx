@@ -22,7 +22,7 @@ interface ListScreenProps<E extends Endpoint>
   endpoint: E;
   /** The search box's hint. Without one there is no box. */
   searchHint?: string;
-  onSearchSubmit?: (text: string) => void;
+  onSearchSubmit?: (text: string, clear: () => void) => void;
   /** Chips that change `query`. */
   filters?: ReactNode;
   /** Whether a filter is narrowing the list, so that no rows means "No matches". */
@@ -107,7 +107,7 @@ export function ListScreen<E extends Endpoint>(props: ListScreenProps<E>): React
               placeholder={searchHint}
               value={typed}
               onChange={setTyped}
-              onSubmit={onSearchSubmit}
+              onSubmit={(text) => onSearchSubmit?.(text, () => setTyped(''))}
             />
           )
         }
