@@ -30,7 +30,7 @@ test('posting 950 against a budget line of 1,000 shows 95% with a warning', asyn
   await pick(page, 'Account, line 2', 'Bank');
   await input(page, 'Credit, line 2').fill('950');
   await button(page, 'Post').click();
-  await button(sheet(page), 'Post').click();
+  await button(sheet(page), 'Post entry').click();
   await expect(text(page, /^JE-/)).toBeVisible();
 
   await page.goto('/budget');

@@ -6,16 +6,17 @@ import {
   Chip,
   dotted,
   EmptyState,
-  FilterBar,
+  Inline,
   RecordList,
   Row,
   RowCard,
   SearchBox,
+  Stack,
   Section,
   useSearchText,
   type Column,
 } from '@/components';
-import { useCan, useFormat, useOrg } from '@/hooks';
+import { useCan, useFormat, useIsDesk, useOrg } from '@/hooks';
 import { withAccountSums, type BudgetRow } from './budget-rows';
 import { BudgetChart } from './BudgetChart';
 import { UsedMeter, UsedPill } from './UsedPill';
@@ -105,6 +106,7 @@ function Unbudgeted({ fiscalYear, lines, outside }: BudgetYear): ReactNode {
 export function BudgetLines({ year, empty }: { year: BudgetYear; empty: ReactNode }): ReactNode {
   const { t } = useTranslation(['budget', 'common']);
   const format = useFormat();
+  const isDesk = useIsDesk();
   const columns = useBudgetColumns();
   const readsAll = useCan('budget.readAll');
   const [typed, setTyped] = useSearchText(true);
@@ -117,34 +119,35 @@ export function BudgetLines({ year, empty }: { year: BudgetYear; empty: ReactNod
   const isWhole = readsAll && shown.length === year.lines.length;
   const { spending } = year;
 
+  const total = year.lines.length > 1 && (
+    <RowCard>
+      <Row
+        title={t('allSpending')}
+        subtitle={t('usedOf', {
+          used: format.amount(spending.used),
+          amount: format.amount(spending.amount),
+        })}
+        badge={<UsedPill line={spending} />}
+        below={<UsedMeter line={spending} />}
+      />
+    </RowCard>
+  );
   const lead = (
     <>
       <BudgetChart lines={year.lines} />
-      {year.lines.length > 1 && (
-        <RowCard>
-          <Row
-            title={t('allSpending')}
-            subtitle={t('usedOf', {
-              used: format.amount(spending.used),
-              amount: format.amount(spending.amount),
-            })}
-            badge={<UsedPill line={spending} />}
-            below={<UsedMeter line={spending} />}
-          />
-        </RowCard>
-      )}
+      {isDesk && total}
       {(year.lines.length > SEARCH_ABOVE || typed !== '') && (
-        <FilterBar
-          search={<SearchBox placeholder={t('search')} value={typed} onChange={setTyped} />}
-          filters={
-            <Chip
-              role="checkbox"
-              label={t('atRisk')}
-              selected={onlyAtRisk}
-              onPress={() => setOnlyAtRisk(!onlyAtRisk)}
-            />
-          }
-        />
+        <Inline>
+          <Stack grow>
+            <SearchBox placeholder={t('search')} value={typed} onChange={setTyped} />
+          </Stack>
+          <Chip
+            role="checkbox"
+            label={t('atRisk')}
+            selected={onlyAtRisk}
+            onPress={() => setOnlyAtRisk(!onlyAtRisk)}
+          />
+        </Inline>
       )}
     </>
   );
@@ -169,6 +172,7 @@ export function BudgetLines({ year, empty }: { year: BudgetYear; empty: ReactNod
       tail={
         <>
           {shown.length === 0 && (year.lines.length === 0 ? empty : noMatches)}
+          {!isDesk && total}
           <Unbudgeted {...year} />
         </>
       }

@@ -33,17 +33,12 @@ function useNotificationColumns(): Column<Notification>[] {
     { title: t('what'), slot: 'title', share: 3, cell: ({ text }) => text },
     { title: t('details'), slot: 'subtitle', share: 3, cell: ({ detail }) => detail },
     {
-      title: t('when'),
-      slot: 'badge',
-      figure: true,
-      share: 1.2,
-      cell: ({ read, at }) =>
-        read ? (
-          format.ago(at)
-        ) : (
-          <StatusPill tone="warning" label={t('new', { age: format.ago(at) })} />
-        ),
+      title: '',
+      slot: 'value',
+      share: 0.8,
+      cell: ({ read }) => !read && <StatusPill tone="warning" label={t('new')} />,
     },
+    { title: t('when'), slot: 'badge', figure: true, share: 1.2, cell: ({ at }) => format.ago(at) },
   ];
 }
 
@@ -70,6 +65,9 @@ export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation('notifications');
   const { open, mark } = useInbox();
   const [onlyUnread, setOnlyUnread] = useState(false);
+  // While it is on, a press does what a swipe does, which a desk or a keyboard has no way to.
+  const [marking, setMarking] = useState(false);
+  const toggle = (notification: Notification): void => mark(notification, !notification.read);
   const markAll = useAction(notificationsApi.markAllRead);
   return (
     <ListScreen
@@ -86,21 +84,29 @@ export function NotificationsScreen(): ReactNode {
         },
       ]}
       filters={
-        <Chip
-          role="checkbox"
-          label={t('unread')}
-          selected={onlyUnread}
-          onPress={() => setOnlyUnread(!onlyUnread)}
-        />
+        <>
+          <Chip
+            role="checkbox"
+            label={t('unread')}
+            selected={onlyUnread}
+            onPress={() => setOnlyUnread(!onlyUnread)}
+          />
+          <Chip
+            role="checkbox"
+            label={t('marking')}
+            selected={marking}
+            onPress={() => setMarking(!marking)}
+          />
+        </>
       }
       filtered={onlyUnread}
       columns={useNotificationColumns()}
-      onPress={open}
+      onPress={marking ? toggle : open}
       swipeActions={(notification) => [
         {
           writes: true,
           label: t(notification.read ? 'markUnread' : 'markRead'),
-          onPress: () => mark(notification, !notification.read),
+          onPress: () => toggle(notification),
         },
       ]}
       empty={{
