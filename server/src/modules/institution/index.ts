@@ -8,3 +8,4 @@ export { listActivity } from './list-activity';
 export { listMembers } from './members';
 export * from './names';
 export { institutionRoutes } from './routes';
+export * from './start-of-day';

@@ -7,16 +7,16 @@ import {
   type Page,
 } from '@stewardry/contract';
 import type { Activity, ActivityQuery } from '@stewardry/contract/institution';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { fetchPage, matches, type OrgContext } from '#platform';
 import { memberName } from './names';
+import { startOfDay } from './start-of-day';
 
 export async function listActivity(
   { db, org, language }: OrgContext,
   query: ActivityQuery,
 ): Promise<Page<Activity>> {
-  const startOf = (day: Day): RawBuilder<string> =>
-    sql`(${day}::timestamp at time zone ${org.timeZone}::text)`;
+  const startOf = (day: Day): string => startOfDay(org.timeZone, day);
   let log = db
     .selectFrom('activity as a')
     .selectAll('a')

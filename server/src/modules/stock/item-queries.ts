@@ -1,4 +1,4 @@
-import type { Page } from '@stewardry/contract';
+import { plusDays, type Page } from '@stewardry/contract';
 import {
   barcodeKey,
   type Item,
@@ -8,6 +8,7 @@ import {
   type ListedItem,
 } from '@stewardry/contract/stock';
 import { sql, type SqlBool } from 'kysely';
+import { startOfDay } from '#modules/institution';
 import { fetchPage, isOneOf, matches, notFound, Refusal, type OrgContext } from '#platform';
 import { byId, usable } from './usable';
 
@@ -124,15 +125,14 @@ export async function requireItems(
 
 export async function getItemHistory(ctx: OrgContext, id: string): Promise<ItemHistory> {
   const { db, org, today } = ctx;
+  const days = Array.from({ length: HISTORY_WEEKS + 1 }, (_, week) => plusDays(today, -7 * week));
+  const ends = days.map((day) => startOfDay(org.timeZone, plusDays(day, 1)));
   const weekly = sql<ItemHistory['points'][number]>`
     select day, coalesce((
       select m.balance from movements m
       where m.org_id = ${org.id} and m.item_id = ${id} and m.at < days.ends_at
       order by m.at desc, m.seq desc limit 1), 0) as on_hand
-    from (
-      select day, (day + 1)::timestamp at time zone ${org.timeZone} as ends_at
-      from generate_series(0, ${sql.lit(HISTORY_WEEKS)}) week, cast(${today}::date - 7 * week as date) day
-      order by day) days
+    from unnest(${days}::date[], ${ends}::timestamptz[]) days (day, ends_at)
     order by day`;
   const [, { rows }] = await Promise.all([getItem(ctx, id), weekly.execute(db)]);
   return { points: rows };
