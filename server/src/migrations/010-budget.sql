@@ -34,9 +34,8 @@ call isolate_by_org('budget_revisions');
 
 create function freeze_currency_and_year() returns trigger language plpgsql as $$
 begin
-  -- Postings and budget lines share this row's lock, so one that is under way is waited for.
-  insert into books_settings (org_id) values (new.id) on conflict do nothing;
-  perform from books_settings where org_id = new.id for no key update;
+  -- Postings and budget lines share this lock, so one that is under way is waited for.
+  perform pg_advisory_xact_lock(hashtextextended('books ' || new.id, 0));
   if exists (select from account_totals where org_id = new.id)
     or exists (select from budget_lines where org_id = new.id) then
     raise exception 'The currency and fiscal year are in use' using errcode = 'restrict_violation',

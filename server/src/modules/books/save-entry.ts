@@ -1,5 +1,6 @@
 import {
   entryAllows,
+  entryChanges,
   totalsOf,
   type Entry,
   type EntryAction,
@@ -7,7 +8,7 @@ import {
   type EntryInput,
 } from '@stewardry/contract/books';
 import { logActivity } from '#modules/institution';
-import { conflict, newId, nextVersion, type OrgContext } from '#platform';
+import { checked, conflict, newId, nextVersion, type OrgContext } from '#platform';
 import { getEntry } from './journal';
 import { postEntry } from './post-entries';
 import { vetEntries } from './vet-entries';
@@ -54,6 +55,8 @@ export async function reviseDraft(
   const draft = await lockDraft(ctx, id, changes.status === 'posted' ? 'post' : 'edit');
   nextVersion(draft, changes.version);
   const { date = draft.date, reference = draft.reference, lines = draft.lines, status } = changes;
+  // The draft may have been saved in an earlier currency, with more places.
+  if (!changes.lines) checked(entryChanges, { lines }, ctx.org.minorUnit, 422);
   await clearDraftLines(ctx, id);
   return saveEntry(ctx, { id, date, reference, lines, status });
 }

@@ -4,7 +4,7 @@ import { notePurchasePrices } from '#modules/stock';
 import type { OrgContext } from '#platform';
 import { matchLines, recordConsignment, requireConsignmentDay, takesAll } from './consignment';
 import { lockOrderFor, saveOrder } from './documents';
-import { readOrderLines } from './lines';
+import { readOrderLines, totalOf } from './lines';
 import { tellRequester } from './notices';
 import { laterOf, postOrder } from './posting';
 import { getOrder } from './read-orders';
@@ -31,7 +31,8 @@ export async function receiveOrder(
   await Promise.all([requireConsignmentDay(ctx, date), notePurchasePrices(ctx, paidFor)]);
   const [, posted] = await Promise.all([
     recordConsignment(ctx, order, { ...input, kind: 'receipt', date, warehouseId, lines }),
-    complete && postOrder(ctx, order, order.total, lastReceivedOn),
+    // Valued anew: the currency, and so its places, may have changed since the order was made.
+    complete && postOrder(ctx, order, totalOf(ctx, orderLines), lastReceivedOn),
     recordOrderEvent(ctx, order, complete ? 'received' : 'partly_received'),
     tellRequester(ctx, order, `purchases.notice.${complete ? 'arrived' : 'partlyArrived'}`),
   ]);
