@@ -2,7 +2,14 @@ import * as z from 'zod';
 import { endpoint, field, listQuery, out, pageOf } from '../core';
 import { receiptInput, returnInput } from './receipts';
 import { ORDER_STATUSES } from './rules';
-import { lineItem, linesOf, noteInput, purchaseEvent, trailDocument } from './shared';
+import {
+  approvalInput,
+  lineItem,
+  linesOf,
+  noteInput,
+  purchaseEvent,
+  trailDocument,
+} from './shared';
 
 export const orderFields = z.object({
   supplierId: field.id,
@@ -143,7 +150,7 @@ export const ordersApi = {
     path: '/orgs/:orgId/orders/:id/approve',
     access: 'member',
     summary: 'Approve an order, which sends it',
-    body: noteInput,
+    body: approvalInput,
   }),
   reject: endpoint({
     ...onOrder,

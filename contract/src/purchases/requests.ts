@@ -1,7 +1,14 @@
 import * as z from 'zod';
 import { endpoint, field, listQuery, out, pageOf } from '../core';
 import { ORDER_STATUSES, REQUEST_STATUSES } from './rules';
-import { lineItem, linesOf, noteInput, purchaseEvent, trailDocument } from './shared';
+import {
+  approvalInput,
+  lineItem,
+  linesOf,
+  noteInput,
+  purchaseEvent,
+  trailDocument,
+} from './shared';
 
 export const requestInput = z.object({
   purpose: field.optional(field.text(200)),
@@ -16,7 +23,7 @@ export type RequestInput = z.output<typeof requestInput>;
 export const requestChanges = field.changesTo(requestInput);
 export type RequestChanges = z.output<typeof requestChanges>;
 
-export const requestApproval = noteInput.extend({ expenseAccountId: field.optional(field.id) });
+export const requestApproval = approvalInput.extend({ expenseAccountId: field.optional(field.id) });
 export type RequestApproval = z.output<typeof requestApproval>;
 
 export const requestQuery = listQuery.extend({

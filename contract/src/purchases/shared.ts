@@ -10,6 +10,10 @@ export function linesOf<Line extends z.ZodType>(line: Line): z.ZodArray<Line> {
 export const noteInput = z.object({ note: field.optional(field.text(500)) });
 export type NoteInput = z.output<typeof noteInput>;
 
+/** With the `version` that the approver read, a document that has changed since is refused. */
+export const approvalInput = noteInput.extend({ version: field.version.optional() });
+export type ApprovalInput = z.output<typeof approvalInput>;
+
 /** The item of a line, as the line shows it. */
 export const lineItem = z.object({
   itemId: out.id,

@@ -260,3 +260,13 @@ test('nothing that an open order needs can be archived', async () => {
   await store.admin.post(`/orders/${order.id}/cancel`);
   expect(await archiveAll()).toEqual([200, 200, 200, 200, 200]);
 });
+
+test('an order that was changed after the approver read it is not sent unseen', async () => {
+  const { id, version } = await send({ departmentId: buyer.department.id });
+  await purchasing.patch(`/orders/${id}`, { lines: [buyer.line(1000, 10)] });
+  const changed = await purchasing.post(`/orders/${id}/send`);
+
+  const approve = (body) => manager.try.post(`/orders/${id}/approve`, body);
+  expect((await approve({ version })).body.code).toBe('common.staleVersion');
+  expect((await approve({ version: changed.version })).body.status).toBe('sent');
+});

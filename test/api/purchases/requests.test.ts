@@ -205,3 +205,14 @@ test('reordering allows for what is in stock, requested, drafted and on order', 
     (await store.admin.try.post('/requests/reorder', { itemIds: [store.item.id] })).status,
   ).toBe(409);
 });
+
+test('a request that was changed after the approver read it is not approved unseen', async () => {
+  const { id, version } = await submitted(employee);
+  await employee.post(`/requests/${id}/withdraw`);
+  const lines = [{ itemId: buyer.item.id, qty: 1000, estUnitCost: 10 }];
+  const changed = await employee.patch(`/requests/${id}`, { lines, submit: true });
+
+  const approve = (body) => manager.try.post(`/requests/${id}/approve`, body);
+  expect((await approve({ version })).body.code).toBe('common.staleVersion');
+  expect((await approve({ version: changed.version })).body.status).toBe('approved');
+});

@@ -1,7 +1,7 @@
 import type { NoteInput, PurchaseRequest, RequestApproval } from '@stewardry/contract/purchases';
 import { logActivity, mayDecide } from '#modules/institution';
 import { notify } from '#modules/notifications';
-import { forbidden, type OrgContext } from '#platform';
+import { forbidden, nextVersion, type OrgContext } from '#platform';
 import { lockRequest, requireRequestAllows, saveRequest, type LockedRequest } from './documents';
 import { aboutRequest, tellOfDecision } from './notices';
 import { getRequest } from './read-requests';
@@ -52,6 +52,7 @@ export async function approveRequest(
   approval: RequestApproval,
 ): Promise<PurchaseRequest> {
   const request = await lockToDecide(ctx, id, 'approve');
+  nextVersion(request, approval.version);
   await requireReferences(ctx, approval);
   const own = request.requesterId === ctx.member.id;
   await grantRequest(ctx, request, own ? 'self_approved' : 'approved', approval);

@@ -3,11 +3,11 @@ import {
   orderDocument,
   orderNeedsApproval,
   orderText,
-  type NoteInput,
+  type ApprovalInput,
   type Order,
 } from '@stewardry/contract/purchases';
 import { logActivity, mayDecide } from '#modules/institution';
-import { conflict, forbidden, queueMail, type OrgContext } from '#platform';
+import { conflict, forbidden, nextVersion, queueMail, type OrgContext } from '#platform';
 import {
   lockOrder,
   lockOrderFor,
@@ -78,13 +78,14 @@ export async function decideOrder(
   ctx: OrgContext,
   id: string,
   decision: 'approved' | 'rejected',
-  { note }: NoteInput,
+  { note, version }: ApprovalInput,
 ): Promise<Order> {
   const order = await lockOrder(ctx, id);
   if (!(await mayDecide(ctx, order.departmentId, order.submittedBy))) {
     throw forbidden('purchases.notYoursToDecide');
   }
   requireOrderAllows(order, 'decide');
+  nextVersion(order, version);
   const subject = aboutOrder(order);
   await Promise.all([
     recordOrderEvent(ctx, order, `order_${decision}`, note),
