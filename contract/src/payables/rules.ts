@@ -36,7 +36,11 @@ export function mostAllowed(kind: PaymentKind, owed: DecimalLike, paid: DecimalL
   return kind === 'refund' && open.gt(paid) ? decimal(paid) : open;
 }
 
-/** Invoices, payments and refunds go on an order whose posting stands. */
-export function isPayable(order: { postedOn: string | null; postingReversed: boolean }): boolean {
-  return order.postedOn !== null && !order.postingReversed;
+/** Invoices, payments and refunds go on a posted order, unless its receipt entry is reversed. */
+export function isPayable(order: {
+  postedOn: string | null;
+  postingReversed: boolean;
+  entryId: string | null;
+}): boolean {
+  return order.postedOn !== null && (order.entryId !== null || !order.postingReversed);
 }

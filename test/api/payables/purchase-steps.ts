@@ -10,7 +10,8 @@ const at =
 const owedOn = ({ entries }) => sum(entries.map(({ amount }) => amount));
 const paidOn = ({ entries }) =>
   owedOn({ entries: entries.filter(({ kind }) => ['payment', 'refund'].includes(kind)) }).neg();
-const isPayable = ({ stage, unposted }) => stage === 'posted' && unposted.length === 0;
+const isPayable = ({ stage, unposted }) =>
+  stage === 'posted' && unposted.every(({ kind }) => kind === 'return');
 const holdsGoods = ({ lines }) => lines.some(({ received, returned }) => received.gt(returned));
 
 /** A share of a figure above 0, never nothing, and all of it from 100% up. */

@@ -100,3 +100,14 @@ test("an order's posting is reversed only after its payment and its invoice, and
     ['invoice', 'payment', 'voided.payment', 'voided.invoice'].map((key) => `payables.log.${key}`),
   );
 });
+
+test('a return that the supplier never credits is reversed, and the whole order is paid', async () => {
+  const order = await payer.postedOrder();
+  const { trail } = await payer.sendBack(order, 2);
+  await payer.reverse(trail.find(({ entryKind }) => entryKind === 'return').id);
+
+  expect((await payer.invoice(order, 100)).body.difference).toBe('0.00');
+  await payer.pay(order, 100);
+  expect(await payer.settlementOf(order)).toMatchObject({ paid: '100.00', owed: '0.00' });
+  expect((await admin.post(`/orders/${order.id}/post`)).owed).toBe('-20.00');
+});
