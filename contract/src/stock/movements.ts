@@ -35,13 +35,12 @@ const heading = z.object({
 const line = z.object({ itemId: field.id, qty: field.quantity('nonZero') });
 
 function checkHeading(given: z.output<typeof heading>, ctx: z.RefinementCtx): void {
-  const { kind, warehouseId, toWarehouseId, departmentId, reason } = given;
+  const { kind, warehouseId, toWarehouseId, departmentId } = given;
   const faults = [
     [kind === 'transfer' && !toWarehouseId, 'toWarehouseId', 'common.required'],
     [kind !== 'transfer' && toWarehouseId, 'toWarehouseId', 'stock.onlyTransfersGoSomewhere'],
     [toWarehouseId === warehouseId, 'toWarehouseId', 'stock.sameWarehouse'],
     [kind !== 'issue' && departmentId, 'departmentId', 'stock.onlyIssuesNameDepartment'],
-    [kind === 'adjust' && !reason, 'reason', 'stock.reasonNeeded'],
   ] as const;
   for (const [found, name, key] of faults) {
     if (found) ctx.addIssue(problem(key, { path: [name] }));
@@ -65,10 +64,14 @@ export const movementInput = heading.extend(line.shape).superRefine((given, ctx)
 });
 export type MovementInput = z.output<typeof movementInput>;
 
+/** What the app's form sends. Only programs, which post single movements, may give no reason. */
 export const movementBatchInput = heading
   .extend({ lines: z.array(line).min(1).max(MAX_MOVEMENT_LINES) })
   .superRefine((given, ctx) => {
     checkHeading(given, ctx);
+    if (given.kind === 'adjust' && !given.reason) {
+      ctx.addIssue(problem('stock.reasonNeeded', { path: ['reason'] }));
+    }
     given.lines.forEach(({ qty }, index) => {
       checkSign(given.kind, qty, ['lines', index, 'qty'], ctx);
     });

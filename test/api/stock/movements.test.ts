@@ -76,7 +76,6 @@ test('a wrong movement is refused on its field', async () => {
     ['qty', 'receive', item, -1],
     ['qty', 'adjust', item, 0, { reason: 'None' }],
     ['qty', 'receive', item, '1.0001'],
-    ['reason', 'adjust', item, 1],
     ['toWarehouseId', 'transfer', item, 1],
     ['toWarehouseId', 'transfer', item, 1, { toWarehouseId: a }],
     ['toWarehouseId', 'transfer', item, 1, { toWarehouseId: other.a }],
@@ -174,4 +173,12 @@ describe('low stock', () => {
     await store.move('issue', item, 1);
     expect(await notices(item)).toBe(1);
   });
+});
+
+test("an adjustment needs a reason in the app's form, and none as a single movement", async () => {
+  const { admin, a, addItem, move } = store;
+  const itemId = await addItem({ inA: 5 });
+  const form = { kind: 'adjust', warehouseId: a, lines: [{ itemId, qty: -1 }] };
+  expect((await admin.try.post('/movements/batch', form)).body.field).toBe('reason');
+  expect(await move('adjust', itemId, -1)).toMatchObject({ balance: '4', reason: null });
 });
