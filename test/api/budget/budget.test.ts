@@ -214,6 +214,7 @@ describe('a purchase', () => {
     });
     await admin.post(`/orders/${order.id}/send`);
     expect(await read(line)).toMatchObject(committed);
+    expect((await admin.get(`/budget/check?requestId=${asked.id}`)).line.available).toBe('100.00');
 
     await admin.post(`/orders/${order.id}/receive`, {
       lines: [{ lineId: order.lines[0].id, qty: 1 }],
@@ -238,6 +239,17 @@ describe('a purchase', () => {
     });
     expect((await manager.get(`/budget/check?requestId=${decided.id}`)).verdict).toBe('fits');
     expect((await manager.try.get(`/budget/check?requestId=${own.id}`)).status).toBe(403);
+  });
+
+  test('cannot be checked against an income line', async () => {
+    const { addMember, department, fees, plan, request } = await purchasing();
+    const departmentId = await department('Science');
+    const manager = await addMember('manager', { departmentId });
+    await plan(1000, { accountId: fees.id });
+    const { id } = await request(5, { departmentId });
+    expect(
+      await manager.try.get(`/budget/check?requestId=${id}&expenseAccountId=${fees.id}`),
+    ).toMatchObject({ status: 400, body: { field: 'expenseAccountId' } });
   });
 
   test('with no account is not checked until its order is', async () => {

@@ -19,6 +19,17 @@ interface Purchase {
   documentIds: string[];
 }
 
+/** Otherwise an approver could read the line of any account, income included. */
+async function requireExpenseAccount({ db, org }: OrgContext, id: string): Promise<void> {
+  await db
+    .selectFrom('accounts')
+    .select('id')
+    .where((eb) => eb.and({ orgId: org.id, id, type: 'expense' }))
+    .executeTakeFirstOrThrow(
+      () => new Refusal(400, 'common.unknownRecord', { field: 'expenseAccountId' }),
+    );
+}
+
 async function findPurchase(
   ctx: OrgContext,
   { requestId, orderId, expenseAccountId }: PurchaseSubject,
@@ -36,13 +47,14 @@ async function findPurchase(
   }
   if (!requestId) throw new Refusal(400, 'common.required', { field: 'requestId' });
   const request = await getRequest(ctx, requestId);
+  if (expenseAccountId) await requireExpenseAccount(ctx, expenseAccountId);
   const accountId = expenseAccountId ?? request.expenseAccountId;
   return {
     cost: request.estTotal,
     accountId,
     departmentId: request.departmentId,
     authorId: request.requesterId,
-    documentIds: [requestId],
+    documentIds: [requestId, request.orderId ?? requestId],
   };
 }
 
