@@ -230,3 +230,13 @@ test('a role imports only what it may create', async () => {
   }
   expect(allowed).toEqual(['items', 'suppliers']);
 });
+
+test("a parent or department under the API's name for it is read, and never dropped", async () => {
+  const { admin } = await withChart(server);
+  await imported(admin, 'accounts', 'code,name,type,parentId\n4020,Exams,income,4000');
+  expect((await admin.get('/accounts?q=4020')).items).toMatchObject([{ parentCode: '4000' }]);
+
+  const { id } = await admin.post('/departments', { name: 'Science' });
+  await imported(admin, 'budget', `fiscalYear,account,departmentId,amount\n2026,5400,${id},10`);
+  expect((await admin.get('/budget?fiscalYear=2026')).items).toMatchObject([{ departmentId: id }]);
+});

@@ -61,6 +61,7 @@ export async function namedReference<Input>(
 ): Promise<Reference> {
   const stored = await allOf(archivedToo(list));
   const records = new Map([
+    ...indexBy(stored, ({ id }) => id),
     ...indexBy(stored, ({ name }) => looseKey(name)),
     ...indexBy(stored, ({ name }) => name),
   ]);

@@ -7,7 +7,8 @@ import { plainName, type Vocabulary } from './header';
 const ACCOUNT_CODE =
   'account code|account number|account no|acct no|acct code|gl code|gl account|nominal code|رمز الحساب|رقم الحساب|كود الحساب';
 const ACCOUNT = `${ACCOUNT_CODE}|code|رمز|كود|account|acct|حساب`;
-const DEPARTMENT = 'department name|dept|cost centre|cost center|division|إدارة|مركز التكلفة';
+const DEPARTMENT =
+  'department name|dept|cost centre|cost center|division|department id|إدارة|مركز التكلفة';
 const SKU =
   'item code|item sku|item number|item no|product code|stock code|part number|part no|article number|code|رقم الصنف|كود الصنف|رمز|كود';
 
@@ -17,7 +18,7 @@ const COLUMN_NAMES: { [Kind in ImportKind]: Record<ImportField<Kind>, string> } 
     name: 'account name|account title|title|account|description|اسم الحساب|حساب',
     type: 'account type|class|category|root type|نوع الحساب|تصنيف',
     parent:
-      'parent|parent account|parent account code|parent account number|parent number|sub-account of|الحساب الأب|الحساب الرئيسي',
+      'parent|parent account|parent account code|parent account number|parent number|parent id|sub-account of|الحساب الأب|الحساب الرئيسي',
     heading: 'is header|header|is heading|is group|placeholder|رئيسي',
   },
   journal: {
