@@ -81,3 +81,18 @@ test('checking the books names each kept total that was changed from outside', a
   expect(tests.map(({ findings }) => findings.length)).toEqual([0, 1, 1, 1, 1]);
   expect(tests[2].findings[0]).toContain('the total is $11.00, and its lines give $10.00');
 });
+
+test('notifications are searched by the names and numbers in them', async () => {
+  const author = await addMember('employee');
+  for (const subject of ['Leaking tap', 'Broken chair']) {
+    await author.post('/tickets', {
+      kind: 'maintenance',
+      subject,
+      description: '',
+      priority: 'low',
+    });
+  }
+  expect((await admin.get('/notifications?q=LEAKING')).items).toMatchObject([
+    { text: 'New ticket: Leaking tap' },
+  ]);
+});

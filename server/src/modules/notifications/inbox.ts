@@ -1,7 +1,7 @@
 import { translate, type MessageKey, type MessageParams, type Page } from '@stewardry/contract';
 import type { Notification, NotificationQuery } from '@stewardry/contract/notifications';
 import { sql, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
-import { fetchPage, notFound, type OrgContext, type Tables } from '#platform';
+import { fetchPage, matches, notFound, type OrgContext, type Tables } from '#platform';
 
 function ownedBy({ org, member }: OrgContext): RawBuilder<SqlBool> {
   return sql`org_id = ${org.id} and member_id = ${member.id}`;
@@ -22,6 +22,9 @@ export async function listNotifications(
   query: NotificationQuery,
 ): Promise<Page<Notification>> {
   let mine = ctx.db.selectFrom('notifications').selectAll().where(ownedBy(ctx));
+  // The sentence is written for each reader, so a search is of the names and numbers in it.
+  if (query.q)
+    mine = mine.where(matches(sql`lower(jsonb_path_query_array(params, '$.*')::text)`, query.q));
   if (query.read !== undefined) mine = mine.where('read', '=', query.read);
   const page = await fetchPage(mine, query, {
     direction: 'desc',
