@@ -43,8 +43,11 @@ export async function postEntries(
   if (entries.length === 0) return [];
   await markUsed(ctx, await vetEntries(ctx, entries, 'posted'));
   const posted = await numbered(ctx, entries);
-  await writePosted(ctx, posted);
-  await ctx.services.hooks.afterPosting(ctx, posted.map(asPosting));
+  // The counter is locked from here on, so the hook's first statement travels behind the writes.
+  await Promise.all([
+    writePosted(ctx, posted),
+    ctx.services.hooks.afterPosting(ctx, posted.map(asPosting)),
+  ]);
   return posted;
 }
 

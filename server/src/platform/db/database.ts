@@ -62,10 +62,12 @@ function queryBuilderOn(client: pg.PoolClient, isOpen: () => boolean): Db {
 
 async function transactOnce<Result>(
   pool: pg.Pool,
-  opening: string,
+  mode: Mode,
+  orgId: string | null,
   work: (db: Db) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect().catch(reportUnavailable);
+  const opening = `${BEGIN[mode]}; set local app.org = ${pg.escapeLiteral(orgId ?? '')}`;
   let open = true;
   let broken = false;
   try {
@@ -75,8 +77,11 @@ async function transactOnce<Result>(
       work(queryBuilderOn(client, () => open)),
     ]);
     open = false;
-    const { command } = await client.query('commit').catch(reportFailure);
-    if (command !== 'COMMIT') throw new Error('A failed statement went unnoticed');
+    const committed = client.query('commit').catch(reportFailure);
+    // A read has its answer already, and whatever follows on the connection queues behind this.
+    if (mode === 'read') committed.catch(() => undefined);
+    else if ((await committed).command !== 'COMMIT')
+      throw new Error('A failed statement went unnoticed');
     return result;
   } catch (error) {
     open = false;
@@ -101,10 +106,9 @@ export function openDatabase(url: string, poolSize = 10): Database {
     owner: new Kysely<DB>({ dialect: new PostgresDialect({ pool: ownerPool }), plugins }),
     ownerPool,
     async transact(mode, orgId, work) {
-      const opening = `${BEGIN[mode]}; set local app.org = ${pg.escapeLiteral(orgId ?? '')}`;
       for (let tries = 1; ; tries += 1) {
         try {
-          return await transactOnce(pool, opening, work);
+          return await transactOnce(pool, mode, orgId, work);
         } catch (error) {
           const deadlocked = error instanceof pg.DatabaseError && error.code === DEADLOCK;
           if (!deadlocked || tries === MAX_TRIES) throw error;

@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import pg from 'pg';
 
 const { DATE, TIMESTAMPTZ } = pg.types.builtins;
@@ -11,12 +12,20 @@ types.setTypeParser(TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
 // A lost connection also fails its running query, which reports it. Unheard, it ends the process.
 function ignoreLostConnection(): void {}
 
+/** Sends the statements of one tick in one write, which wakes the database once. */
+class BatchingSocket extends Socket {
+  override uncork(): void {
+    process.nextTick(() => super.uncork());
+  }
+}
+
 export function createPool(url: string, options: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     application_name: 'stewardry',
     keepAlive: true,
+    stream: () => new BatchingSocket(),
     types,
     ...options,
   });
