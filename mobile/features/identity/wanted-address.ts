@@ -1,6 +1,6 @@
 // The guard sends a signed-out user to Sign in. This takes them on to what they had opened.
 import { useLinkingURL } from 'expo-linking';
-import { router, useGlobalSearchParams, usePathname } from 'expo-router';
+import { router, useGlobalSearchParams, usePathname, type Href } from 'expo-router';
 import { useEffect } from 'react';
 import { noteShownAddress, useSession } from '@/stores/session';
 
@@ -39,7 +39,7 @@ export function AddressKeeper({ screensReady }: { screensReady: boolean }): null
     // The institution's navigators register themselves only after this first render.
     const timer = setTimeout(() => {
       useSession.setState({ wantedAddress: null });
-      router.navigate(wanted);
+      router.navigate(wanted as Href);
     });
     return () => clearTimeout(timer);
   }, [screensReady, wanted]);

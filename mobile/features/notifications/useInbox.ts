@@ -1,7 +1,7 @@
 import type { Page } from '@stewardry/contract';
 import { notificationsApi, type Notification } from '@stewardry/contract/notifications';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useAction, useApiQuery } from '@/api';
 import { useOnline } from '@/stores/connection';
 
@@ -26,7 +26,7 @@ export function useInbox(): Inbox {
   const mark: Inbox['mark'] = ({ id }, read) => action.run({ params: { id }, body: { read } });
   const open: Inbox['open'] = (notification) => {
     if (online && !notification.read) mark(notification, true);
-    router.push(notification.link);
+    router.push(notification.link as Href);
   };
   return { mark, open };
 }
