@@ -10,7 +10,7 @@ const APIS = { request: requestsApi, order: ordersApi };
 
 interface DecisionProps {
   kind: keyof typeof APIS;
-  document: { id: string; number: string };
+  document: { id: string; number: string; version: number };
 }
 
 export function RejectButton({
@@ -45,7 +45,7 @@ interface ApproveProps extends DecisionProps {
 /** Approves in one tap, or with a note. Either way it asks first if the budget doesn't cover it. */
 export function ApproveButtons({
   kind,
-  document: { id, number },
+  document: { id, number, version },
   expenseAccountId,
 }: ApproveProps): ReactNode {
   const { t } = useTranslation('purchases');
@@ -55,7 +55,7 @@ export function ApproveButtons({
   const confirm = (): Promise<boolean> =>
     askIfOverBudget(kind === 'order' ? { orderId: id } : { requestId: id, expenseAccountId });
   const approveAtOnce = async (): Promise<void> => {
-    if (await confirm()) approve.run({ params: { id }, body: { expenseAccountId } });
+    if (await confirm()) approve.run({ params: { id }, body: { expenseAccountId, version } });
   };
   return (
     <>
@@ -73,7 +73,7 @@ export function ApproveButtons({
           title={t('approve.title', { number })}
           message={t(`approve.${kind}`)}
           submit={{ label: t('approve') }}
-          body={{ expenseAccountId }}
+          body={{ expenseAccountId, version }}
           confirm={confirm}
           onClose={() => setOpen(false)}
         />
