@@ -113,7 +113,10 @@ create table journal_lines (
     check (least(debit, credit) = 0 and debit + credit > 0 and debit + credit <> 'NaN')
 );
 create index journal_lines_by_account on journal_lines (org_id, account_id, date, posting_order)
-  where account_id is not null;
+  include (entry_id) where account_id is not null;
+create index journal_lines_by_department
+  on journal_lines (org_id, department_id, account_id, date, posting_order)
+  where department_id is not null;
 create index journal_lines_by_date on journal_lines (org_id, date)
   include (account_id, department_id, debit, credit) where date is not null;
 create index journal_lines_by_supplier on journal_lines (org_id, supplier_id, date, posting_order)

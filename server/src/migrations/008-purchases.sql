@@ -27,7 +27,9 @@ create table purchase_requests (
 );
 create index on purchase_requests (org_id, requester_id, id);
 create index on purchase_requests (org_id, id) where status = 'submitted';
-create index on purchase_requests (org_id, id) where status = 'approved';
+create index purchase_requests_approved on purchase_requests (org_id, id)
+  include (expense_account_id, department_id, est_total, number) where status = 'approved';
+create index purchase_requests_drafts on purchase_requests (org_id, id) where status = 'draft';
 call isolate_by_org('purchase_requests');
 
 create table request_lines (
@@ -98,10 +100,18 @@ create unique index one_live_order_per_request on purchase_orders (org_id, reque
   where status <> 'cancelled' and request_id is not null;
 create index on purchase_orders (org_id, supplier_id, id);
 create index on purchase_orders (org_id, id) where status = 'draft';
-create index on purchase_orders (org_id, id) where status in ('sent', 'partially_received');
+create index purchase_orders_to_receive on purchase_orders (org_id, id)
+  include (expense_account_id, department_id, total, number)
+  where status in ('sent', 'partially_received');
 create index on purchase_orders (org_id, id) where owed <> 0;
+create index on purchase_orders (entry_id) where entry_id is not null;
 call isolate_by_org('purchase_orders');
 alter table purchase_requests add foreign key (org_id, order_id) references purchase_orders;
+
+-- Row-level security hides an enum's statistics from the planner, which then takes all statuses to
+-- be equally common. This tells it that those asked for, the open ones, are rare.
+alter table purchase_requests alter status set (n_distinct = 300);
+alter table purchase_orders alter status set (n_distinct = 300);
 
 create table order_lines (
   org_id uuid not null,
@@ -150,6 +160,7 @@ create table receipts (
   foreign key (org_id, recorded_by) references members
 );
 create index on receipts (org_id, order_id);
+create index on receipts (entry_id) where entry_id is not null;
 call isolate_by_org('receipts');
 
 create table receipt_lines (

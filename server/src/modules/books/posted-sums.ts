@@ -57,10 +57,12 @@ export function postedSums(ctx: OrgContext, scope: LineScope): RawBuilder<unknow
   const end = plusDays(scope.to ?? LAST_DAY, 1);
   const firstMonth = nearestMonthStart(start, ctx.today);
   const endMonth = nearestMonthStart(end, ctx.today);
+  // Given both bounds, the stored plan expects few totals, and sorts them where it should hash.
+  const fromFirstMonth = scope.from ? sql`month >= ${firstMonth}` : sql`true`;
   const parts = [
     sql`
       select account_id, department_id, month, debit, credit from account_totals
-      where ${condition} and month >= ${firstMonth} and month < ${endMonth}`,
+      where ${condition} and ${fromFirstMonth} and month < ${endMonth}`,
   ];
   if (start !== firstMonth) parts.push(linesBetween(start, firstMonth, condition));
   if (end !== endMonth) parts.push(linesBetween(endMonth, end, condition));

@@ -31,8 +31,8 @@ async function postingsIn(
 ): Promise<Omit<StatementLine, 'balance'>[]> {
   // A reversal names the entry that it undoes, and only that one names the order.
   const { rows } = await sql<Omit<StatementLine, 'balance'>>`
-    select l.entry_id, e.number as entry_number, l.date, l.credit - l.debit as amount,
-      origin.source_kind as kind, e.source_type = 'reversal' as reversal,
+    select l.entry_id, l.entry_number, l.date, l.credit - l.debit as amount,
+      origin.source_kind as kind, l.origin_id <> l.entry_id as reversal,
       origin.source_id as order_id, origin.source_number as order_number, (
         select i.number from supplier_invoices i
         where i.org_id = l.org_id and i.order_id = origin.source_id
@@ -40,14 +40,14 @@ async function postingsIn(
             else i.voided_on is null end
       ) as invoice_number
     from (
-      select * from journal_lines
-      where org_id = ${org.id} and supplier_id = ${supplierId}
-        and date between ${from ?? '-infinity'} and ${to ?? 'infinity'}
-      order by date, posting_order limit ${sql.lit(MAX_STATEMENT_LINES + 1)}
+      select l.*, e.number as entry_number,
+        case when e.source_type = 'reversal' then e.source_id else e.id end as origin_id
+      from journal_lines l join journal_entries e on e.org_id = l.org_id and e.id = l.entry_id
+      where l.org_id = ${org.id} and l.supplier_id = ${supplierId}
+        and l.date between ${from ?? '-infinity'} and ${to ?? 'infinity'}
+      order by l.date, l.posting_order limit ${sql.lit(MAX_STATEMENT_LINES + 1)}
     ) l
-    join journal_entries e on e.org_id = l.org_id and e.id = l.entry_id
-    join journal_entries origin on origin.org_id = l.org_id
-      and origin.id = case when e.source_type = 'reversal' then e.source_id else e.id end
+    join journal_entries origin on origin.org_id = l.org_id and origin.id = l.origin_id
     order by l.date, l.posting_order`.execute(db);
   return rows;
 }

@@ -6,7 +6,7 @@ import {
   type ScoreQuery,
   type Trend,
 } from '@stewardry/contract/performance';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { memberName } from '#modules/institution';
 import { employeeScope, employeesOf, getEmployee } from '#modules/people';
 import { fetchPage, forbidden, matches, notFound, type OrgContext, type Tables } from '#platform';
@@ -38,11 +38,19 @@ function withPercent(row: ScoreRow): Score {
   return { ...row, percent: scorePercent(row.value, row.target) };
 }
 
+/** Employees and KPIs are each searched once, and not again for every pair of them. */
+function matchesWord({ org }: OrgContext, word: string): RawBuilder<SqlBool> {
+  const found = sql`org_id = ${org.id} and ${matches('search', word)}`;
+  return sql`(s.employee_id in (select id from employees where ${found})
+    or s.kpi_id in (select id from kpis where ${found}))`;
+}
+
 export async function listScores(ctx: OrgContext, query: ScoreQuery): Promise<Page<Score>> {
   const { visible } = await employeeScope(ctx);
-  let scores = scoreRows(ctx)
-    .where(visible)
-    .where(matches(sql`(e.search || ' ' || k.search)`, query.q));
+  let scores = scoreRows(ctx).where(visible);
+  for (const word of query.q ? query.q.split(/\s+/) : []) {
+    scores = scores.where(matchesWord(ctx, word));
+  }
   if (query.kpiId) scores = scores.where('s.kpiId', '=', query.kpiId);
   if (query.employeeId) scores = scores.where('s.employeeId', '=', query.employeeId);
   if (query.periodStart) scores = scores.where('s.periodStart', '=', query.periodStart);
