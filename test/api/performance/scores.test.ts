@@ -110,3 +110,11 @@ test("a department's KPI is expected of that department alone", async () => {
     { missing: true, mayScore: false },
   ]);
 });
+
+test('scores are searched by words of the employee and of the KPI together', async () => {
+  const score = await manager.post('/scores', scoreOf(await define({ name: 'Field trips' }), 3));
+  const found = async (q) => (await hr.get(`/scores?q=${q}`)).items.map(({ id }) => id);
+  expect(await found('TRIPS')).toEqual([score.id]);
+  expect(await found(`trips ${score.employeeName}`)).toEqual([score.id]);
+  expect(await found('trips nora')).toEqual([]);
+});

@@ -36,7 +36,8 @@ export async function journalFilter(
 ): Promise<RawBuilder<SqlBool>> {
   const conditions = [
     sql`e.org_id = ${ctx.org.id}`,
-    sql`e.date between ${from ?? FIRST_DAY} and ${to ?? LAST_DAY}`,
+    // The usual bounds are written out, so that the plain list keeps one stored plan.
+    sql`e.date between ${from ?? sql.lit(FIRST_DAY)} and ${to ?? sql.lit(LAST_DAY)}`,
     // Written out, so that the stored plan can use a partial index.
     status && sql`e.status = ${sql.lit(status)}`,
     sourceType && sql`e.source_type = ${sql.lit(sourceType)}`,
