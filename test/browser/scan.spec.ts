@@ -1,3 +1,4 @@
+import { setUpBuyer } from '../api/purchases/buyer';
 import { barcodePhoto } from '../support/barcode-photo';
 import { button, expect, input, openAs, sheet, test, text } from './support/app';
 
@@ -37,6 +38,16 @@ test('an unknown barcode can be attached to an item', async ({ page, institution
   await sheet(page).getByRole('button', { name: 'Copy paper' }).click();
   await expect(page).toHaveURL(`/items/${item.id}`);
   expect((await admin.get(`/items/${item.id}`)).barcode).toBe('BOX-77');
+});
+
+test('a scan while receiving moves to the quantity of its line', async ({ page, institution }) => {
+  const buyer = await setUpBuyer(institution);
+  const order = await buyer.sentOrder();
+  const { sku } = await buyer.admin.get(`/items/${order.lines[0].itemId}`);
+  await openAs(page, buyer.admin, `/orders/${order.id}/receive`);
+  await button(page, 'Scan a barcode').click();
+  await takePhoto(page, await barcodePhoto(sku));
+  await expect(input(page, 'Quantity of Beaker')).toBeFocused();
 });
 
 for (const sku of ['PAP-A4', 'ورق-80']) {

@@ -45,7 +45,7 @@ export function RecordList<Item>(props: RecordListProps<Item>): ReactNode {
           index === items.length - 1 && styles.last,
         ]}
       >
-        {index > 0 ? <RowDivider /> : asTable && <TableHead columns={columns} />}
+        {index === 0 && asTable && <TableHead columns={columns} />}
         <SwipeActions
           key={swipeActions && idOf(item)}
           commands={asTable ? [] : offered(swipeActions?.(item))}
@@ -59,6 +59,7 @@ export function RecordList<Item>(props: RecordListProps<Item>): ReactNode {
             onPress={beside && href?.(item) ? () => beside.open(idOf(item)) : openerOf(props, item)}
           />
         </SwipeActions>
+        {index < items.length - 1 && <RowDivider />}
       </View>
     </Surface>
   );
@@ -90,7 +91,8 @@ const styles = StyleSheet.create({
   lead: { gap: space.md, paddingBottom: space.md },
   tail: { gap: space.md, paddingBottom: space.sm },
   afterRows: { paddingTop: space.md },
-  // The list places rows only to within a pixel, so each reaches one pixel under the next.
+  // The list places rows only to within a pixel, so each reaches one pixel into the next.
+  // Reused rows paint in any order, which would hide a divider at a row's top.
   slice: {
     marginBottom: -size.hairline,
     paddingBottom: size.hairline,

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, IconButton, Sheet } from '@/components';
 import { useCameraDenied } from '@/hooks';
@@ -40,10 +40,18 @@ export function PhotoButtons({ onScanned }: { onScanned: (scanned: Scanned) => v
 export function ScanButton({ onScanned }: { onScanned: (scanned: Scanned) => void }): ReactNode {
   const { t } = useTranslation('barcodes');
   const [open, setOpen] = useState(false);
+  const unreported = useRef<Scanned | null>(null);
+  // Only once the sheet has gone and given the focus back, so that the form can move it.
+  useEffect(() => {
+    const scanned = unreported.current;
+    if (open || !scanned) return;
+    unreported.current = null;
+    onScanned(scanned);
+  }, [open, onScanned]);
   if (useCameraDenied()) return null;
   const finish = (scanned: Scanned): void => {
+    unreported.current = scanned;
     setOpen(false);
-    onScanned(scanned);
   };
   return (
     <>

@@ -123,16 +123,20 @@ function EntryPage({ entry }: { entry: Entry }): ReactNode {
     }
   }
 
-  const footer = (
+  // A copy of an order's entry would read like a delivery or a payment that the order never had.
+  const mayCopy = entry.sourceType === 'manual';
+  const footer = (mayCopy || entryAllows(entry, 'reverse')) && (
     <Inline>
-      <Button
-        secondary
-        grow
-        writes
-        icon="copy-outline"
-        label={t('common:copy')}
-        onPress={() => router.push(`/journal/new?copy=${id}`)}
-      />
+      {mayCopy && (
+        <Button
+          secondary
+          grow
+          writes
+          icon="copy-outline"
+          label={t('common:copy')}
+          onPress={() => router.push(`/journal/new?copy=${id}`)}
+        />
+      )}
       {entryAllows(entry, 'post') && (
         <Button
           grow

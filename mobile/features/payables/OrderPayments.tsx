@@ -98,7 +98,7 @@ function SettlementSection({ order }: { order: Order }): ReactNode {
           ];
           return (
             <>
-              <SettlementCard settlement={settlement} />
+              <SettlementCard settlement={settlement} posted={isPayable(order)} />
               {mayRecord && <RecordButtons orderId={order.id} settlement={settlement} />}
               {documents.length > 0 && (
                 <RowCard>

@@ -6,6 +6,7 @@ import { AppText, Card, Inline, Meter, Stack, StatusPill, type StatusLook } from
 import { useFormat, useToday } from '@/hooks';
 
 const STANDINGS = {
+  unposted: { tone: 'neutral' },
   unpaid: { tone: 'neutral' },
   partly: { tone: 'warning', icon: 'time-outline' },
   overdue: { tone: 'bad', icon: 'alert-circle' },
@@ -13,8 +14,12 @@ const STANDINGS = {
   settled: { tone: 'good', icon: 'checkmark' },
 } as const satisfies Record<string, StatusLook>;
 
-function standingOf({ owed, paid, dueDate }: Settlement, today: Day): keyof typeof STANDINGS {
-  if (decimal(owed).eq(0)) return 'settled';
+function standingOf(
+  { owed, paid, dueDate }: Settlement,
+  posted: boolean,
+  today: Day,
+): keyof typeof STANDINGS {
+  if (decimal(owed).eq(0)) return posted ? 'settled' : 'unposted';
   if (decimal(owed).lt(0)) return 'credit';
   if (dueDate && dueDate < today) return 'overdue';
   return decimal(paid).gt(0) ? 'partly' : 'unpaid';
@@ -42,11 +47,17 @@ function Figure({
 }
 
 /** Ordered, received and invoiced side by side, over how much of it is paid. */
-export function SettlementCard({ settlement }: { settlement: Settlement }): ReactNode {
+export function SettlementCard({
+  settlement,
+  posted,
+}: {
+  settlement: Settlement;
+  posted: boolean;
+}): ReactNode {
   const { ordered, received, invoiced, paid } = settlement;
   const { t } = useTranslation('payables');
   const format = useFormat();
-  const standing = standingOf(settlement, useToday());
+  const standing = standingOf(settlement, posted, useToday());
   const owed = decimal(settlement.owed);
   const share = owed.lte(0) ? 1 : decimal(paid).div(owed.plus(paid)).toNumber();
   return (
@@ -60,7 +71,7 @@ export function SettlementCard({ settlement }: { settlement: Settlement }): Reac
           align="end"
         />
       </Inline>
-      <Meter parts={[{ share, tone: 'good' }]} />
+      <Meter parts={[{ share: posted ? share : 0, tone: 'good' }]} />
       <Inline spread>
         <Figure label={t('paid')} value={format.amount(paid)} />
         <Figure

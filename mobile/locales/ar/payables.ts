@@ -10,6 +10,7 @@ export const payables: ArabicFor<typeof english> = {
   paid: 'المدفوع',
   toPay: 'المتبقي للسداد',
   dueBack: 'المستحق لنا',
+  'standing.unposted': 'غير مرحَّل',
   'standing.unpaid': 'غير مدفوع',
   'standing.partly': 'مدفوع جزئيًا',
   'standing.settled': 'مسدَّد',

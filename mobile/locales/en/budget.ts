@@ -54,7 +54,7 @@ export const budget = {
   'afford.fits': 'Fits',
   'afford.thisRequest': 'This request',
   'afford.thisOrder': 'This order',
-  'afford.leftIfApproved': 'Left if approved',
+  'afford.leftIfApproved': 'Left after approval',
   'afford.leftIfSent': 'Left if sent',
   'afford.noAccount.title': 'Budget not checked',
   'afford.noAccount.message': 'This request names no expense account.',

@@ -7,6 +7,7 @@ export const payables = {
   paid: 'Paid',
   toPay: 'Left to pay',
   dueBack: 'Due back to us',
+  'standing.unposted': 'Not posted',
   'standing.unpaid': 'Unpaid',
   'standing.partly': 'Partly paid',
   'standing.settled': 'Settled',
