@@ -62,7 +62,10 @@ describe('deciding', () => {
     const { id, waitingFor } = await hr.post('/leave', annual('2027-05-03', '2027-05-05'));
     expect(waitingFor).toEqual(['Test admin']);
     expect((await hr.try.post(`/leave/${id}/approve`)).status).toBe(403);
-    await hr.patch(`/employees/${hr.employeeId}`, { memberId: null });
+    expect((await hr.try.patch(`/employees/${hr.employeeId}`, { memberId: null })).status).toBe(
+      403,
+    );
+    await admin.patch(`/employees/${hr.employeeId}`, { memberId: null });
     expect((await hr.try.post(`/leave/${id}/approve`)).status).toBe(403);
     await hr.patch(`/employees/${hr.employeeId}`, { memberId: hr.memberId });
     expect((await hr.get(`/leave/${id}`)).status).toBe('pending');

@@ -35,4 +35,5 @@ export const institution: ArabicFor<typeof english> = {
   'log.removed': 'أزال عضوية {{name}}',
   'log.departmentAdded': 'أضاف قسم {{name}}',
   'log.departmentChanged': 'عدّل قسم {{name}}',
+  ownLink: 'لا يفك ارتباط سجلك الوظيفي إلا مسؤول النظام.',
 };

@@ -33,4 +33,5 @@ export const institution = {
   'log.removed': 'Removed {{name}}',
   'log.departmentAdded': 'Added the department {{name}}',
   'log.departmentChanged': 'Changed the department {{name}}',
+  ownLink: 'Only an administrator can unlink your own employee record.',
 };

@@ -1,7 +1,14 @@
 import type { MessageKey } from '@stewardry/contract';
 import type { Member, MemberChanges } from '@stewardry/contract/institution';
 import { notify } from '#modules/notifications';
-import { conflict, explainViolation, invalid, nextVersion, type OrgContext } from '#platform';
+import {
+  conflict,
+  explainViolation,
+  forbidden,
+  invalid,
+  nextVersion,
+  type OrgContext,
+} from '#platform';
 import { logActivity } from './activity';
 import { requireDepartments } from './departments';
 import { getMember, lockMemberFor, NO_INVITATION, requireMember, saveMember } from './members';
@@ -98,6 +105,9 @@ export async function linkMemberToEmployee(
 ): Promise<void> {
   const holder = await memberLinkedTo(ctx, employeeId);
   if (holder?.id === memberId) return;
+  // Unlinked, they could approve their own leave and score themselves.
+  if (holder?.id === ctx.member.id && ctx.member.role !== 'admin')
+    throw forbidden('institution.ownLink');
   const member = await requireMember(ctx, 'memberId', memberId);
   if (member?.employeeId)
     throw invalid('memberId', 'institution.memberTaken', { name: member.name });
