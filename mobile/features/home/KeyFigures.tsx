@@ -1,31 +1,32 @@
 import type { Role } from '@stewardry/contract';
 import type { Overview } from '@stewardry/contract/home';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, goTo, Touchable } from '@/components';
-import type { DestinationName } from '@/constants/destinations';
 import { space } from '@/constants/theme';
 import { useFormat, useIsDesk, useOrg } from '@/hooks';
 
+/** Each figure opens the records behind it. */
 const OPENS = {
-  surplus: 'reports',
-  owed: 'payables',
-  budgetUsedPercent: 'budget',
-  budgetLeft: 'budget',
-  overBudget: 'budget',
-  toDecide: 'approvals',
-  myOpenRequests: 'requests',
-  toOrder: 'requests',
-  toReceive: 'orders',
-  lateOrders: 'orders',
-  items: 'items',
-  lowStock: 'items',
-  activeEmployees: 'employees',
-  onLeaveToday: 'leave',
-  myPendingLeave: 'leave',
-  openTickets: 'tickets',
-} as const satisfies Record<string, DestinationName>;
+  surplus: () => router.push('/reports/summary'),
+  owed: () => goTo('payables'),
+  budgetUsedPercent: () => goTo('budget'),
+  budgetLeft: () => goTo('budget'),
+  overBudget: () => goTo('budget'),
+  toDecide: () => goTo('approvals'),
+  myOpenRequests: () => goTo('requests'),
+  toOrder: () => goTo('requests', { status: 'approved' }),
+  toReceive: () => goTo('orders', { filter: 'toReceive' }),
+  lateOrders: () => goTo('orders', { filter: 'overdue' }),
+  items: () => goTo('items'),
+  lowStock: () => goTo('items', { filter: 'low' }),
+  activeEmployees: () => goTo('employees'),
+  onLeaveToday: () => router.push('/leave/calendar'),
+  myPendingLeave: () => goTo('leave'),
+  openTickets: () => goTo('tickets'),
+} satisfies Record<string, () => void>;
 type Figure = keyof typeof OPENS;
 
 const FIGURES: Record<Role, readonly Figure[]> = {
@@ -64,7 +65,7 @@ export function KeyFigures({ overview }: { overview: Overview | undefined }): Re
     <Card patterned flush>
       <View style={styles.strip}>
         {FIGURES[role].map((figure) => (
-          <Touchable key={figure} onPress={() => goTo(OPENS[figure])} style={styles.figure}>
+          <Touchable key={figure} onPress={OPENS[figure]} style={styles.figure}>
             <AppText variant="caption" ink="quiet" align="center">
               {t(`figure.${figure}`)}
             </AppText>
