@@ -33,6 +33,7 @@ export const EXPORTED_LISTS = {
   journal: journalApi.list,
   ledger: ledgerApi.list,
   budget: budgetApi.list,
+  budgetPostings: budgetApi.postings,
   items: itemsApi.list,
   stock: warehousesApi.list,
   warehouses: warehousesApi.list,

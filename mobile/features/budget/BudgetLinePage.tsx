@@ -14,6 +14,7 @@ import {
   Timeline,
   useLeaveScreen,
 } from '@/components';
+import { SpreadsheetActions } from '@/components/list/SpreadsheetActions';
 import { useCan, useFormat } from '@/hooks';
 import { askToConfirm } from '@/stores/overlays';
 import { Breakdown } from './Breakdown';
@@ -107,6 +108,7 @@ export function BudgetLinePage({ id }: { id: string }): ReactNode {
   return (
     <Screen
       title={t('lineTitle')}
+      accessory={<SpreadsheetActions endpoint={budgetApi.postings} params={{ id }} />}
       menu={[
         line && {
           writes: true,

@@ -78,6 +78,7 @@ export const imports: ArabicFor<typeof english> = {
   'file.accounts': 'الحسابات',
   'file.journal': 'اليومية',
   'file.ledger': 'دفتر الأستاذ',
+  'file.budgetPostings': 'قيود بند الموازنة',
   'file.budget': 'الموازنة',
   'file.items': 'الأصناف',
   'file.stock': 'المخزون بحسب المستودع',

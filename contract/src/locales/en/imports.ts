@@ -78,6 +78,7 @@ export const imports = {
   'file.accounts': 'Accounts',
   'file.journal': 'Journal',
   'file.ledger': 'Ledger',
+  'file.budgetPostings': 'Budget postings',
   'file.budget': 'Budget',
   'file.items': 'Items',
   'file.stock': 'Stock by warehouse',

@@ -1,8 +1,8 @@
 import { inTreeOrder } from '@stewardry/contract/books';
 import type { BudgetLine } from '@stewardry/contract/budget';
 import { listLedger, readChart } from '#modules/books';
-import { listBudgetLines } from '#modules/budget';
-import { paged, type ListExporters } from './exporter';
+import { listBudgetLines, listLinePostings } from '#modules/budget';
+import { paged, pagedWithin, type ListExporters } from './exporter';
 import { listJournalLines } from './journal-lines';
 import { listTable, type ListColumns } from './list-table';
 
@@ -59,4 +59,10 @@ export const BOOKS_LISTS = {
     balance: 'balance',
   }),
   budget: paged(listBudgetLines, BUDGET_COLUMNS),
+  budgetPostings: pagedWithin(listLinePostings, {
+    date: 'date',
+    entry: 'number',
+    reference: 'reference',
+    amount: 'used',
+  }),
 } satisfies Partial<ListExporters>;

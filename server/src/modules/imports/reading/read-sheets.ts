@@ -1,5 +1,5 @@
 import chardet from 'chardet';
-import { unzipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/universal';
@@ -79,6 +79,19 @@ function workbookCell(value: unknown): Cell {
   return typeof value === 'string' ? tidy(value) : '';
 }
 
+/** The library reads #REF! and its like as a blank. Marked as text, they are reported as in a CSV. */
+function withErrorsAsText(bytes: Buffer): Uint8Array {
+  const parts = unzipSync(bytes);
+  let hasErrors = false;
+  for (const [name, part] of Object.entries(parts)) {
+    const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
+    if (!name.includes('worksheets/') || !xml.includes(' t="e"')) continue;
+    parts[name] = Buffer.from(xml.toString().replace(/ t="e"(?=[^<>]{0,200}>)/g, ' t="str"'));
+    hasErrors = true;
+  }
+  return hasErrors ? zipSync(parts, { level: 0 }) : bytes;
+}
+
 async function readWorkbook(bytes: Buffer): Promise<SheetsFile | Unreadable> {
   let unpackedBytes = 0;
   unzipSync(bytes, {
@@ -88,7 +101,7 @@ async function readWorkbook(bytes: Buffer): Promise<SheetsFile | Unreadable> {
     },
   });
   if (unpackedBytes > MAX_UNPACKED_BYTES) return { cause: 'unpacksTooLarge' };
-  const sheets = (await readExcelFile(bytes)).map(({ sheet, data }) => ({
+  const sheets = (await readExcelFile(withErrorsAsText(bytes))).map(({ sheet, data }) => ({
     name: sheet,
     rows: data.map((row) => row.slice(0, MAX_COLUMNS).map(workbookCell)),
   }));
