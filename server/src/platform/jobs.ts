@@ -1,5 +1,6 @@
+import { setTimeout } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
-import { Logger, run, runOnce, type RunnerOptions } from 'graphile-worker';
+import { Logger, run, runOnce, type Runner, type RunnerOptions } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Dependencies } from './context';
 import type { Db } from './db/database';
@@ -13,6 +14,7 @@ export interface Jobs {
 /** Deletes what has expired. */
 export type CleanUp = (db: Db, now: Date) => Promise<unknown>;
 
+const RESTART_MS = 2000;
 const RETRIES_HONOURED_MS = 7 * 24 * 3_600_000;
 
 const forgetOldWrites: CleanUp = (db, now) => {
@@ -39,6 +41,30 @@ function runnerOptions(dependencies: Dependencies, log: FastifyBaseLogger): Runn
   };
 }
 
+/** A runner stops for good when it can't record a job's outcome, so another takes its place. */
+async function keepRunning(options: RunnerOptions): Promise<Jobs> {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const ignore = (): undefined => undefined;
+  let runner: Runner | undefined = await run(options);
+
+  async function supervise(): Promise<void> {
+    for (;;) {
+      if (signal.aborted) await runner?.stop().catch(ignore);
+      await runner?.promise.catch(ignore);
+      await setTimeout(RESTART_MS, undefined, { signal });
+      runner = await run(options).catch(ignore);
+    }
+  }
+  const supervising = supervise().catch(ignore);
+  return {
+    async stop() {
+      stopping.abort();
+      await Promise.all([runner?.stop().catch(ignore), supervising]);
+    },
+  };
+}
+
 export function startJobs(
   dependencies: Dependencies,
   log: FastifyBaseLogger,
@@ -46,8 +72,10 @@ export function startJobs(
 ): Promise<Jobs> {
   const { db, clock } = dependencies;
   const options = runnerOptions(dependencies, log);
-  return run({
+  return keepRunning({
     ...options,
+    // Unbatched, a lost connection while recording an outcome would end the whole process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     crontab: '* * * * * release_abandoned_jobs ?max=1\n7 * * * * clean_up ?max=1',
     taskList: {
       ...options.taskList,
