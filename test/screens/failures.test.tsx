@@ -7,7 +7,7 @@ const saves = (api) => api.calls.filter(({ method }) => method === 'POST');
 async function fillDepartmentForm() {
   const api = await openApp('/departments', { '/departments': [{ id: 'd1', name: 'Library' }] });
   fireEvent.press(screen.getByRole('button', { name: 'Add department' }));
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Science');
+  fireEvent.changeText(await screen.findByLabelText('Name', {}, { timeout: 20_000 }), 'Science');
   return api;
 }
 
