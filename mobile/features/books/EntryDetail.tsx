@@ -23,6 +23,7 @@ import {
   Section,
   useLeaveScreen,
 } from '@/components';
+import { EntryTrail } from '@/features/purchases/PaperTrail';
 import { useFormat, useOrg } from '@/hooks';
 import { askToConfirm } from '@/stores/overlays';
 import { EntryStatusPill } from './EntryStatusPill';
@@ -96,6 +97,9 @@ function EntryContent({ entry }: { entry: Entry }): ReactNode {
             ]}
           />
         </Section>
+      )}
+      {sourceType === 'purchase' && sourceId !== null && (
+        <EntryTrail entryId={entry.id} orderId={sourceId} />
       )}
     </>
   );

@@ -3,9 +3,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
-import { dotted, Facts, goTo, LeadCard, Loaded, Row, RowCard, Screen, Section } from '@/components';
+import { dotted, Facts, LeadCard, Loaded, Row, RowCard, Screen, Section } from '@/components';
 import { useCan, useFormat } from '@/hooks';
-import { PaperTrail } from './PaperTrail';
+import { MovementsRow, PaperTrail } from './PaperTrail';
 import { useLineText } from './useLineText';
 
 function ReceiptContent({ receipt }: { receipt: Receipt }): ReactNode {
@@ -38,12 +38,7 @@ function ReceiptContent({ receipt }: { receipt: Receipt }): ReactNode {
       </Section>
       <PaperTrail trail={receipt.trail}>
         {readsStock && lines.some(({ service }) => !service) && (
-          <Row
-            icon="swap-horizontal-outline"
-            title={t('trail.movements')}
-            subtitle={warehouseName}
-            onPress={() => goTo('movements', { refId: id })}
-          />
+          <MovementsRow receiptId={id} subtitle={warehouseName} />
         )}
       </PaperTrail>
       <Section title={t('details')}>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
 import { Facts, LeadCard, Loaded, Screen, Section, type Fact } from '@/components';
+import { MovementTrail } from '@/features/purchases/PaperTrail';
 import { useFormat } from '@/hooks';
 import { useMovementWords } from './useMovementWords';
 
@@ -51,6 +52,9 @@ function MovementPage({ movement }: { movement: Movement }): ReactNode {
           ]}
         />
       </Section>
+      {movement.refId !== null && movement.refType !== 'count' && (
+        <MovementTrail receiptId={movement.refId} />
+      )}
     </>
   );
 }

@@ -95,7 +95,7 @@ export const books: ArabicFor<typeof english> = {
   'entry.delete.message': 'لم تدخل المسودة الدفاتر فلن يتغير أي رصيد. لا يمكن التراجع عن الحذف.',
   'entry.balanced': 'متوازن',
   'entry.notBalanced': 'غير متوازن · {{amount}}',
-  'entry.trail': 'المستندات المرتبطة',
+  'entry.trail': 'الترحيل',
   'entry.postedBy': 'رحّله',
   'entry.postedAt': 'وقت الترحيل',
   'entry.order': 'أمر الشراء',

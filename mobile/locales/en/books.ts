@@ -95,7 +95,7 @@ export const books = {
   'entry.delete.message': "It isn't in the books, so no balance will change. This can't be undone.",
   'entry.balanced': 'Balanced',
   'entry.notBalanced': 'Not balanced · {{amount}}',
-  'entry.trail': 'Paper trail',
+  'entry.trail': 'Posting',
   'entry.postedBy': 'Posted by',
   'entry.postedAt': 'Time of posting',
   'entry.order': 'Order',
