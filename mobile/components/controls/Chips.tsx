@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '@/constants/theme';
+import { useRightToLeft } from '@/stores/preferences';
 import { AppText } from '../text/AppText';
 import { Icon, type IconName } from '../text/Icon';
 import { useSurface } from '../text/surface';
@@ -84,13 +85,19 @@ export function ChipRow({
   showEnd?: boolean;
 }): ReactNode {
   const row = useRef<ScrollView>(null);
+  // From right to left, a browser counts the way to the end in negative pixels.
+  const countsDown = useRightToLeft() && Platform.OS === 'web';
+  const scrollToEnd = (width: number): void => {
+    if (countsDown) row.current?.scrollTo({ x: -width, animated: false });
+    else row.current?.scrollToEnd({ animated: false });
+  };
   return (
     <ScrollView
       ref={row}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={() => showEnd && row.current?.scrollToEnd({ animated: false })}
+      onContentSizeChange={(width) => showEnd && scrollToEnd(width)}
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >

@@ -86,7 +86,7 @@ export function SpreadsheetActions<E extends Endpoint>({
         </View>
       ) : (
         <IconButton
-          icon={imports.length > 0 ? 'swap-vertical' : 'download-outline'}
+          icon={imports.length > 0 ? 'document-attach-outline' : 'download-outline'}
           label={t(everything)}
           onPress={() => setOpen(everything)}
         />

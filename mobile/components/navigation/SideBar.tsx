@@ -1,7 +1,7 @@
 import { usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import {
   destinationAt,
@@ -24,7 +24,10 @@ import { Icon } from '../text/Icon';
 import { InstitutionSwitch } from './InstitutionSwitch';
 import { goTo } from './navigate';
 
-function Entry({ name }: { name: DestinationName }): ReactNode {
+/** Told how far down the current entry lies. */
+type Reveal = (top: number) => void;
+
+function Entry({ name, reveal }: { name: DestinationName; reveal?: Reveal }): ReactNode {
   const { t } = useTranslation();
   const current = destinationAt(usePathname()) === name;
   const color = current ? colors.ink : colors.white;
@@ -32,6 +35,7 @@ function Entry({ name }: { name: DestinationName }): ReactNode {
     <Touchable
       aria-current={current ? 'page' : undefined}
       onPress={() => goTo(name)}
+      onLayout={({ nativeEvent }) => current && reveal?.(nativeEvent.layout.y)}
       style={[styles.entry, current && styles.current]}
     >
       <Icon name={`${DESTINATIONS[name].icon}-outline`} size={space.xl} color={color} />
@@ -42,7 +46,7 @@ function Entry({ name }: { name: DestinationName }): ReactNode {
   );
 }
 
-function Group({ group }: { group: GroupName }): ReactNode {
+function Group({ group, reveal }: { group: GroupName; reveal: Reveal }): ReactNode {
   const { t } = useTranslation();
   const names = destinationsIn(useOrg(), group);
   if (names.length === 0) return null;
@@ -52,7 +56,7 @@ function Group({ group }: { group: GroupName }): ReactNode {
         {t(`nav.${group}`)}
       </AppText>
       {names.map((name) => (
-        <Entry key={name} name={name} />
+        <Entry key={name} name={name} reveal={reveal} />
       ))}
     </>
   );
@@ -63,6 +67,10 @@ export function SideBar({ tools }: { tools?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const org = useOrg();
   const cameraDenied = useCameraDenied();
+  const { height } = useWindowDimensions();
+  const entries = useRef<ScrollView>(null);
+  const reveal: Reveal = (top) =>
+    entries.current?.scrollTo({ y: Math.max(top - height / 2, 0), animated: false });
   return (
     <View role="navigation" aria-label={t('nav.label')} style={styles.bar}>
       <Ground>
@@ -71,11 +79,11 @@ export function SideBar({ tools }: { tools?: ReactNode }): ReactNode {
             <Mark size={size.chip} />
             <AppText variant="title">{t('appName')}</AppText>
           </View>
-          <ScrollView contentContainerStyle={styles.entries}>
+          <ScrollView ref={entries} contentContainerStyle={styles.entries}>
             <Entry name="home" />
             {mayOpen(org, 'approvals') && <Entry name="approvals" />}
             {(Object.keys(GROUP_ICONS) as GroupName[]).map((group) => (
-              <Group key={group} group={group} />
+              <Group key={group} group={group} reveal={reveal} />
             ))}
           </ScrollView>
           <View style={styles.foot}>

@@ -10,8 +10,8 @@ export function NotificationAlerts(): null {
   const { t } = useTranslation('notifications');
   const { open } = useInbox();
   const { data, isFetchedAfterMount } = useUnread(POLL_MS);
-  // It waits for the toast before it, which may offer a Retry.
-  const toastIsFree = useOverlays(({ toast }) => !toast?.action);
+  // It waits, so as to cover neither a Retry nor a form in a sheet.
+  const toastIsFree = useOverlays(({ toast, sheetIds }) => !toast?.action && sheetIds.length === 0);
   const shownUpTo = useRef<string>(undefined);
   const newest = data?.items[0];
 

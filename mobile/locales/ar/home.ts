@@ -5,7 +5,7 @@ export const home: ArabicFor<typeof english> = {
   search: 'ابحث بالاسم أو الرقم',
   'figure.surplus': 'الفائض',
   'figure.owed': 'المستحق علينا',
-  'figure.budgetUsedPercent': 'المصروف من الموازنة',
+  'figure.budgetUsedPercent': 'نسبة الصرف',
   'figure.budgetLeft': 'المتاح',
   'figure.overBudget': 'بنود متجاوزة',
   'figure.toDecide': 'بانتظار قرارك',
