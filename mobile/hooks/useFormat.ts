@@ -7,6 +7,7 @@ import {
   formatMoney,
   formatPrice,
   formatQuantity,
+  isolateFigure,
   type Day,
   type DecimalLike,
 } from '@stewardry/contract';
@@ -57,8 +58,7 @@ export function useFormat(): Formats {
   const now = useMinute();
   const today = dayIn(timeZone, now);
 
-  // Isolated, so that a sign or symbol stays on its side of the digits within Arabic text.
-  const figure = (text: string): string => (language === 'ar' ? `\u2066${text}\u2069` : text);
+  const figure = (text: string): string => isolateFigure(text, language);
   const dayOf = (instant: string): Day => dayIn(timeZone, new Date(instant));
   const shortDay = (day: Day): string =>
     formatDay(day, language, day.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : undefined);

@@ -56,3 +56,8 @@ export function formatDay(day: Day, language: Language, pattern = 'd MMM yyyy'):
   const spelled = language === 'ar' ? pattern.replace(/\bMMM\b/, 'MMMM') : pattern;
   return format(dayToDate(day), spelled, { locale: DATE_LOCALES[language] });
 }
+
+/** Keeps a sign or symbol on its side of the digits within Arabic text. */
+export function isolateFigure(figure: string, language: Language): string {
+  return language === 'ar' ? `\u2066${figure}\u2069` : figure;
+}

@@ -1,7 +1,7 @@
 import { createInstance } from 'i18next';
 import { ar } from '../locales/ar';
 import { en } from '../locales/en';
-import { formatDay, formatMoney, formatQuantity } from './format';
+import { formatDay, formatMoney, formatQuantity, isolateFigure } from './format';
 import { pickLanguage, type Language } from './languages';
 
 type Catalogue = typeof en;
@@ -25,8 +25,8 @@ void messages.init({
 });
 
 const formatter = messages.services.formatter;
-formatter?.add('money', (value: string, _language, params: { currency: string }) =>
-  formatMoney(value, params.currency),
+formatter?.add('money', (value: string, language, params: { currency: string }) =>
+  isolateFigure(formatMoney(value, params.currency), pickLanguage(language)),
 );
 formatter?.add('quantity', (value: string) => formatQuantity(value));
 formatter?.add('day', (value: string, language) => formatDay(value, pickLanguage(language)));

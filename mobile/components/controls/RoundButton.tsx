@@ -25,7 +25,7 @@ export function RoundButton(props: RoundButtonProps): ReactNode {
       aria-selected={selected}
       disabled={unavailable}
       onPress={() => void onPress()}
-      style={styles.button}
+      style={[styles.button, { minWidth: diameter }]}
     >
       <View
         style={[

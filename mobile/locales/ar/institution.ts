@@ -26,7 +26,7 @@ export const institution: ArabicFor<typeof english> = {
   'role.purchasing': 'يحوّل الطلبات إلى أوامر شراء، ويدير الموردين ويستلم البضائع.',
   'role.storekeeper': 'يدير الأصناف والمستودعات، ويستلم المخزون ويصرفه ويجرده.',
   'role.manager': 'يوافق على الطلبات والإجازات ويقيّم الموظفين في قسمه.',
-  'role.employee': 'يطلب الإجازات والمشتريات، ويفتح البلاغات ويطّلع على تقييماته.',
+  'role.employee': 'يطلب الإجازات والمشتريات، ويفتح التذاكر ويطّلع على تقييماته.',
   'invitation.title': 'دعوة',
   'invitation.lead': 'موجَّهة إلى \u2066{{email}}\u2069',
   'invitation.accept': 'قبول الدعوة',
