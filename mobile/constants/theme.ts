@@ -81,6 +81,7 @@ export const size = {
   narrowPage: 440,
   sheet: 520,
   table: 600,
+  mediumPage: 620,
   page: 760,
   widePage: 1180,
   desk: 1024,

@@ -24,7 +24,7 @@ export interface ScreenProps extends HeaderActions {
   header?: ReactNode;
   /** Where there is nothing to go back to. */
   withoutBack?: boolean;
-  width?: 'narrowPage' | 'page' | 'widePage';
+  width?: 'narrowPage' | 'mediumPage' | 'page' | 'widePage';
   /** Fixed at the bottom: the screen's main action. */
   footer?: ReactNode;
   /** False where the content scrolls by itself. */

@@ -22,7 +22,7 @@ export function InstitutionPickerScreen(): ReactNode {
   return (
     <ListScreen
       title={t('picker.title')}
-      width="page"
+      width="mediumPage"
       withoutBack={orgId === null}
       actions={[{ icon: 'log-out-outline', label: t('identity:signOut'), onPress: signOut }]}
       endpoint={orgsApi.list}

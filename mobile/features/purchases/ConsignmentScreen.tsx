@@ -136,11 +136,7 @@ function ConsignmentForm({ kind, order }: ConsignmentProps): ReactNode {
       footer={<Outcome {...{ kind, order, form, lines }} />}
       submit={{ label: t(`${kind}.confirm`) }}
     >
-      <LeadCard
-        tag={order.number}
-        title={order.supplierName}
-        subtitle={t('order.to', { warehouse: order.warehouseName })}
-      />
+      <LeadCard tag={order.number} title={order.supplierName} subtitle={order.warehouseName} />
       <FieldRow>
         <MomentField form={form} name="date" label={t('common:date')} />
         {receiving ? (
