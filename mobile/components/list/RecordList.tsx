@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { use, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Activity, use, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '@/constants/theme';
 import { offered, type Command, type Offered } from '../controls/command';
 import { SplitContext } from '../layout/SplitView';
@@ -30,6 +31,8 @@ export function RecordList<Item>(props: RecordListProps<Item>): ReactNode {
   const { items, href, isStrong, lead, tail, swipeActions, onEndReached } = props;
   const [asTable, measure] = useTableLayout();
   const refreshControl = usePullToRefresh();
+  // A browser gives a hidden screen's rows no height, so the list would mount every one of them.
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
   const split = use(SplitContext);
   const beside = split?.pane === 'list' ? split : null;
   const columns = offered(props.columns).filter(
@@ -66,22 +69,24 @@ export function RecordList<Item>(props: RecordListProps<Item>): ReactNode {
 
   return (
     <View style={styles.list} onLayout={measure}>
-      <FlashList
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={(item, index) => idOf(item) ?? String(index)}
-        ListHeaderComponent={lead ? <View style={styles.lead}>{lead}</View> : null}
-        ListFooterComponent={
-          <View style={[styles.tail, items.length > 0 && styles.afterRows]}>{tail}</View>
-        }
-        // A record that was just added must come into view at the top.
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={onEndReached}
-        onEndReachedThreshold={1}
-        refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
-      />
+      <Activity mode={isHidden ? 'hidden' : 'visible'}>
+        <FlashList
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={(item, index) => idOf(item) ?? String(index)}
+          ListHeaderComponent={lead ? <View style={styles.lead}>{lead}</View> : null}
+          ListFooterComponent={
+            <View style={[styles.tail, items.length > 0 && styles.afterRows]}>{tail}</View>
+          }
+          // A record that was just added must come into view at the top.
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={onEndReached}
+          onEndReachedThreshold={1}
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+        />
+      </Activity>
     </View>
   );
 }
