@@ -21,6 +21,7 @@ test('a record opened while signed out is reached after signing in, also once a 
   await expect(button(page, 'Remove member')).toBeVisible();
 
   await admin.user.post('/auth/logout-all');
+  await page.addInitScript(() => localStorage.removeItem('stewardry.cache'));
   await page.reload();
   await signIn(page, admin);
   await text(page, 'Test College').click();

@@ -15,9 +15,11 @@ function worthReturningTo(address: string): string | null {
 export function useRememberOpenedAddress(sessionReady: boolean): void {
   const url = useLinkingURL();
   useEffect(() => {
-    if (!sessionReady || !url || useSession.getState().orgId !== null) return;
+    if (!sessionReady || !url) return;
     const wantedAddress = worthReturningTo(url.replace(BEFORE_PATH, '/'));
-    if (wantedAddress) useSession.setState({ wantedAddress });
+    // The sign-in may turn out to have ended before any screen has shown.
+    if (useSession.getState().orgId !== null) noteShownAddress(wantedAddress);
+    else if (wantedAddress) useSession.setState({ wantedAddress });
   }, [sessionReady, url]);
 }
 
@@ -33,7 +35,9 @@ function useShownAddress(): string {
 export function AddressKeeper({ screensReady }: { screensReady: boolean }): null {
   const shown = useShownAddress();
   const wanted = useSession((session) => session.wantedAddress);
-  useEffect(() => noteShownAddress(worthReturningTo(shown)), [shown]);
+  useEffect(() => {
+    if (screensReady) noteShownAddress(worthReturningTo(shown));
+  }, [screensReady, shown]);
   useEffect(() => {
     if (!screensReady || !wanted) return;
     // The institution's navigators register themselves only after this first render.
