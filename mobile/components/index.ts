@@ -49,6 +49,7 @@ export * from './list/RecordList';
 export * from './list/RecordRow';
 export * from './list/RecordTable';
 export * from './list/Row';
+export * from './list/useArchivedFilter';
 export * from './navigation/InstitutionSwitch';
 export * from './navigation/navigate';
 export * from './overlay/ActionMenu';

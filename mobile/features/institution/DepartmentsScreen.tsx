@@ -1,12 +1,12 @@
 import { departmentsApi, type Department } from '@stewardry/contract/institution';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ListScreen, Sheet } from '@/components';
+import { ListScreen, Sheet, useArchivedFilter } from '@/components';
 import { DepartmentForm } from './DepartmentForm';
 
 export function DepartmentsScreen(): ReactNode {
   const { t } = useTranslation(['institution', 'common']);
-  const [archived, setArchived] = useState(false);
+  const archivedFilter = useArchivedFilter();
   const [editing, setEditing] = useState<{ department?: Department }>();
   const close = (): void => setEditing(undefined);
   return (
@@ -14,17 +14,8 @@ export function DepartmentsScreen(): ReactNode {
       <ListScreen
         destination="departments"
         endpoint={departmentsApi.list}
-        query={{ archived }}
         searchHint={t('department.search')}
-        filters={
-          <Chip
-            role="checkbox"
-            label={t('common:archived')}
-            selected={archived}
-            onPress={() => setArchived(!archived)}
-          />
-        }
-        filtered={archived}
+        {...archivedFilter}
         columns={[
           { title: t('common:name'), slot: 'title', cell: ({ name }) => name },
           {

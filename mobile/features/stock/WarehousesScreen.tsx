@@ -7,7 +7,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
-import { Chip, IconBadge, ListScreen, Sheet, SplitView } from '@/components';
+import { IconBadge, ListScreen, Sheet, SplitView, useArchivedFilter } from '@/components';
 import { useCan, useFormat, useOrg } from '@/hooks';
 import { useReportLinks } from './useReportLinks';
 import { WarehouseDetail } from './WarehouseDetail';
@@ -17,7 +17,7 @@ function WarehouseList(): ReactNode {
   const { t } = useTranslation(['stock', 'common']);
   const format = useFormat();
   const { currency } = useOrg();
-  const [archived, setArchived] = useState(false);
+  const archivedFilter = useArchivedFilter();
   const [adding, setAdding] = useState(false);
   const values = useApiQuery(stockReportsApi.value).data?.rows;
   const reportLinks = useReportLinks();
@@ -33,17 +33,8 @@ function WarehouseList(): ReactNode {
       <ListScreen
         destination="warehouses"
         endpoint={warehousesApi.list}
-        query={{ archived }}
         searchHint={t('warehouse.search')}
-        filters={
-          <Chip
-            role="checkbox"
-            label={t('common:archived')}
-            selected={archived}
-            onPress={() => setArchived(!archived)}
-          />
-        }
-        filtered={archived}
+        {...archivedFilter}
         columns={[
           { title: '', slot: 'leading', cell: () => <IconBadge name="business-outline" /> },
           { title: t('common:name'), slot: 'title', share: 1.4, cell: ({ name }) => name },

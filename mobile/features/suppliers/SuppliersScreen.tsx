@@ -1,30 +1,21 @@
 import { suppliersApi } from '@stewardry/contract/suppliers';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Chip, ListScreen, SplitView } from '@/components';
+import { Avatar, ListScreen, SplitView, useArchivedFilter } from '@/components';
 import { useCan } from '@/hooks';
 import { SupplierDetail } from './SupplierDetail';
 
 function SupplierList(): ReactNode {
   const { t } = useTranslation(['suppliers', 'common']);
   const mayWrite = useCan('suppliers.write');
-  const [archived, setArchived] = useState(false);
+  const archivedFilter = useArchivedFilter();
   return (
     <ListScreen
       destination="suppliers"
       endpoint={suppliersApi.list}
-      query={{ archived }}
       searchHint={t('search')}
-      filters={
-        <Chip
-          role="checkbox"
-          label={t('common:archived')}
-          selected={archived}
-          onPress={() => setArchived(!archived)}
-        />
-      }
-      filtered={archived}
+      {...archivedFilter}
       columns={[
         { title: '', slot: 'leading', cell: ({ name }) => <Avatar name={name} /> },
         { title: t('common:name'), slot: 'title', share: 1.5, cell: ({ name }) => name },
