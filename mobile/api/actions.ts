@@ -1,7 +1,9 @@
 import type { BodyOf, Endpoint, ReplyOf } from '@stewardry/contract';
-import { randomKey } from '@/device/random';
 import { useRef, useState } from 'react';
 import { confirmByTouch } from '@/device/haptics';
+import { randomKey } from '@/device/random';
+import { i18n } from '@/locales';
+import { useConnection } from '@/stores/connection';
 import { showToast } from '@/stores/overlays';
 import { queryClient } from './cache';
 import type { ApiError, ApiRequest } from './client';
@@ -22,11 +24,12 @@ export interface ActionOptions<E extends Endpoint> {
 }
 
 export interface Action<E extends Endpoint> {
-  run: (write?: Write<E>) => void;
+  /** `retry` is what a failure's Retry does, in place of sending the same again. */
+  run: (write?: Write<E>, retry?: () => void) => void;
   pending: boolean;
 }
 
-/** A write. It is sent once, shows its own failure, is safe to retry, and refreshes what is on screen. */
+/** A write. It is sent once and never offline, shows its own failure, is safe to retry, and refreshes what is on screen. */
 export function useAction<E extends Endpoint>(
   endpoint: E,
   options: ActionOptions<E> = {},
@@ -37,7 +40,8 @@ export function useAction<E extends Endpoint>(
   // A key is kept until the server has answered for its record, so that no retry saves twice.
   const unansweredKeys = useRef(new Map<string, string>());
 
-  function run(write: Write<E> = {}): void {
+  function run(write: Write<E> = {}, retry?: () => void): void {
+    if (!useConnection.getState().online) return showToast(i18n.t('offline.title'));
     const content = JSON.stringify(write);
     if (inFlight.current.has(content)) return;
     const record = JSON.stringify(write.params ?? {});
@@ -55,7 +59,9 @@ export function useAction<E extends Endpoint>(
       if (!isRefusal(error)) unansweredKeys.current.set(record, idempotencyKey);
       else if (options.onRefused?.(error)) return;
       showFailure(error, () => {
-        if (unansweredKeys.current.get(record) === idempotencyKey) run(write);
+        if (unansweredKeys.current.get(record) !== idempotencyKey) return;
+        if (retry) retry();
+        else run(write);
       });
     };
     void call(endpoint, { ...write, idempotencyKey })

@@ -1,13 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
+import { useOverlays } from '@/stores/overlays';
 import { chooseOrg, useSession } from '@/stores/session';
-import { ApiError } from './client';
+import { failedAs, isRefusal, showFailure } from './failures';
 
 // Android reads no stored value above 2 MB, and a character can take two bytes.
 const MAX_STORED_CHARACTERS = 900_000;
@@ -20,19 +21,36 @@ export const queryClient: QueryClient = new QueryClient({
     queries: {
       gcTime: KEPT_FOR_MS,
       // A read that found no server waits, and runs again when the server is back.
-      retry: (_count, error) => error instanceof ApiError && error.kind === 'unreachable',
+      retry: (_count, error) => failedAs('unreachable', error),
       retryDelay: 0,
     },
   },
   queryCache: new QueryCache({
-    onError(error, { queryKey }) {
-      if (!(error instanceof ApiError) || error.reply?.code !== 'common.notAMember') return;
-      const [userId, orgId] = queryKey;
-      if (orgId === useSession.getState().orgId) chooseOrg(null);
-      queryClient.removeQueries({ queryKey: [userId, orgId] });
+    onError(error, query) {
+      if (isRefusal(error) && error.reply?.code === 'common.notAMember')
+        forgetInstitution(query.queryKey);
+      // Nobody waits for a poll, and a failed save's Retry matters more.
+      const isAwaited = query.observers.some(({ options }) => !options.refetchInterval);
+      if (failedAs('timeout', error) && isAwaited && !useOverlays.getState().toast?.action)
+        showFailure(error, retryFailedReads);
     },
   }),
 });
+
+function forgetInstitution([userId, orgId]: QueryKey): void {
+  if (orgId === useSession.getState().orgId) chooseOrg(null);
+  queryClient.removeQueries({ queryKey: [userId, orgId] });
+}
+
+/** Reads again whatever has failed on screen, so that one Retry mends it all. */
+export function retryFailedReads(): void {
+  if (useOverlays.getState().toast?.action?.onPress === retryFailedReads)
+    useOverlays.setState({ toast: null });
+  void queryClient.refetchQueries({
+    type: 'active',
+    predicate: ({ state }) => state.status === 'error',
+  });
+}
 
 function isPaged(value: unknown): value is InfiniteData<unknown> {
   return typeof value === 'object' && value !== null && 'pageParams' in value;
@@ -76,7 +94,11 @@ export const persistOptions: PersistQueryClientProviderProps['persistOptions'] =
   maxAge: KEPT_FOR_MS,
   buster: Constants.expoConfig?.version,
   dehydrateOptions: {
-    shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.fleeting !== true,
+    shouldDehydrateQuery: ({ state, meta }) =>
+      state.data !== undefined &&
+      state.dataUpdatedAt > Date.now() - KEPT_FOR_MS &&
+      !isRefusal(state.error) &&
+      meta?.fleeting !== true,
   },
 };
 

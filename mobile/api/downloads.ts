@@ -33,10 +33,11 @@ export function useDownload(onSaved?: () => void): {
     const { endpoint, params, query, title, format } = download;
     const request = { params: { orgId, ...params, format }, query, timeoutMs: FILE_TIMEOUT_MS };
     setPending(true);
-    void noteReachability(client.download(endpoint, request))
+    void noteReachability(client, client.download(endpoint, request))
+      // Before the share sheet, which on iOS never answers if the user backs out of another app.
+      .finally(() => setPending(false))
       .then((bytes) => saveFile(fileName(title, today, format), MEDIA_TYPES[format], bytes))
-      .then(onSaved, (error: unknown) => showFailure(error, () => run(download)))
-      .finally(() => setPending(false));
+      .then(onSaved, (error: unknown) => showFailure(error, () => run(download)));
   }
 
   return { run, pending };

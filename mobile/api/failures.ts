@@ -10,6 +10,10 @@ export function describeFailure(error: unknown): string {
   return error.reply?.message ?? i18n.t('failure.unexpected');
 }
 
+export function failedAs(kind: ApiError['kind'], error: unknown): boolean {
+  return error instanceof ApiError && error.kind === kind;
+}
+
 /** Whether the server said no. After any other failure, a write may or may not have been saved. */
 export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status !== undefined && error.status < 500;

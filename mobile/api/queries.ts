@@ -38,7 +38,10 @@ export function useCall(): Call {
   const client = useApiClient();
   const orgId = useSession((session) => session.orgId);
   return (endpoint, request = {}) =>
-    noteReachability(client.call(endpoint, { ...request, params: { orgId, ...request.params } }));
+    noteReachability(
+      client,
+      client.call(endpoint, { ...request, params: { orgId, ...request.params } }),
+    );
 }
 
 // Keys start with the user and the institution, so that no reply is ever shown under another.

@@ -3,7 +3,8 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useConnection, useOnline } from '@/stores/connection';
-import { ApiError, useApiClient } from './client';
+import { useApiClient, type ApiClient } from './client';
+import { failedAs } from './failures';
 
 const RECHECK_MS = 3000;
 
@@ -13,16 +14,22 @@ onlineManager.setEventListener((setOnline) =>
   useConnection.subscribe(({ online }) => setOnline(online)),
 );
 
-/** Learns from a call's outcome whether the server can be reached. */
-export async function noteReachability<Reply>(call: Promise<Reply>): Promise<Reply> {
+function goOffline(): void {
+  useConnection.setState({ online: false });
+}
+
+/** Learns from a call's failure whether the server can be reached. */
+export async function noteReachability<Reply>(
+  client: ApiClient,
+  call: Promise<Reply>,
+): Promise<Reply> {
   try {
-    const reply = await call;
-    useConnection.setState({ lastSyncedAt: new Date().toISOString() });
-    return reply;
+    return await call;
   } catch (error) {
-    if (error instanceof ApiError && error.kind === 'unreachable') {
-      useConnection.setState({ online: false });
-    }
+    if (failedAs('unreachable', error)) goOffline();
+    // A network that drops everything looks like a slow server, until a trivial call fails too.
+    if (failedAs('timeout', error))
+      void client.isReachable().then((reachable) => reachable || goOffline());
     throw error;
   }
 }
@@ -34,7 +41,7 @@ export function useConnectionWatch(): void {
 
   useEffect(() => {
     const stopWatching = NetInfo.addEventListener(({ isConnected }) => {
-      if (isConnected === false) useConnection.setState({ online: false });
+      if (isConnected === false) goOffline();
     });
     const foreground = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');

@@ -1,19 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeFailure, isRefusal } from '@/api';
+import { retryFailedReads } from '@/api/cache';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useOnline } from '@/stores/connection';
+import { useShowsFailure } from '@/stores/shown-failures';
 import { Surface } from '../text/surface';
 import { EmptyState } from './EmptyState';
 
 type Query<Data> = Pick<
   UseQueryResult<Data>,
   'data' | 'error' | 'isFetching' | 'isFetchedAfterMount'
-> & {
-  refetch: () => unknown;
-};
+>;
 
 export function Skeleton(): ReactNode {
   const { t } = useTranslation();
@@ -24,6 +25,19 @@ export function Skeleton(): ReactNode {
         <View key={index} style={[styles.block, { height, backgroundColor }]} />
       ))}
     </View>
+  );
+}
+
+function Failed({ error }: { error: Error }): ReactNode {
+  const { t } = useTranslation();
+  useShowsFailure(useIsFocused());
+  return (
+    <EmptyState
+      icon="alert-outline"
+      title={t('failure.title')}
+      message={describeFailure(error)}
+      action={{ label: t('retry'), onPress: retryFailedReads }}
+    />
   );
 }
 
@@ -40,16 +54,7 @@ export function Pending({ query }: { query: Query<unknown> }): ReactNode {
       />
     );
   }
-  if (!query.error || query.isFetching) return <Skeleton />;
-  const retry = { label: t('retry'), onPress: () => query.refetch() };
-  return (
-    <EmptyState
-      icon="alert-outline"
-      title={t('failure.title')}
-      message={describeFailure(query.error)}
-      action={retry}
-    />
-  );
+  return query.error && !query.isFetching ? <Failed error={query.error} /> : <Skeleton />;
 }
 
 interface LoadedProps<Data> {

@@ -6,7 +6,6 @@ import { useWarningOnClose } from '@/device/page';
 import { Button } from '../controls/Button';
 import type { Command } from '../controls/command';
 import { Banner } from '../feedback/Banner';
-import { OfflineBanner } from '../feedback/OfflineBanner';
 import { Screen, type ScreenProps } from '../layout/Screen';
 import { Inline } from '../layout/Stack';
 import { ReportUnsaved } from '../overlay/Sheet';
@@ -94,7 +93,6 @@ export function SheetForm<Values extends FieldValues>({
   }, [isDirty, reportUnsaved]);
   return (
     <>
-      <OfflineBanner />
       {children}
       <FormButtons {...buttons} />
     </>

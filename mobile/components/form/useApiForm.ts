@@ -20,7 +20,6 @@ import {
 import type * as z from 'zod';
 import { describeFailure, useAction, type ActionOptions } from '@/api';
 import { OrgContext } from '@/hooks';
-import { useOnline } from '@/stores/connection';
 import { useLanguage } from '@/stores/preferences';
 
 interface ApiFormOptions<E extends Endpoint, Values> extends ActionOptions<E> {
@@ -58,7 +57,6 @@ export function useApiForm<E extends Endpoint, Values extends FieldValues>(
 ): ApiForm<Values> {
   const { defaults, params, schema = endpoint.body, toBody, confirm } = options;
   const language = useLanguage();
-  const online = useOnline();
   const currency = use(OrgContext)?.currency;
   const [problem, setProblem] = useState<string>();
   const [shownFields] = useState(() => new Set<string>());
@@ -103,16 +101,23 @@ export function useApiForm<E extends Endpoint, Values extends FieldValues>(
     },
   });
 
-  const send = async (values: Values): Promise<void> => {
-    if (!online || action.pending || (confirm && !(await confirm(values)))) return;
+  function send(values: Values): void {
+    const sent = JSON.stringify(values);
     const body = { ...(bodyOf(values) as object), ...(version !== undefined && { version }) };
-    action.run({ params: params as ParamsOf<E>, body: body as BodyOf<E> });
-  };
+    // Sending the old values again would lose what was typed since.
+    const retry = (): void => (JSON.stringify(form.getValues()) === sent ? send(values) : submit());
+    action.run({ params: params as ParamsOf<E>, body: body as BodyOf<E> }, retry);
+  }
+
+  function submit(): void {
+    void form.handleSubmit(async (values) => {
+      if (!action.pending && (!confirm || (await confirm(values)))) send(values);
+    })();
+  }
 
   const { control, getValues, setValue, setFocus, reset } = form;
   return {
-    ...{ control, getValues, setValue, setFocus, reset, problem, shownFields },
-    submit: () => void form.handleSubmit(send)(),
+    ...{ control, getValues, setValue, setFocus, reset, problem, shownFields, submit },
     pending: action.pending,
     isSaved: () => savedValues.current === JSON.stringify(getValues()),
   };

@@ -8,7 +8,7 @@ import { size, space } from '@/constants/theme';
 import { usePageTitle } from '@/device/page';
 import { useIsDesk } from '@/hooks';
 import { Button } from '../controls/Button';
-import { OfflineBanner } from '../feedback/OfflineBanner';
+import { SyncBanner } from '../feedback/SyncBanner';
 import { usePullToRefresh } from '../list/usePullToRefresh';
 import { GroupChips, useGroupOf } from '../navigation/GroupChips';
 import { AboveKeyboard } from './AboveKeyboard';
@@ -84,7 +84,7 @@ export function Screen(props: ScreenProps): ReactNode {
             ) : (
               header
             )}
-            {!inPane && <OfflineBanner />}
+            {!inPane && <SyncBanner />}
             {group && destination && <GroupChips group={group} current={destination} />}
           </View>
           {scroll ? (

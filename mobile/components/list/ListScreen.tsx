@@ -2,11 +2,10 @@ import type { Endpoint, QueryOf, ReplyOf } from '@stewardry/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFailure, isRefusal, useApiList, type ItemOf, type Read } from '@/api';
+import { isRefusal, useApiList, type ItemOf, type Read } from '@/api';
 import { useDebounced } from '@/hooks';
 import { useOnline } from '@/stores/connection';
 import { SearchBox } from '../controls/SearchBox';
-import { Banner } from '../feedback/Banner';
 import { EmptyState, type EmptyStateProps } from '../feedback/EmptyState';
 import { Pending } from '../feedback/Loaded';
 import { Screen, type ScreenProps } from '../layout/Screen';
@@ -113,13 +112,6 @@ export function ListScreen<E extends Endpoint>(props: ListScreenProps<E>): React
         }
         filters={filters}
       />
-      {data && list.isRefetchError && online && (
-        <Banner
-          tone="bad"
-          title={describeFailure(list.error)}
-          action={{ label: t('retry'), onPress: list.refetch }}
-        />
-      )}
       <RecordList
         items={data?.items ?? []}
         {...{ columns, href, onPress, swipeActions, isStrong }}

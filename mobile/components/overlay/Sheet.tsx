@@ -1,5 +1,6 @@
 import { createContext, useEffect, useId, useState, type ReactNode } from 'react';
 import { useOverlays } from '@/stores/overlays';
+import { SyncBanner } from '../feedback/SyncBanner';
 import { askToDiscard } from '../form/discard';
 import { Overlays } from './Overlays';
 import { SheetFrame, type SheetProps } from './SheetFrame';
@@ -24,6 +25,7 @@ export function Sheet({ onClose, children, ...frame }: SheetProps): ReactNode {
   };
   return (
     <SheetFrame {...frame} onClose={() => void close()} above={<Overlays sheetId={id} />}>
+      <SyncBanner />
       <ReportUnsaved value={setUnsaved}>{children}</ReportUnsaved>
     </SheetFrame>
   );

@@ -1,10 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { describeFailure } from '@/api';
 import {
   AppText,
-  Banner,
   goTo,
   IconButton,
   InstitutionSwitch,
@@ -44,7 +42,7 @@ export function HomeScreen(): ReactNode {
   const { name } = useOrg();
   const isDesk = useIsDesk();
   const year = t('common:fiscalYear.named', { year: useCurrentFiscalYear().year });
-  const { data: overview, error, refetch } = useOverview();
+  const { data: overview } = useOverview();
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
 
@@ -56,13 +54,6 @@ export function HomeScreen(): ReactNode {
       header={isDesk ? undefined : <PhoneHeader year={year} />}
       accessory={<AppText ink="quiet">{year}</AppText>}
     >
-      {error && (
-        <Banner
-          tone="bad"
-          title={describeFailure(error)}
-          action={{ label: t('common:retry'), onPress: refetch }}
-        />
-      )}
       <KeyFigures overview={overview} />
       <SearchBox placeholder={t('search')} value={typed} onChange={setTyped} />
       {q === '' ? (

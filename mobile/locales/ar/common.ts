@@ -62,6 +62,7 @@ export const common: ArabicFor<typeof english> = {
   'offline.notStored.title': 'غير متاح دون اتصال',
   'offline.notStored.message': 'سيُحمَّل هذا فور عودة الاتصال.',
   'failure.title': 'تعذّر التحميل',
+  'failure.incomplete': 'قد تكون بعض البيانات هنا ناقصة أو قديمة',
   'failure.timeout': 'تأخر الخادم في الرد.',
   'failure.unreachable': 'تعذّر الوصول إلى الخادم.',
   'failure.unexpected': 'حدث خطأ ما.',

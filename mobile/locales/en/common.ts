@@ -59,6 +59,7 @@ export const common = {
   'offline.notStored.title': 'Not available offline',
   'offline.notStored.message': 'This will load as soon as you are connected again.',
   'failure.title': "This couldn't be loaded",
+  'failure.incomplete': 'Some of this may be missing or out of date',
   'failure.timeout': 'The server is taking too long to answer.',
   'failure.unreachable': "The server can't be reached.",
   'failure.unexpected': 'Something went wrong.',
