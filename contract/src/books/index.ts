@@ -1,3 +1,4 @@
+export * from './account-search';
 export * from './account-tree';
 export * from './accounts';
 export * from './closing';

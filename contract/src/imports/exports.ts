@@ -9,7 +9,13 @@ import {
 } from '../core';
 import { FILE_FORMATS, MEDIA_TYPES } from './formats';
 import type { ImportKind } from './kinds';
-import { EXPORTED_LISTS, EXPORTED_REPORTS, IMPORTS_OFFERED, type ListName } from './sources';
+import {
+  EXPORTED_LISTS,
+  EXPORTED_REPORTS,
+  IMPORTS_OFFERED,
+  SCREEN_FILTERS,
+  type ListName,
+} from './sources';
 
 type MemberEndpoint = Endpoint & { access: Permission };
 
@@ -23,8 +29,10 @@ export interface Export {
 function exportOf(name: string, source: MemberEndpoint, title: MessageKey): [string, Export] {
   const slug = name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
   const params = [...paramNames(source.path).slice(1), 'format'].map((param) => `/:${param}`);
+  const filters = (SCREEN_FILTERS as Partial<Record<string, z.ZodRawShape>>)[name];
   const download = endpoint({
     ...source,
+    query: filters ? (source.query as z.ZodObject).extend(filters) : source.query,
     path: `/orgs/:orgId/exports/${slug}${params.join('')}`,
     summary: `Export, with the filters of ${source.path}`,
     params: { ...source.params, format: z.enum(FILE_FORMATS) },

@@ -3,9 +3,6 @@ import { translate, type Day, type MessageKey } from '../core';
 export const FILE_FORMATS = ['xlsx', 'csv'] as const;
 export type FileFormat = (typeof FILE_FORMATS)[number];
 
-/** A workbook is built in memory, unlike a CSV file. */
-export const MAX_WORKBOOK_ROWS = 25_000;
-
 export const MEDIA_TYPES = {
   csv: 'text/csv',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',

@@ -1,3 +1,4 @@
+import type * as z from 'zod';
 import {
   accountsApi,
   balanceSheetReport,
@@ -8,7 +9,8 @@ import {
   trialBalanceReport,
 } from '../books';
 import { budgetApi } from '../budget';
-import type { Endpoint } from '../core';
+import { field, listQuery, type Endpoint } from '../core';
+import { approvalsApi } from '../home';
 import { activityApi, departmentsApi, membersApi } from '../institution';
 import { notificationsApi } from '../notifications';
 import { agedPayablesReport, payablesApi, supplierStatementReport } from '../payables';
@@ -33,6 +35,7 @@ export const EXPORTED_LISTS = {
   journal: journalApi.list,
   ledger: ledgerApi.list,
   budget: budgetApi.list,
+  unbudgeted: budgetApi.list,
   budgetPostings: budgetApi.postings,
   items: itemsApi.list,
   stock: warehousesApi.list,
@@ -52,9 +55,11 @@ export const EXPORTED_LISTS = {
   attendance: attendanceApi.list,
   attendanceDay: attendanceApi.roster,
   attendanceMonth: attendanceApi.byEmployee,
+  employeeAttendance: attendanceApi.ofEmployee,
   kpis: kpisApi.list,
   scores: scoresApi.list,
   teamScores: scoresApi.team,
+  approvals: approvalsApi.get,
   tickets: ticketsApi.list,
   members: membersApi.list,
   departments: departmentsApi.list,
@@ -62,6 +67,16 @@ export const EXPORTED_LISTS = {
   notifications: notificationsApi.list,
 };
 export type ListName = keyof typeof EXPORTED_LISTS;
+
+/** Filters that a screen applies by itself, to a list that it has read whole. */
+export const SCREEN_FILTERS = {
+  accounts: { q: listQuery.shape.q },
+  budget: { atRisk: field.optional(field.flag) },
+} satisfies Partial<Record<ListName, z.ZodRawShape>>;
+
+export type ScreenFilters<Name> = Name extends keyof typeof SCREEN_FILTERS
+  ? z.output<z.ZodObject<(typeof SCREEN_FILTERS)[Name]>>
+  : unknown;
 
 export const EXPORTED_REPORTS = {
   balanceSummary: balanceSummaryReport,

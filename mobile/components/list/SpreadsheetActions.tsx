@@ -1,5 +1,12 @@
 import { can, translate, type Endpoint } from '@stewardry/contract';
-import { IMPORTS, spreadsheetsOf, type Export, type ImportKind } from '@stewardry/contract/imports';
+import {
+  IMPORTS,
+  spreadsheetsOf,
+  type Export,
+  type ImportKind,
+  type SCREEN_FILTERS,
+  type ScreenFilters,
+} from '@stewardry/contract/imports';
 import { router } from 'expo-router';
 import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -62,7 +69,11 @@ export function SpreadsheetActions<E extends Endpoint>({
   endpoint,
   params,
   query,
-}: Read<E> & { endpoint: E }): ReactNode {
+  screenFilters,
+}: Read<E> & {
+  endpoint: E;
+  screenFilters?: ScreenFilters<keyof typeof SCREEN_FILTERS>;
+}): ReactNode {
   const { t } = useTranslation('imports');
   const language = useLanguage();
   const { imports, exports } = useSpreadsheets(endpoint);
@@ -100,7 +111,11 @@ export function SpreadsheetActions<E extends Endpoint>({
                   key={offer.title}
                   heading={headingFor(translate(language, offer.title))}
                   hint={t('exportHint')}
-                  file={{ ...offer, params, query }}
+                  file={{
+                    ...offer,
+                    params,
+                    query: { ...(query as object | undefined), ...screenFilters },
+                  }}
                   onSaved={close}
                 />
               ))}

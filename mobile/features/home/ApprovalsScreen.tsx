@@ -12,6 +12,7 @@ import {
   Section,
   type RowProps,
 } from '@/components';
+import { SpreadsheetActions } from '@/components/list/SpreadsheetActions';
 import { useFormat } from '@/hooks';
 
 const LIVE_MS = 30_000;
@@ -76,8 +77,12 @@ function Queue({ requests, orders, leave }: Approvals): ReactNode {
 
 export function ApprovalsScreen(): ReactNode {
   const approvals = useApiQuery(approvalsApi.get, { refetchInterval: LIVE_MS });
+  const hasAny = Object.values(approvals.data ?? {}).some((waiting) => waiting.length > 0);
   return (
-    <Screen destination="approvals">
+    <Screen
+      destination="approvals"
+      accessory={hasAny && <SpreadsheetActions endpoint={approvalsApi.get} />}
+    >
       <Loaded query={approvals}>{(waiting) => <Queue {...waiting} />}</Loaded>
     </Screen>
   );

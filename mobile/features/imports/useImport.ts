@@ -12,7 +12,7 @@ import {
   type ImportResult,
 } from '@stewardry/contract/imports';
 import { useState } from 'react';
-import { useAction, type ApiError, type PickedFile, type Write } from '@/api';
+import { showFailure, useAction, type ApiError, type PickedFile, type Write } from '@/api';
 import { FILE_TIMEOUT_MS } from '@/api/downloads';
 import { pickFile } from '@/device/files';
 import { useLanguage } from '@/stores/preferences';
@@ -119,7 +119,9 @@ export function useImport(kind: ImportKind): ImportFlow {
   };
 
   async function pick(kept: Answers): Promise<void> {
-    const picked = await pickFile(PICKED_TYPES);
+    const picked = await pickFile(PICKED_TYPES).catch((error: unknown) =>
+      showFailure(error, () => void pick(kept)),
+    );
     if (!picked) return;
     setFile(picked);
     if (picked.size > MAX_IMPORT_BYTES) {

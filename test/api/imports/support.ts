@@ -1,5 +1,6 @@
+import { read, utils } from '@e965/xlsx';
+import { writeXlsx } from 'hucre/xlsx';
 import Papa from 'papaparse';
-import writeExcelFile from 'write-excel-file/node';
 import { createInstitution } from '../../support/institution';
 
 export const CHART = `code,name,type,parent_code
@@ -29,13 +30,19 @@ export async function withChart(server, settings = {}) {
 
 export const places = (remarks) => remarks.map(({ row, column }) => [row, column]);
 
-export function workbook(sheets) {
-  const named = Object.entries(sheets).map(([sheet, data]) => ({
-    sheet,
-    data,
-    dateFormat: 'dd/mm/yyyy',
-  }));
-  return writeExcelFile(named).toBuffer();
+/** Each sheet is its rows, or a whole description. The import reads with another library. */
+export function workbook(sheets, options = {}) {
+  const named = Object.entries(sheets).map(([name, sheet]) =>
+    Object.assign({ name }, Array.isArray(sheet) ? { rows: sheet } : sheet),
+  );
+  return writeXlsx({ sheets: named, ...options });
+}
+
+/** The first sheet, by another library than the export's. */
+export function workbookRows(bytes) {
+  const { Sheets, SheetNames } = read(bytes, { cellDates: true });
+  const options = { header: 1, defval: null, UTC: true };
+  return utils.sheet_to_json<unknown[]>(Sheets[SheetNames[0]], options);
 }
 
 export function csvRows(bytes) {

@@ -15,8 +15,6 @@ export const imports: ArabicFor<typeof english> = {
   openingStock: 'مخزون افتتاحي',
   badColumns: 'اذكر كل حقل مع حرف عمود في الملف، مثل name:A,code:B.',
   noSuchSheet: 'لا توجد في الملف ورقة بهذا الاسم.',
-  tooLongForWorkbook:
-    'تصدير Excel يتسع حتى {{limit, quantity}} صف. ضيّق التصفية، أو صدّر بصيغة CSV التي تتسع لأي عدد وتُفتح في Excel.',
 
   fileTooLarge: 'الملف أكبر من {{limit}} ميغابايت. قسّمه واستورد أجزاءه تباعًا.',
   tooManyRows: 'في الملف أكثر من {{limit, quantity}} صف. قسّمه واستورد أجزاءه تباعًا.',
@@ -47,9 +45,14 @@ export const imports: ArabicFor<typeof english> = {
   notAChoice: '«{{cell}}» ليس من هذه القيم: {{choices}}.',
   formulaError:
     'في الخلية خطأ من برنامج الجداول: \u2066{{cell}}\u2069. أصلح صيغتها أو اكتب القيمة.',
+  uncalculated: 'حُفظت صيغة هذه الخلية دون نتيجة. افتح الملف في برنامج الجداول واحفظه من جديد.',
   unreadableLetters: 'تعذّرت قراءة بعض حروف «{{cell}}». احفظ الملف بصيغة CSV UTF-8 أو xlsx.',
   shortenedCode:
     'حوّل Excel هذا الرمز إلى العدد \u2066{{cell}}\u2069 فضاعت أرقامه الأخيرة. اجعل تنسيق العمود «نص» وأدخل الرمز من جديد.',
+  codeAsDay:
+    'حوّل Excel هذا الرمز إلى التاريخ \u2066{{cell}}\u2069. اجعل تنسيق العمود «نص» وأدخل الرمز من جديد.',
+  hiddenPlaces:
+    'في الخلية \u2066{{cell}}\u2069 وإن ظهرت بمنازل عشرية أقل. قرّبها، مثلًا بالدالة \u2066ROUND(…, {{places}})\u2069.',
   repeatedKey: '«{{cell}}» مذكور في الصف {{other}}. أبقِ أحد الصفين أو صحّح أحدهما.',
   repeatedBarcode:
     'الباركود {{cell}} مذكور أيضًا في الصف {{other}} للصنف «{{name}}». الباركود لصنف واحد: احذف أحد الصفين أو امسح المنتجين من جديد.',
@@ -80,6 +83,7 @@ export const imports: ArabicFor<typeof english> = {
   'file.ledger': 'دفتر الأستاذ',
   'file.budgetPostings': 'قيود بند الموازنة',
   'file.budget': 'الموازنة',
+  'file.unbudgeted': 'الإنفاق خارج الموازنة',
   'file.items': 'الأصناف',
   'file.stock': 'المخزون بحسب المستودع',
   'file.holdings': 'مخزون المستودع',
@@ -100,9 +104,11 @@ export const imports: ArabicFor<typeof english> = {
   'file.attendance': 'الحضور',
   'file.attendanceDay': 'حضور اليوم',
   'file.attendanceMonth': 'حضور الشهر',
+  'file.employeeAttendance': 'حضور الموظف',
   'file.kpis': 'المؤشرات',
   'file.scores': 'النتائج',
   'file.teamScores': 'نتائج الفريق',
+  'file.approvals': 'الموافقات',
   'file.tickets': 'التذاكر',
   'file.members': 'الأعضاء',
   'file.departments': 'الأقسام',
@@ -227,6 +233,7 @@ export const imports: ArabicFor<typeof english> = {
   'word.invited': 'مدعو',
   'word.issue': 'صرف',
   'word.leave': 'في إجازة',
+  'word.leaveRequest': 'إجازة',
   'word.liability': 'التزام',
   'word.low': 'منخفضة',
   'word.maintenance': 'صيانة',
@@ -234,6 +241,7 @@ export const imports: ArabicFor<typeof english> = {
   'word.monthly': 'شهري',
   'word.no': 'لا',
   'word.open': 'مفتوح',
+  'word.order': 'أمر شراء',
   'word.ordered': 'صدر أمر الشراء',
   'word.partially_received': 'مستلم جزئيًا',
   'word.pending': 'قيد الانتظار',
@@ -245,6 +253,7 @@ export const imports: ArabicFor<typeof english> = {
   'word.received': 'مستلم',
   'word.rejected': 'مرفوض',
   'word.removed': 'مُزال',
+  'word.request': 'طلب شراء',
   'word.resolved': 'تم الحل',
   'word.reversed': 'معكوس',
   'word.sent': 'مُرسَل',

@@ -8,8 +8,6 @@ export const imports = {
   openingStock: 'Opening stock',
   badColumns: 'Give each field with the letter of a column in the file, such as name:A,code:B.',
   noSuchSheet: 'The file has no sheet of that name.',
-  tooLongForWorkbook:
-    'An Excel export takes up to {{limit, quantity}} rows. Narrow the filters, or export CSV, which takes any number and opens in Excel.',
 
   fileTooLarge: 'The file is larger than {{limit}} MB. Split it, and import the parts in turn.',
   tooManyRows:
@@ -44,10 +42,16 @@ export const imports = {
   notAChoice: "“{{cell}}” isn't one of: {{choices}}.",
   formulaError:
     'The cell holds the spreadsheet error {{cell}}. Mend its formula, or type the value.',
+  uncalculated:
+    "The cell's formula was saved without a result. Open the file in your spreadsheet program, and save it again.",
   unreadableLetters:
     "Some letters of “{{cell}}” can't be read. Save the file as “CSV UTF-8” or .xlsx.",
   shortenedCode:
     'Excel turned this code into the number {{cell}}, and its last digits are lost. Format the column as Text, and enter the code again.',
+  codeAsDay:
+    'Excel turned this code into the date {{cell}}. Format the column as Text, and enter the code again.',
+  hiddenPlaces:
+    'The cell holds {{cell}}, though it may show fewer decimal places. Round it to {{places}}, such as with ROUND(…, {{places}}).',
   repeatedKey: '“{{cell}}” is in row {{other}} already. Keep one of the two rows, or correct one.',
   repeatedBarcode:
     'Barcode {{cell}} is also in row {{other}}, on “{{name}}”. A barcode belongs to one item: remove one of the rows, or scan both products again.',
@@ -80,6 +84,7 @@ export const imports = {
   'file.ledger': 'Ledger',
   'file.budgetPostings': 'Budget postings',
   'file.budget': 'Budget',
+  'file.unbudgeted': 'Spending outside the budget',
   'file.items': 'Items',
   'file.stock': 'Stock by warehouse',
   'file.holdings': 'Warehouse stock',
@@ -100,9 +105,11 @@ export const imports = {
   'file.attendance': 'Attendance',
   'file.attendanceDay': 'Attendance for the day',
   'file.attendanceMonth': 'Attendance for the month',
+  'file.employeeAttendance': 'Employee attendance',
   'file.kpis': 'Indicators',
   'file.scores': 'Scores',
   'file.teamScores': 'Team scores',
+  'file.approvals': 'Approvals',
   'file.tickets': 'Tickets',
   'file.members': 'Members',
   'file.departments': 'Departments',
@@ -227,6 +234,7 @@ export const imports = {
   'word.invited': 'Invited',
   'word.issue': 'Issue',
   'word.leave': 'On leave',
+  'word.leaveRequest': 'Leave',
   'word.liability': 'Liability',
   'word.low': 'Low',
   'word.maintenance': 'Maintenance',
@@ -234,6 +242,7 @@ export const imports = {
   'word.monthly': 'Monthly',
   'word.no': 'No',
   'word.open': 'Open',
+  'word.order': 'Purchase order',
   'word.ordered': 'Ordered',
   'word.partially_received': 'Partly received',
   'word.pending': 'Pending',
@@ -245,6 +254,7 @@ export const imports = {
   'word.received': 'Received',
   'word.rejected': 'Rejected',
   'word.removed': 'Removed',
+  'word.request': 'Purchase request',
   'word.resolved': 'Resolved',
   'word.reversed': 'Reversed',
   'word.sent': 'Sent',

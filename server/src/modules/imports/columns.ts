@@ -78,7 +78,12 @@ const COLUMNS_OF_KIND = {
 export type ColumnKind = CellKind | keyof typeof COLUMNS_OF_KIND;
 export type WordColumn = (typeof COLUMNS_OF_KIND)['word'][number];
 
+const KIND_OF_COLUMN = new Map<ColumnName, ColumnKind>(
+  Object.entries(COLUMNS_OF_KIND).flatMap(([kind, names]) =>
+    names.map((name) => [name, kind as ColumnKind] as const),
+  ),
+);
+
 export function kindOfColumn(name: ColumnName): ColumnKind {
-  const kinds = Object.entries(COLUMNS_OF_KIND) as [ColumnKind, readonly ColumnName[]][];
-  return kinds.find(([, names]) => names.includes(name))?.[0] ?? 'text';
+  return KIND_OF_COLUMN.get(name) ?? 'text';
 }

@@ -21,7 +21,7 @@ import {
 import { Findings } from './findings';
 import { importFile, refuseFile } from './import-file';
 import { withProgress } from './progress';
-import type { SheetsFile } from './reading/read-sheets';
+import type { SheetsFile } from './reading/sheet';
 import { vocabularyOf } from './reading/vocabulary';
 import { sayFor } from './run';
 import { readSheetsAside } from './worker-pool';
@@ -44,7 +44,7 @@ async function readFile(
     return refuseFile(findings, null);
   };
   const vocabulary = vocabularyOf(kind);
-  const file = await readSheetsAside({ bytes, encoding, vocabulary, maxRows: MAX_IMPORT_ROWS });
+  const file = await readSheetsAside({ bytes, encoding, vocabulary, maxRows: MAX_IMPORT_ROWS + 1 });
   if ('cause' in file) throw refuse(`imports.${file.cause}`, file.row);
   if (file.sheets.length === 0) throw refuse('imports.emptyFile');
   return file;

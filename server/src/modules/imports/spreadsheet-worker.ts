@@ -1,2 +1,1 @@
-export { writeWorkbook } from './exporting/write-workbook';
-export { readSheets } from './reading/read-sheets';
+export { readSheets as default } from './reading/read-sheets';

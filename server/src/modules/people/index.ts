@@ -1,5 +1,9 @@
 export { getRoster, listAttendance } from './attendance-queries';
-export { attendanceByDepartment, attendanceByEmployee } from './attendance-summary';
+export {
+  attendanceByDepartment,
+  attendanceByEmployee,
+  attendanceOfEmployee,
+} from './attendance-summary';
 export * from './counts';
 export * from './employee-commands';
 export { BY_NAME, employeesOf, getEmployee, listEmployees } from './employee-queries';

@@ -1,7 +1,8 @@
-import { inTreeOrder } from '@stewardry/contract/books';
+import { inTreeOrder, searchChart } from '@stewardry/contract/books';
 import type { BudgetLine } from '@stewardry/contract/budget';
 import { listLedger, readChart } from '#modules/books';
-import { listBudgetLines, listLinePostings } from '#modules/budget';
+import { listBudgetLines, listLinePostings, readBudgetYear } from '#modules/budget';
+import { allOf, everyPage } from '../every-page';
 import { paged, pagedWithin, type ListExporters } from './exporter';
 import { listJournalLines } from './journal-lines';
 import { listTable, type ListColumns } from './list-table';
@@ -19,8 +20,10 @@ export const BUDGET_COLUMNS: ListColumns<BudgetLine> = {
 };
 
 export const BOOKS_LISTS = {
-  accounts: async (ctx, { query }) =>
-    listTable(
+  accounts: async (ctx, { query }) => {
+    const { accounts } = await readChart(ctx, query);
+    const found = searchChart(accounts, query.q ?? '');
+    return listTable(
       ctx,
       {
         code: 'code',
@@ -30,8 +33,9 @@ export const BOOKS_LISTS = {
         balance: 'balance',
         archived: 'archived',
       },
-      [inTreeOrder((await readChart(ctx, query)).accounts)],
-    ),
+      [inTreeOrder(accounts).filter(({ id }) => found.has(id))],
+    );
+  },
   journal: paged(listJournalLines, {
     // A draft has no number yet, and its lines must still be told from the next draft's.
     entry: ({ number, id }) => number ?? `DRAFT-${id.slice(-8).toUpperCase()}`,
@@ -58,7 +62,22 @@ export const BOOKS_LISTS = {
     credit: 'credit',
     balance: 'balance',
   }),
-  budget: paged(listBudgetLines, BUDGET_COLUMNS),
+  budget: async (ctx, { query }) => {
+    const lines = await allOf(everyPage((paging) => listBudgetLines(ctx, { ...query, ...paging })));
+    const shown = query.atRisk ? lines.filter(({ level }) => level !== 'ok') : lines;
+    return listTable(ctx, BUDGET_COLUMNS, [shown]);
+  },
+  unbudgeted: async (ctx, { query }) =>
+    listTable(
+      ctx,
+      {
+        account: 'accountCode',
+        accountName: 'accountName',
+        actual: 'used',
+        committed: 'committed',
+      },
+      [(await readBudgetYear(ctx, query.fiscalYear)).outside],
+    ),
   budgetPostings: pagedWithin(listLinePostings, {
     date: 'date',
     entry: 'number',

@@ -1,5 +1,5 @@
 import type { InputOf, Page } from '@stewardry/contract';
-import type { EXPORTED_LISTS, ListName } from '@stewardry/contract/imports';
+import type { EXPORTED_LISTS, ListName, ScreenFilters } from '@stewardry/contract/imports';
 import type { OrgContext } from '#platform';
 import { everyPage } from '../every-page';
 import type { ExportTable } from './export-table';
@@ -8,7 +8,9 @@ import { listTable, type ListColumns } from './list-table';
 export type Exporter<Input> = (ctx: OrgContext, input: Input) => ExportTable | Promise<ExportTable>;
 
 export type ListExporters = {
-  [Name in ListName]: Exporter<InputOf<(typeof EXPORTED_LISTS)[Name]>>;
+  [Name in ListName]: Exporter<
+    InputOf<(typeof EXPORTED_LISTS)[Name]> & { query: ScreenFilters<Name> }
+  >;
 };
 
 /** Pages through a module's own list, so that filters and visibility are decided only there. */

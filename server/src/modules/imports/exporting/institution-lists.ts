@@ -2,9 +2,11 @@ import { listActivity, listDepartments, listMembers } from '#modules/institution
 import { listNotifications } from '#modules/notifications';
 import { listTickets } from '#modules/tickets';
 import { sayFor } from '../run';
+import { approvalsTable } from './approvals';
 import { paged, type ListExporters } from './exporter';
 
 export const INSTITUTION_LISTS = {
+  approvals: approvalsTable,
   members: (ctx, { query }) =>
     paged(listMembers, {
       name: 'name',

@@ -1,5 +1,6 @@
 import {
   attendanceByEmployee,
+  attendanceOfEmployee,
   getRoster,
   listAttendance,
   listEmployees,
@@ -7,6 +8,7 @@ import {
 } from '#modules/people';
 import { getTeamScores, listKpis, listScores } from '#modules/performance';
 import { paged, pagedWithin, type ListExporters } from './exporter';
+import { listTable } from './list-table';
 
 const PERSON = {
   number: 'employeeNumber',
@@ -56,6 +58,10 @@ export const PEOPLE_LISTS = {
     daysOnLeave: 'leave',
     hours: 'hours',
   }),
+  employeeAttendance: async (ctx, { params, query }) => {
+    const { days } = await attendanceOfEmployee(ctx, params.id, query.month);
+    return listTable(ctx, { date: 'date', ...PERSON, ...WORKDAY }, [days.toReversed()]);
+  },
   kpis: paged(listKpis, {
     name: 'name',
     unit: 'unit',

@@ -18,7 +18,7 @@ export const SUPPLIER_COLUMNS: ListColumns<Supplier> = {
   archived: 'archived',
 };
 
-function linesInWords({
+export function linesInWords({
   lines,
 }: {
   lines: { qty: string; unit: string; itemName: string }[];

@@ -10,7 +10,7 @@ import { accountReference, departmentReference } from './references';
 function yearOf({ fiscalYear }: Row): string | undefined {
   return (
     fiscalYear &&
-    toLatinDigits(fiscalYear).replace(/^(?:FY ?)?(\d{4})(?: ?[-–/] ?\d{2,4}|\.0)?$/i, '$1')
+    toLatinDigits(fiscalYear).replace(/^(?:FY ?)?(\d{4})(?: ?[-–/] ?\d{2,4}|\.0+)?$/i, '$1')
   );
 }
 

@@ -1,4 +1,11 @@
-import { formatMoney, type MessageKey, type MessageParams } from '@stewardry/contract';
+import {
+  decimal,
+  formatMoney,
+  PRICE_PLACES,
+  QUANTITY_PLACES,
+  type MessageKey,
+  type MessageParams,
+} from '@stewardry/contract';
 import {
   DATE_ORDERS,
   DECIMAL_MARKS,
@@ -12,6 +19,7 @@ import type { ImportRun } from '../run';
 import { readDay } from './days';
 import { plainName, type Cell } from './header';
 import { currencySignIn, readNumber, shownNumber, type Readings } from './numbers';
+import { UNCALCULATED } from './sheet';
 import type { Table } from './table';
 import { choicesOf } from './vocabulary';
 
@@ -30,7 +38,7 @@ export interface CellProblem {
 }
 
 /** Gives a filled cell's value as the API takes it. */
-export type CellReader = (cell: Cell) => string | CellProblem;
+export type CellReader = (cell: Cell, shown?: string) => string | CellProblem;
 
 /** The one convention that the file's own cells prove, as `31/01/2027` proves day first. */
 async function provenConvention<Convention extends string>(
@@ -51,21 +59,31 @@ async function provenConvention<Convention extends string>(
   return proven.size > 1 ? 'mixed' : [...proven][0];
 }
 
-function readText(cell: Cell): string | CellProblem {
-  if (typeof cell === 'number') return shownNumber(cell);
-  if (FORMULA_ERROR.test(cell)) return { key: 'imports.formulaError' };
+export function formulaProblem(cell: Cell): CellProblem | undefined {
+  if (cell === UNCALCULATED) return { key: 'imports.uncalculated' };
+  return FORMULA_ERROR.test(String(cell)) ? { key: 'imports.formulaError' } : undefined;
+}
+
+function readText(cell: Cell, shown?: string): string | CellProblem {
+  if (typeof cell === 'number') return shown ?? shownNumber(cell);
   return cell.includes('\uFFFD') ? { key: 'imports.unreadableLetters' } : cell;
 }
 
-function codeReader(table: Table, field: ImportField): CellReader {
-  const column = table.match.get(field) ?? -1;
+function codeReader({ body, match, shownAt }: Table, field: ImportField): CellReader {
+  const column = match.get(field) ?? -1;
   // Some programs write every whole number as 12.0. Among 1.1 and 1.2, though, 1.0 is a code.
-  const isPadded = table.body.every((row) => /^(\d+[.,]0)?$/.test(String(row[column] ?? '')));
-  return (cell) => {
+  const isPadded = body.every((row, index) => {
+    const shown = shownAt(index, column);
+    if (typeof row[column] === 'number')
+      return Number.isInteger(row[column]) && (!shown || /^[1-9]\d*\.00?$/.test(shown));
+    return /^(\d+[.,]0)?$/.test(row[column] ?? '');
+  });
+  return (cell, shown) => {
     const isShortened =
       typeof cell === 'number' ? cell >= EXACT_DIGITS_LIMIT : SHORTENED_NUMBER.test(cell);
     if (isShortened) return { key: 'imports.shortenedCode' };
-    if (typeof cell === 'number') return shownNumber(cell);
+    if (typeof cell === 'number') return readText(cell, isPadded ? undefined : shown);
+    if (shown) return { key: 'imports.codeAsDay' };
     return readText(isPadded ? cell.slice(0, -2) : cell.replace(TEXT_FORMULA, '$1'));
   };
 }
@@ -107,22 +125,35 @@ async function numberReaders(
     (await provenConvention(table, NUMBER_KINDS, DECIMAL_MARKS, readNumber));
   const signsSeen = new Set([undefined, currency, currencySignIn(formatMoney(0, currency))]);
 
-  return (field) => (cell) => {
-    const sign = currencySignIn(cell);
-    if (!signsSeen.has(sign)) {
-      run.findings.note({ field }, 'imports.otherCurrency', { cell: quoted(cell), code: currency });
-      signsSeen.add(sign);
-    }
-    const readings = readNumber(cell);
-    const { point, comma } = readings;
-    if (!point || !comma || point === comma) return point ?? comma ?? { key: 'imports.notANumber' };
-    if (mark && mark !== 'mixed') return { point, comma }[mark];
-    // Where commas separate the cells, the decimal mark is a point, unless that gives no valid amount.
-    const places = /\.(\d+)/.exec(String(cell))?.[1]?.length ?? 0;
-    const fits = kindOfColumn(field) !== 'money' || places <= minorUnit;
-    if (!mark && table.file.text?.separator === ',' && fits) return point;
-    return { key: 'imports.whichNumber', params: { point, comma }, option: 'decimalMark' };
-  };
+  const placesOf: Partial<Record<ColumnKind, number>> = { money: minorUnit, price: PRICE_PLACES };
+
+  return (field) =>
+    (cell): string | CellProblem => {
+      if (typeof cell === 'number') {
+        const value = shownNumber(cell);
+        const places = placesOf[kindOfColumn(field)] ?? QUANTITY_PLACES;
+        const fits = decimal(value).round(places).eq(value);
+        return fits ? value : { key: 'imports.hiddenPlaces', params: { places } };
+      }
+      const sign = currencySignIn(cell);
+      if (!signsSeen.has(sign)) {
+        run.findings.note({ field }, 'imports.otherCurrency', {
+          cell: quoted(cell),
+          code: currency,
+        });
+        signsSeen.add(sign);
+      }
+      const readings = readNumber(cell);
+      const { point, comma } = readings;
+      if (!point || !comma || point === comma)
+        return point ?? comma ?? { key: 'imports.notANumber' };
+      if (mark && mark !== 'mixed') return { point, comma }[mark];
+      // Where commas separate the cells, the decimal mark is a point, unless that gives no valid amount.
+      const places = /\.(\d+)/.exec(String(cell))?.[1]?.length ?? 0;
+      const fits = kindOfColumn(field) !== 'money' || places <= minorUnit;
+      if (!mark && table.file.text?.separator === ',' && fits) return point;
+      return { key: 'imports.whichNumber', params: { point, comma }, option: 'decimalMark' };
+    };
 }
 
 /** A reader for each matched field. Dates and numbers follow one convention throughout a file. */

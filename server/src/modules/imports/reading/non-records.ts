@@ -17,12 +17,14 @@ function isTotal({ match }: Table, cells: readonly Cell[]): boolean {
 }
 
 /** Such as "USD" or "dd/mm/yyyy" under the names of the columns that hold figures. */
-function givesUnits({ match }: Table, cells: readonly Cell[]): boolean {
+function givesUnits({ match, header }: Table, cells: readonly Cell[]): boolean {
   const measured = [...match]
     .filter(([field]) => [...NUMBER_KINDS, 'day'].includes(kindOfColumn(field)))
     .map(([, column]) => column);
-  return cells.every((cell, column) =>
-    (measured.includes(column) ? /^\P{N}*$/u : /^-?$/).test(String(cell)),
+  return cells.every(
+    (cell, column) =>
+      cell === header[column] ||
+      (measured.includes(column) ? /^\P{N}*$/u : /^-?$/).test(String(cell)),
   );
 }
 

@@ -2,9 +2,10 @@ import { IMPORTS, isFillable, type ImportLayout } from '@stewardry/contract/impo
 import { quoted } from '../findings';
 import { paced } from '../pacing';
 import type { ImportRun, Row } from '../run';
-import { cellReaders } from './cells';
+import { cellReaders, formulaProblem } from './cells';
 import type { Cell } from './header';
 import { reasonToSkip } from './non-records';
+import { isFilled } from './sheet';
 import type { Table } from './table';
 
 /** A separator within an unquoted cell pushes the cells after it into the wrong columns. */
@@ -33,9 +34,11 @@ export async function readRows(
   function readRow(row: number, cells: readonly Cell[]): Row {
     const record: Row = { row, ...fillers };
     for (const [field, read] of readers) {
-      const cell = cells[table.match.get(field) ?? -1] ?? '';
+      const column = table.match.get(field) ?? -1;
+      const cell = cells[column] ?? '';
       if (cell === '') continue;
-      const value = read(cell);
+      const value =
+        formulaProblem(cell) ?? read(cell, table.shownAt(row - table.headerRow - 1, column));
       if (typeof value === 'string') {
         record[field] = value;
         continue;
@@ -53,7 +56,7 @@ export async function readRows(
   let row = table.headerRow;
   for await (const cells of paced(table.body)) {
     row += 1;
-    if (cells.every((cell) => cell === '')) continue;
+    if (!isFilled(cells)) continue;
     const reason = reasonToSkip(table, row, cells);
     if (reason) {
       findings.skip(row, reason);

@@ -12,7 +12,7 @@ import { Refusal } from '#platform';
 import { quoted } from '../findings';
 import type { ImportRun } from '../run';
 import { columnLetter, findHeader, matchColumns, type Cell } from './header';
-import type { SheetsFile } from './read-sheets';
+import { isFilled, type SheetsFile } from './sheet';
 import { vocabularyOf } from './vocabulary';
 
 const SAMPLES = 3;
@@ -29,6 +29,8 @@ export interface Table {
   header: readonly Cell[];
   /** What stands under the header, blank rows included. */
   body: readonly (readonly Cell[])[];
+  /** What a workbook's format makes of the cell at this place in the body. */
+  shownAt: (index: number, column: number) => string | undefined;
   width: number;
   match: Map<ImportField, number>;
   /** Fields that several columns claim, where the user has chosen none. */
@@ -86,6 +88,7 @@ export function findTable(file: SheetsFile, kind: ImportKind, options: ImportOpt
     headerRow,
     header,
     body,
+    shownAt: (index, column) => chosen.shown?.[column]?.[headerRow + index],
     width,
     match,
     rivalColumns,
@@ -105,10 +108,10 @@ export function columnTitles(
 }
 
 export function layoutOf(table: Table): ImportLayout {
-  const { file, sheet, headerRow, header, body, width, match } = table;
-  const filled = body.filter((row) => row.some((cell) => cell !== ''));
+  const { file, sheet, headerRow, header, body, shownAt, width, match } = table;
+  const sampled = body.slice(0, SAMPLED_ROWS);
   const columns = Array.from({ length: width }, (_, index) => {
-    const cells = new Set(filled.slice(0, SAMPLED_ROWS).map((row) => quoted(row[index] ?? '')));
+    const cells = new Set(sampled.map((row, at) => quoted(shownAt(at, index) ?? row[index] ?? '')));
     return {
       letter: columnLetter(index),
       title: quoted(header[index] ?? ''),
@@ -120,7 +123,7 @@ export function layoutOf(table: Table): ImportLayout {
     sheet: file.text ? null : sheet,
     encoding: !file.text || CERTAIN_ENCODING.test(file.text.encoding) ? null : file.text.encoding,
     headerRow,
-    rowCount: filled.length,
+    rowCount: body.filter(isFilled).length,
     columns: columns.filter(({ title, samples }) => title !== '' || samples.length > 0),
     match: Object.fromEntries([...match].map(([field, column]) => [field, columnLetter(column)])),
     questions: [],
