@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     minHeight: size.button,
     maxWidth: '100%',
     paddingHorizontal: space.xl,
+    paddingVertical: space.xs,
     borderWidth: size.outline,
     borderRadius: radius.pill,
   },

@@ -1,25 +1,14 @@
-import { useRef, type ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, use, useRef, type ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useRightToLeft } from '@/stores/preferences';
 import { AppText } from '../text/AppText';
 import { Icon, type IconName } from '../text/Icon';
-import { useSurface } from '../text/surface';
+import { Surface, useSurface } from '../text/surface';
+import type { ChoiceProps } from './choices';
 import { Touchable } from './Touchable';
 
-export interface Choice<Value> {
-  value: Value;
-  label: string;
-  description?: string;
-}
-
-export interface ChoiceProps<Value> {
-  /** What is being chosen. */
-  label: string;
-  choices: readonly Choice<Value>[];
-  value: Value | null;
-  onChange: (value: Value) => void;
-}
+const Subdued = createContext(false);
 
 interface ChipProps {
   label: string;
@@ -40,6 +29,8 @@ export function Chip({
   accessibleName,
 }: ChipProps): ReactNode {
   const surface = useSurface();
+  const subdued = use(Subdued);
+  const onGround = use(Surface) === 'ground';
   const color = selected ? colors.ink : surface.text;
   return (
     <Touchable
@@ -49,7 +40,14 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, { borderColor: surface.border }, selected && styles.selected]}>
+      <View
+        style={[
+          styles.chip,
+          { borderColor: surface.border },
+          selected && styles.selected,
+          subdued && onGround && [styles.subdued, selected && styles.subduedSelected],
+        ]}
+      >
         <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
@@ -76,19 +74,25 @@ export function Chips<Value>({ label, choices, value, onChange }: ChoiceProps<Va
   );
 }
 
-/** One line of chips that scrolls sideways where it doesn't fit. */
-export function ChipRow({
-  children,
-  showEnd,
-}: {
+interface ChipRowProps {
+  /** For chips that lead to other screens. Filters are set quieter, so that the two differ. */
+  prominent?: boolean;
+  /** The part to show, where not all of it fits. */
+  reveal?: 'start' | 'middle' | 'end';
   children: ReactNode;
-  showEnd?: boolean;
-}): ReactNode {
+}
+
+/** One line of chips that scrolls sideways where it doesn't fit. */
+export function ChipRow({ prominent, reveal = 'start', children }: ChipRowProps): ReactNode {
+  const window = useWindowDimensions();
   const row = useRef<ScrollView>(null);
   // From right to left, a browser counts the way to the end in negative pixels.
   const countsDown = useRightToLeft() && Platform.OS === 'web';
-  const scrollToEnd = (width: number): void => {
-    if (countsDown) row.current?.scrollTo({ x: -width, animated: false });
+  const scroll = (contentWidth: number): void => {
+    const hidden = Math.max(contentWidth - window.width, 0) * (countsDown ? -1 : 1);
+    if (reveal === 'start') return;
+    if (reveal === 'middle') row.current?.scrollTo({ x: hidden / 2, animated: false });
+    else if (countsDown) row.current?.scrollTo({ x: hidden, animated: false });
     else row.current?.scrollToEnd({ animated: false });
   };
   return (
@@ -97,11 +101,11 @@ export function ChipRow({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={(width) => showEnd && scrollToEnd(width)}
+      onContentSizeChange={scroll}
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      {children}
+      <Subdued value={!prominent}>{children}</Subdued>
     </ScrollView>
   );
 }
@@ -111,6 +115,7 @@ const styles = StyleSheet.create({
     minHeight: size.target,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: space.xs,
     borderRadius: radius.pill,
   },
   chip: {
@@ -120,11 +125,18 @@ const styles = StyleSheet.create({
     gap: space.xs,
     minHeight: size.chip,
     minWidth: size.target,
-    paddingHorizontal: space.md + space.xxs,
+    paddingHorizontal: space.md,
     borderWidth: size.hairline,
     borderRadius: radius.pill,
   },
   selected: { borderColor: colors.gold, backgroundColor: colors.gold },
+  subdued: {
+    minHeight: size.chip - space.xs,
+    borderWidth: 0,
+    borderRadius: radius.input,
+    backgroundColor: colors.skeleton,
+  },
+  subduedSelected: { backgroundColor: colors.card },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.sm },
   // It reaches the screen's edges, so that a cut chip shows that there are more.

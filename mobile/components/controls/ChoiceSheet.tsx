@@ -1,10 +1,13 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Sheet } from '../overlay/Sheet';
-import { Chip, type ChoiceProps } from './Chips';
+import { Chip } from './Chips';
+import type { ChoiceProps } from './choices';
 import { OptionList } from './OptionList';
+import { TextButton } from './TextButton';
 
 const SEARCH_ABOVE = 12;
-const MOST_SHOWN = 60;
+const SHOWN_AT_ONCE = 60;
 
 /** One choice among many that the app already knows. */
 export function ChoiceSheet<Value>({
@@ -14,16 +17,24 @@ export function ChoiceSheet<Value>({
   onChange,
   onClose,
 }: ChoiceProps<Value> & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(SHOWN_AT_ONCE);
   const [typed, setTyped] = useState('');
   const wanted = typed.trim().toLowerCase();
   const matching = choices.filter((choice) =>
     `${choice.label} ${choice.description ?? ''}`.toLowerCase().includes(wanted),
   );
+  // In a long list, such as the currencies, the current choice would be out of sight.
+  if (choices.length > SHOWN_AT_ONCE) {
+    matching.sort(
+      (first, second) => Number(second.value === value) - Number(first.value === value),
+    );
+  }
   const searchable = choices.length > SEARCH_ABOVE;
   return (
     <Sheet title={label} onClose={onClose} tall={searchable}>
       <OptionList
-        options={matching.slice(0, MOST_SHOWN)}
+        options={matching.slice(0, shown)}
         isChosen={(option) => option === value}
         search={searchable ? { typed, onChange: setTyped, settled: true } : undefined}
         onChoose={(chosen) => {
@@ -31,6 +42,9 @@ export function ChoiceSheet<Value>({
           onChange(chosen);
         }}
       />
+      {matching.length > shown && (
+        <TextButton label={t('showMore')} onPress={() => setShown(shown + SHOWN_AT_ONCE)} />
+      )}
     </Sheet>
   );
 }

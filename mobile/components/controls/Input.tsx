@@ -71,13 +71,12 @@ export function Input({
           setFocused(false);
           input.onBlur?.(event);
         }}
-        style={input.multiline ? styles.area : styles.line}
-        outlineStyle={[frame, round && styles.round, input.readOnly && styles.readOnly]}
-        contentStyle={[
-          styles.text,
-          { fontFamily, textAlign },
+        style={[
+          input.multiline ? styles.area : styles.line,
           trailing !== undefined && styles.beforeTrailing,
         ]}
+        outlineStyle={[frame, round && styles.round, input.readOnly && styles.readOnly]}
+        contentStyle={[styles.text, { fontFamily, textAlign }]}
       />
       {showsInset && (
         <View aria-hidden style={styles.inset}>
@@ -101,7 +100,7 @@ const styles = StyleSheet.create({
   round: { borderRadius: radius.pill },
   readOnly: { backgroundColor: colors.disabled },
   text: { width: '100%', paddingStart: space.lg, paddingEnd: space.md },
-  beforeTrailing: { paddingEnd: size.target + space.xs },
+  beforeTrailing: { paddingEnd: size.target - space.md },
   inset: {
     ...StyleSheet.absoluteFillObject,
     justifyContent: 'center',

@@ -6,7 +6,7 @@ import { useIsDesk } from '@/hooks';
 import { Row, Rows } from '../list/Row';
 import { AppText } from '../text/AppText';
 import { Icon } from '../text/Icon';
-import type { Choice } from './Chips';
+import type { Choice } from './choices';
 import { SearchBox } from './SearchBox';
 
 interface OptionListProps<Value> {

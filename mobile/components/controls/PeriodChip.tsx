@@ -15,7 +15,8 @@ import { useFormat, useOrg, useToday } from '@/hooks';
 import { FieldFrame, FieldRow } from '../form/FieldFrame';
 import { Sheet } from '../overlay/Sheet';
 import { Button } from './Button';
-import { Chip, Chips, type Choice } from './Chips';
+import { Chip, Chips } from './Chips';
+import type { Choice } from './choices';
 import { ChoiceChip } from './ChoiceSheet';
 import { MomentInput } from './MomentInput';
 
@@ -100,6 +101,7 @@ export function PeriodChip({ value, onChange, offerAllTime }: PeriodProps): Reac
       <Chip
         label={text}
         accessibleName={`${t('period')}: ${text}`}
+        selected={offerAllTime && value !== null}
         icon="chevron-down"
         onPress={() => setOpen(true)}
       />

@@ -139,6 +139,7 @@ export function RecordChip<Item extends { id: string }>(
       {open && (
         <RecordSheet
           {...props}
+          source={{ ...props.source, add: undefined }}
           onChange={onChange}
           clearLabel={t('all')}
           onClose={() => setOpen(false)}

@@ -25,7 +25,7 @@ export function RoundButton(props: RoundButtonProps): ReactNode {
       aria-selected={selected}
       disabled={unavailable}
       onPress={() => void onPress()}
-      style={[styles.button, { minWidth: diameter }]}
+      style={[styles.button, isTab ? styles.tab : styles.action, { minWidth: diameter }]}
     >
       <View
         style={[
@@ -54,7 +54,10 @@ export function RoundButton(props: RoundButtonProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, alignItems: 'center', gap: space.xs, borderRadius: radius.input },
+  button: { alignItems: 'center', gap: space.xs, borderRadius: radius.input },
+  tab: { flex: 1 },
+  // A long label takes its room from the short ones.
+  action: { flexGrow: 1, flexShrink: 1 },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, space, tones, type Tone } from '@/constants/theme';
 import type { Command } from '../controls/command';
 import { TextButton } from '../controls/TextButton';
-import { Inline, Stack } from '../layout/Stack';
+import { Stack } from '../layout/Stack';
 import { AppText, TextOrNode } from '../text/AppText';
 import { Icon, type IconName } from '../text/Icon';
 import { Surface } from '../text/surface';
@@ -41,16 +41,16 @@ export function Banner({
       >
         <Icon name={icon} color={text} />
         <Stack grow gap="xxs">
-          <AppText variant="label" color={text}>
+          <AppText variant={message ? 'strong' : 'label'} color={text}>
             {title}
           </AppText>
           <TextOrNode variant="caption" color={text}>
             {message}
           </TextOrNode>
           {action && (
-            <Inline>
+            <View style={styles.action}>
               <TextButton {...action} />
-            </Inline>
+            </View>
           )}
         </Stack>
       </View>
@@ -61,9 +61,16 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: space.md,
     padding: space.md,
     borderRadius: radius.input,
+  },
+  // The button's own padding would set it apart from the words above.
+  action: {
+    flexDirection: 'row',
+    marginStart: -space.xs,
+    marginTop: -space.xs,
+    marginBottom: -space.sm,
   },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/theme';
 import { Button } from '../controls/Button';
@@ -28,10 +29,26 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
         <AppText ink="quiet" align="center">
           {message}
         </AppText>
-        {action && <Button {...action} />}
-        {children}
+        {(Boolean(action) || Boolean(children)) && (
+          <View style={styles.buttons}>
+            {action && <Button {...action} />}
+            {children}
+          </View>
+        )}
       </View>
     </Card>
+  );
+}
+
+/** For a search or a filter that finds nothing. */
+export function NoMatches(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="search-outline"
+      title={t('noMatches.title')}
+      message={t('noMatches.message')}
+    />
   );
 }
 
@@ -44,4 +61,5 @@ const styles = StyleSheet.create({
     maxWidth: size.narrowPage,
     paddingVertical: space.xl,
   },
+  buttons: { gap: space.sm, maxWidth: '100%' },
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Chips, type Choice } from '../controls/Chips';
+import { Chips } from '../controls/Chips';
+import type { Choice } from '../controls/choices';
 import { ChoiceSheet } from '../controls/ChoiceSheet';
 import { SelectBox } from '../controls/SelectBox';
 import { FieldFrame } from './FieldFrame';

@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { size, space } from '@/constants/theme';
 import { Stack } from '../layout/Stack';
 import { AppText, TextOrNode } from '../text/AppText';
@@ -43,10 +43,11 @@ export function FieldFrame({
 
 /** Fields side by side in equal widths, and under one another where that is too tight. */
 export function FieldRow({ children }: { children: ReactNode }): ReactNode {
+  const flexBasis = (size.field + space.md) * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {Children.map(children, (child) =>
-        child ? <View style={styles.share}>{child}</View> : null,
+        child ? <View style={[styles.share, { flexBasis }]}>{child}</View> : null,
       )}
     </View>
   );
@@ -54,5 +55,5 @@ export function FieldRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  share: { flexGrow: 1, flexShrink: 1, flexBasis: size.field + space.md },
+  share: { flexGrow: 1, flexShrink: 1 },
 });

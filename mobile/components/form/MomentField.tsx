@@ -5,7 +5,10 @@ import { FieldFrame } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
 
 type MomentFieldProps<Values extends FieldValues> = FieldProps<Values> &
-  Partial<Pick<MomentInputProps, 'mode' | 'clearable'>>;
+  Partial<Pick<MomentInputProps, 'mode' | 'clearable'>> & {
+    /** For filling other fields from it. */
+    onPicked?: MomentInputProps['onChange'];
+  };
 
 /** A day, or with `mode="time"` a time of day. */
 export function MomentField<Values extends FieldValues>({
@@ -13,13 +16,19 @@ export function MomentField<Values extends FieldValues>({
   name,
   mode = 'date',
   clearable,
+  onPicked,
   ...frame
 }: MomentFieldProps<Values>): ReactNode {
   const { value, onChange, error } = useField<string, Values>({ form, name });
+  const pick = (picked: string | null): void => {
+    onChange(picked);
+    onPicked?.(picked);
+  };
   return (
     <FieldFrame {...frame} error={error}>
       <MomentInput
-        {...{ mode, clearable, value, onChange }}
+        {...{ mode, clearable, value }}
+        onChange={pick}
         label={frame.label}
         invalid={error !== undefined}
       />

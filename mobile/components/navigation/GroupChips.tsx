@@ -9,7 +9,10 @@ import {
 } from '@/constants/destinations';
 import { OrgContext, useIsDesk, useOrg } from '@/hooks';
 import { ChipRow, Chips } from '../controls/Chips';
+import { choicesOf } from '../controls/choices';
 import { goTo } from './navigate';
+
+const THIRDS = ['start', 'middle', 'end'] as const;
 
 /** The group under which a phone shows a destination: none if it has a tab of its own. */
 export function useGroupOf(name: DestinationName | undefined): GroupName | undefined {
@@ -29,12 +32,12 @@ export function GroupChips({
 }): ReactNode {
   const { t } = useTranslation();
   const names = destinationsIn(useOrg(), group);
-  const choices = names.map((name) => ({ value: name, label: t(`nav.${name}`) }));
+  const third = Math.round((names.indexOf(current) / (names.length - 1)) * (THIRDS.length - 1));
   return (
-    <ChipRow showEnd={names.indexOf(current) >= names.length / 2}>
+    <ChipRow prominent reveal={THIRDS[third]}>
       <Chips
         label={t(`nav.${group}`)}
-        choices={choices}
+        choices={choicesOf(names, (name) => t(`nav.${name}`))}
         value={current}
         onChange={(name) => goTo(name)}
       />

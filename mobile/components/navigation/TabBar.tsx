@@ -15,13 +15,15 @@ import { colors, size, space } from '@/constants/theme';
 import { useCameraDenied, useOrg } from '@/hooks';
 import { RoundButton } from '../controls/RoundButton';
 import { goTo } from './navigate';
+import { tabOf } from './tabs';
 
 export function TabBar(): ReactNode {
   const { t } = useTranslation();
   const org = useOrg();
   const insets = useSafeAreaInsets();
   const cameraDenied = useCameraDenied();
-  const current = destinationAt(usePathname()) ?? 'home';
+  // What has no tab is opened from Home.
+  const current = tabOf(org.role, destinationAt(usePathname()) ?? 'home') ?? 'home';
   return (
     <View
       role="navigation"
@@ -39,7 +41,7 @@ export function TabBar(): ReactNode {
               label={t(searches ? 'nav.skuSearch' : `nav.${tab}`)}
               icon={searches ? 'search' : tab === 'scan' ? `${icon}-outline` : icon}
               raised={tab === 'scan'}
-              selected={tab === current || tab === DESTINATIONS[current].group}
+              selected={tab === current}
               onPress={() => goTo(target)}
             />
           );

@@ -1,11 +1,29 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '@/constants/theme';
 import { afterSheetLeaves } from '@/device/sheets';
-import type { Command } from '../controls/command';
+import { useUnavailable, type Command } from '../controls/command';
 import { IconButton } from '../controls/IconButton';
-import { TextButton } from '../controls/TextButton';
-import { Stack } from '../layout/Stack';
+import { Touchable } from '../controls/Touchable';
+import { Rows } from '../list/Row';
+import { AppText } from '../text/AppText';
+import { Icon } from '../text/Icon';
 import { Sheet } from './Sheet';
+
+function MenuEntry(command: Command): ReactNode {
+  const { label, icon, danger, pending, onPress } = command;
+  const unavailable = useUnavailable(command) || pending === true;
+  const ink = unavailable ? 'quiet' : danger ? 'error' : undefined;
+  return (
+    <Touchable disabled={unavailable} onPress={() => void onPress()} style={styles.entry}>
+      {icon && <Icon name={icon} ink={ink ?? 'link'} />}
+      <AppText variant={unavailable ? 'body' : 'strong'} ink={ink} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
 
 export function ActionMenu({
   commands,
@@ -30,13 +48,28 @@ export function ActionMenu({
       />
       {open && (
         <Sheet title={label ?? t('more')} onClose={() => setOpen(false)}>
-          <Stack gap="xs">
-            {commands.map((command) => (
-              <TextButton key={command.label} {...command} onPress={() => run(command)} />
-            ))}
-          </Stack>
+          <View style={styles.edgeToEdge}>
+            <Rows>
+              {commands.map((command) => (
+                <MenuEntry key={command.label} {...command} onPress={() => run(command)} />
+              ))}
+            </Rows>
+          </View>
         </Sheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  edgeToEdge: { marginHorizontal: -space.lg, marginBottom: -space.md },
+  entry: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.button,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  label: { flex: 1 },
+});

@@ -100,6 +100,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.card,
   },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingStart: space.lg },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
   content: { gap: space.md, paddingTop: space.xxs, paddingHorizontal: space.lg },
 });

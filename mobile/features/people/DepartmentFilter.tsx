@@ -12,7 +12,7 @@ interface DepartmentFilterProps {
 /** Shows only to those who see more than one department. */
 export function DepartmentFilter({ value, onChange }: DepartmentFilterProps): ReactNode {
   const { t } = useTranslation();
-  const { add, ...departments } = useDepartmentSource();
+  const departments = useDepartmentSource();
   const { me } = useOrg();
   const seesAll = useCan('people.keep');
   if (!seesAll && me.approvesFor.length < 2) return null;
