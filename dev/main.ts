@@ -1,5 +1,6 @@
 import { startExpo } from '../scripts/expo-cli';
 import { createApp } from '../server/src/app';
+import { chores } from '../server/src/chores';
 import { startJobs, type Dependencies } from '../server/src/platform';
 import { waitForFirstPage } from './app-server';
 import { prepareDatabase } from './database';
@@ -40,7 +41,7 @@ async function start(): Promise<void> {
   const otherOrigins = ['127.0.0.1', networkAddress].map((host) => `http://${host}:${appPort}`);
   const app = await createApp({ ...dependencies, otherOrigins, logger: { level: 'warn' } });
   await app.listen({ host: process.env.HOST || '0.0.0.0', port: apiPort });
-  await startJobs(dependencies, app.log);
+  await startJobs(dependencies, chores, app.log);
 
   const expo = startExpo(['start', '--port', String(appPort)], {
     EXPO_PUBLIC_SERVER_PORT: String(apiPort),

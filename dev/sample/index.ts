@@ -1,5 +1,6 @@
 import { dateToDay, fiscalYearOf, fiscalYearRange } from '@stewardry/contract';
 import { createApp } from '../../server/src/app';
+import { chores } from '../../server/src/chores';
 import {
   runDueJobs,
   type Clock,
@@ -62,12 +63,12 @@ export async function fillSample(db: Database): Promise<void> {
   const calendar = sampleCalendar(firstDay, today);
   clock = calendar;
   const people = await foundCollege(inProcess(app), tokens, async (email) => {
-    await runDueJobs(dependencies, app.log);
+    await runDueJobs(dependencies, chores, app.log);
     return mailedCodes.get(email) ?? '';
   });
 
   for (const addPart of PARTS) await addPart({ ...people, firstDay, today, on: calendar.on });
   await calendar.play();
-  await runDueJobs(dependencies, app.log);
+  await runDueJobs(dependencies, chores, app.log);
   await app.close();
 }

@@ -1,9 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import { setFlagsFromString } from 'node:v8';
 import type { FastifyRequest } from 'fastify';
-import { forgetExpired } from '#modules/identity';
 import { openDatabase, smsGateway, smtpMailer, startJobs, type Dependencies } from '#platform';
 import { createApp } from './app';
+import { chores } from './chores';
 import { migrate, NewerDatabaseError } from './migrate';
 import { readSettings, SettingError } from './settings';
 
@@ -50,7 +50,7 @@ async function start(): Promise<void> {
     trustProxy: settings.TRUSTED_PROXIES,
     logger: { level: settings.LOG_LEVEL, serializers },
   });
-  const jobs = await startJobs(dependencies, app.log, [forgetExpired]);
+  const jobs = await startJobs(dependencies, chores, app.log);
   await app
     .listen({ host: settings.HOST, port: settings.PORT })
     .catch(blame("HOST and PORT can't be used"));

@@ -25,7 +25,6 @@ const NOT_EXPORTED = {
     '/employees/:id/trends',
     '/items/:id/history',
     '/leave/calendar',
-    '/reports/check',
     '/search',
   ],
 };

@@ -1,4 +1,13 @@
-import { check, field, formatMoney, lineValue, readTypedNumber } from '@stewardry/contract';
+import {
+  check,
+  decimal,
+  field,
+  fixed,
+  formatMoney,
+  lineValue,
+  readTypedNumber,
+} from '@stewardry/contract';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 test.each([
@@ -44,4 +53,12 @@ test('money is shown exactly, however large', () => {
   expect(formatMoney('999999999999999.99', 'USD')).toBe('$999,999,999,999,999.99');
   expect(formatMoney('-1284', 'JPY')).toBe('−¥1,284');
   expect(formatMoney('-0.001', 'USD')).toBe('$0.00');
+});
+
+test('an amount is written alike from its text and from its value', () => {
+  const text = fc.stringMatching(/^-?[019]{1,4}(\.[059]{1,5})?$/);
+  const alike = fc.property(text, fc.constantFrom(0, 2, 3), (amount, places) => {
+    expect(fixed(amount, places)).toBe(fixed(decimal(amount), places));
+  });
+  fc.assert(alike, { seed: 1, numRuns: 2000 });
 });

@@ -2,6 +2,7 @@ import { afterAll, afterEach, beforeAll, inject } from 'vitest';
 import { queryOnce, throwawayDatabase } from '../../dev/postgres';
 import { startServerProcess } from '../../dev/server-process';
 import { createApp } from '../../server/src/app';
+import { chores } from '../../server/src/chores';
 import { openDatabase, runDueJobs } from '../../server/src/platform';
 
 /** Runs the real app on a database of its own, for the tests of one file. */
@@ -17,9 +18,10 @@ export function testServer(options = {}) {
     setTime: (instant) => void (fixedTime = new Date(instant)),
     /** SQL as the database's owner. */
     sql: (text, values?) => queryOnce(server.databaseUrl, text, values),
+    runJobs: () => runDueJobs(dependencies, chores, app.log),
     /** Sends what is queued, and gives all mail so far to an address. */
     async mailTo(address) {
-      await runDueJobs(dependencies, app.log);
+      await server.runJobs();
       return server.mail.filter(({ to }) => to === address);
     },
     /** A second server on the same database, in a process of its own, on the real clock. */

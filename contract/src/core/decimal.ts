@@ -15,8 +15,15 @@ export function sum(values: readonly DecimalLike[]): Decimal {
   return values.reduce<Decimal>((total, value) => total.plus(value), new Big(0));
 }
 
+const PLAIN_DECIMAL = /^(0|-?[1-9]\d*)(?:\.(\d*?)0*)?$/;
+
 /** Fixed places, rounded half up, and never "-0.00". */
 export function fixed(value: DecimalLike, places: number): string {
+  // A reply holds hundreds of amounts that need no rounding, and so no arithmetic.
+  const [, whole, fraction = ''] = (typeof value === 'string' && PLAIN_DECIMAL.exec(value)) || [];
+  if (whole && fraction.length <= places) {
+    return places === 0 ? whole : `${whole}.${fraction.padEnd(places, '0')}`;
+  }
   return new Big(value).round(places, Big.roundHalfUp).toFixed(places);
 }
 

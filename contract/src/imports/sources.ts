@@ -10,7 +10,7 @@ import {
 } from '../books';
 import { budgetApi } from '../budget';
 import { field, listQuery, type Endpoint } from '../core';
-import { approvalsApi } from '../home';
+import { approvalsApi, booksCheckReport } from '../home';
 import { activityApi, departmentsApi, membersApi } from '../institution';
 import { notificationsApi } from '../notifications';
 import { agedPayablesReport, payablesApi, supplierStatementReport } from '../payables';
@@ -83,6 +83,7 @@ export const EXPORTED_REPORTS = {
   trialBalance: trialBalanceReport,
   incomeStatement: incomeStatementReport,
   balanceSheet: balanceSheetReport,
+  booksCheck: booksCheckReport,
   stockValue: stockValueReport,
   stockUse: stockUseReport,
   unpostedReceipts: unpostedReceiptsReport,

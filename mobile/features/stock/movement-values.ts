@@ -24,7 +24,9 @@ export function likelyWarehouseId(
   warehouses: readonly Warehouse[],
   item: ItemWithStock | undefined,
 ): string | null {
-  const [fullest] = [...(item?.stock ?? [])].sort((a, b) => decimal(b.onHand).cmp(a.onHand));
+  const [fullest] = (item?.stock ?? [])
+    .filter(({ onHand }) => decimal(onHand).gt(0))
+    .sort((a, b) => decimal(b.onHand).cmp(a.onHand));
   const only = warehouses.length === 1 ? warehouses[0] : undefined;
   return fullest?.warehouseId ?? only?.id ?? null;
 }

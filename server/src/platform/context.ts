@@ -55,6 +55,12 @@ export interface UserContext extends PublicContext {
   user: { id: string; email: string; name: string; signInId: string };
 }
 
+/** Enough to read an institution's records, for work that no member is waiting for. */
+export interface OrgRecords {
+  db: Db;
+  org: { id: string };
+}
+
 export interface OrgContext extends UserContext {
   org: {
     id: string;

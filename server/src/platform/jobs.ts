@@ -1,6 +1,13 @@
 import { setTimeout } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
-import { Logger, run, runOnce, type Runner, type RunnerOptions } from 'graphile-worker';
+import {
+  Logger,
+  run,
+  runOnce,
+  type Runner,
+  type RunnerOptions,
+  type TaskList,
+} from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Dependencies } from './context';
 import type { Db } from './db/database';
@@ -13,6 +20,12 @@ export interface Jobs {
 
 /** Deletes what has expired. */
 export type CleanUp = (db: Db, now: Date) => Promise<unknown>;
+
+/** What the modules do in the background. */
+export interface Chores {
+  tasks(dependencies: Dependencies): TaskList;
+  cleanUps: readonly CleanUp[];
+}
 
 const RESTART_MS = 2000;
 const RETRIES_HONOURED_MS = 7 * 24 * 3_600_000;
@@ -29,12 +42,20 @@ async function releaseAbandonedJobs(db: Db): Promise<void> {
     from graphile_worker.jobs where locked_at < now() - interval '90 seconds'`.execute(db);
 }
 
-function runnerOptions(dependencies: Dependencies, log: FastifyBaseLogger): RunnerOptions {
+function runnerOptions(
+  dependencies: Dependencies,
+  chores: Chores,
+  log: FastifyBaseLogger,
+): RunnerOptions {
   return {
     pgPool: dependencies.db.ownerPool,
-    concurrency: 2,
+    concurrency: 3,
     noHandleSignals: true,
-    taskList: { [SEND_MAIL]: sendMailTask(dependencies), [SEND_SMS]: sendSmsTask(dependencies) },
+    taskList: {
+      [SEND_MAIL]: sendMailTask(dependencies),
+      [SEND_SMS]: sendSmsTask(dependencies),
+      ...chores.tasks(dependencies),
+    },
     logger: new Logger(() => (level: string, message) => {
       if (level === 'error' || level === 'warning') log.warn(message);
     }),
@@ -67,11 +88,11 @@ async function keepRunning(options: RunnerOptions): Promise<Jobs> {
 
 export function startJobs(
   dependencies: Dependencies,
+  chores: Chores,
   log: FastifyBaseLogger,
-  cleanUps: readonly CleanUp[] = [],
 ): Promise<Jobs> {
   const { db, clock } = dependencies;
-  const options = runnerOptions(dependencies, log);
+  const options = runnerOptions(dependencies, chores, log);
   return keepRunning({
     ...options,
     // Unbatched, a lost connection while recording an outcome would end the whole process.
@@ -81,13 +102,18 @@ export function startJobs(
       ...options.taskList,
       release_abandoned_jobs: () => releaseAbandonedJobs(db.owner),
       async clean_up() {
-        for (const cleanUp of [forgetOldWrites, ...cleanUps]) await cleanUp(db.owner, clock.now());
+        for (const cleanUp of [forgetOldWrites, ...chores.cleanUps])
+          await cleanUp(db.owner, clock.now());
       },
     },
   });
 }
 
-/** Works through the mail that is due, and returns. */
-export function runDueJobs(dependencies: Dependencies, log: FastifyBaseLogger): Promise<void> {
-  return runOnce(runnerOptions(dependencies, log));
+/** Works through the jobs that are due, and returns. */
+export function runDueJobs(
+  dependencies: Dependencies,
+  chores: Chores,
+  log: FastifyBaseLogger,
+): Promise<void> {
+  return runOnce(runnerOptions(dependencies, chores, log));
 }

@@ -1,4 +1,6 @@
-import { expect, test } from 'vitest';
+import pg from 'pg';
+import { expect, onTestFinished, test } from 'vitest';
+import { checkBooks } from '../../../dev/check-books';
 import { testServer } from '../../support/server';
 import { openBooks } from './books';
 
@@ -49,13 +51,40 @@ test("SQL from the database's owner can't unbalance, alter, extend or delete a p
 test('checking the books finds a kept total or a counter that has strayed from the lines', async () => {
   const { id, admin, bank, rent, post } = await openBooks(server);
   await post(rent, bank, 100);
-  expect(await admin.get('/reports/check')).toMatchObject({ agrees: true, entries: 1, lines: 2 });
+  expect(await checkBooks(admin, server.runJobs)).toMatchObject({
+    agrees: true,
+    entries: 1,
+    lines: 2,
+  });
 
   await server.sql('update account_totals set debit = 99 where account_id = $1', [rent.id]);
   await server.sql('update document_counters set last_number = 2 where org_id = $1', [id]);
-  const { tests } = await admin.get('/reports/check');
+  const { tests } = await checkBooks(admin, server.runJobs);
   expect(tests.filter(({ findings }) => findings.length > 0)).toMatchObject([
     { name: 'numbers' },
     { name: 'totals', findings: [expect.stringContaining('Rent')] },
   ]);
+});
+
+test('a first posting that waited for a change of currency is refused', async () => {
+  const { id, admin, bank, rent } = await openBooks(server);
+  const changing = new pg.Client(server.databaseUrl);
+  await changing.connect();
+  onTestFinished(() => changing.end());
+  await changing.query(`begin; update orgs set currency = 'JPY' where id = '${id}'`);
+  const lines = [
+    { accountId: rent.id, debit: '1.50' },
+    { accountId: bank.id, credit: '1.50' },
+  ];
+  const posting = admin.try.post('/journal', {
+    date: '2027-01-05',
+    reference: 'Rent',
+    status: 'posted',
+    lines,
+  });
+  const waiting =
+    "select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'";
+  await expect.poll(() => server.sql(waiting), { timeout: 20_000 }).toHaveLength(1);
+  await changing.query('commit');
+  expect(await posting).toMatchObject({ status: 409, body: { code: 'books.currencyJustChanged' } });
 });

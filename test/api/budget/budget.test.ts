@@ -224,6 +224,9 @@ describe('a purchase', () => {
       committed: '0.00',
       available: '100.00',
     });
+    for (const subject of [`orderId=${order.id}`, `requestId=${asked.id}`]) {
+      expect((await admin.get(`/budget/check?${subject}`)).line.available).toBe('100.00');
+    }
   });
 
   test('shows its budget line to its approver, and not to a manager who only asked for it', async () => {

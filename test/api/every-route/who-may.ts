@@ -28,7 +28,8 @@ export const WITHIN_AN_INSTITUTION = {
     GET /journal, POST /journal, GET /journal/:id, PATCH /journal/:id, DELETE /journal/:id,
     POST /journal/:id/post, POST /journal/:id/reverse, POST /journal/opening-balances,
     GET /reports/summary, GET /reports/trial-balance, GET /reports/income-statement,
-    GET /reports/balance-sheet, GET /reports/check, GET /reports/payables, GET /payables,
+    GET /reports/balance-sheet, GET /reports/check, POST /reports/check,
+    GET /reports/payables, GET /payables,
     POST /orders/:id/invoices, POST /orders/:id/payments, POST /orders/:id/refunds,
     POST /invoices/:id/void, POST /payments/:id/void, POST /orders/:id/post`,
   [BUDGET_READERS]:

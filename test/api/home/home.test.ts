@@ -1,5 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
+import { checkBooks } from '../../../dev/check-books';
 import { create } from '../../../dev/route-examples/records';
+import { createInstitution } from '../../support/institution';
 import { testServer } from '../../support/server';
 import { stage } from '../every-route/stage';
 
@@ -67,7 +69,7 @@ test("the queue holds a manager's own department alone", async () => {
 });
 
 test('checking the books names each kept total that was changed from outside', async () => {
-  expect((await admin.get('/reports/check')).agrees).toBe(true);
+  expect((await checkBooks(admin, server.runJobs)).agrees).toBe(true);
   await server.sql('update account_totals set debit = debit + 1 where account_id = $1', [
     scene.accountId,
   ]);
@@ -76,10 +78,24 @@ test('checking the books names each kept total that was changed from outside', a
   await server.sql('update stock_levels set on_hand = on_hand + 1');
   await server.sql("update document_counters set last_number = 2 where prefix = 'JE'");
 
-  const { agrees, tests } = await admin.get('/reports/check');
+  const { agrees, tests } = await checkBooks(admin, server.runJobs);
   expect(agrees).toBe(false);
   expect(tests.map(({ findings }) => findings.length)).toEqual([0, 1, 1, 1, 1]);
   expect(tests[2].findings[0]).toContain('the total is $11.00, and its lines give $10.00');
+});
+
+test('a check of the books runs once for all who ask, and its result is kept', async () => {
+  const { admin: keeper } = await createInstitution(server);
+  expect(await keeper.get('/reports/check')).toEqual({ running: false, latest: null });
+  const asked = await Promise.all([keeper.post('/reports/check'), keeper.post('/reports/check')]);
+  expect(asked).toMatchObject([{ running: true }, { running: true }]);
+  const queued = "select from graphile_worker.jobs where task_identifier = 'check_books'";
+  expect(await server.sql(queued)).toHaveLength(1);
+  await server.runJobs();
+  expect(await keeper.get('/reports/check')).toMatchObject({
+    running: false,
+    latest: { agrees: true, entries: 0 },
+  });
 });
 
 test('notifications are searched by the names and numbers in them', async () => {

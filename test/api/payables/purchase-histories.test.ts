@@ -1,6 +1,7 @@
 import { decimal, fixed, lineValue, minorUnitOf, sum } from '@stewardry/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { checkBooks } from '../../../dev/check-books';
 import { createInstitution } from '../../support/institution';
 import { testServer } from '../../support/server';
 import { setUpPayer } from './payer';
@@ -131,7 +132,7 @@ test.each(['USD', 'JPY', 'KWD'])(
       await Promise.all([expectSuppliersAgree(world), expectStockAgrees(world)]);
     });
     await fc.assert(holds, { seed: 2027 + places, numRuns: 4, endOnFailure: true });
-    expect((await payer.admin.get('/reports/check')).agrees).toBe(true);
+    expect((await checkBooks(payer.admin, server.runJobs)).agrees).toBe(true);
     expect([...taken].sort()).toEqual(Object.keys(STEPS).sort());
   },
   120_000,

@@ -77,6 +77,11 @@ describe('a list', () => {
   });
 });
 
+test('a blank query parameter is an absent one', async () => {
+  const { admin } = await createInstitution(server);
+  expect(await admin.get('/members?limit=&status=&q=')).toEqual(await admin.get('/members'));
+});
+
 test('a refusal is in the language asked for', async () => {
   const { admin } = await createInstitution(server);
   const { body } = await admin.try.post(

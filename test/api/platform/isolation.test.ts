@@ -3,6 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../../../server/src/platform';
 import { createInstitution } from '../../support/institution';
 import { testServer } from '../../support/server';
+import { openBooks } from '../books/books';
 
 const server = testServer();
 
@@ -28,6 +29,19 @@ test("a query that forgets its filter still sees one institution's rows", async 
   expect(await database.transact('read', null, everyMember)).toEqual([]);
 });
 
+test("a search's view shows one institution's rows, and can't be written", async () => {
+  const [ours, theirs] = [await openBooks(server), await openBooks(server)];
+  for (const { post, rent, bank } of [ours, theirs]) await post(rent, bank, 5);
+  const database = openDatabase(server.databaseUrl);
+  onTestFinished(() => database.close());
+  const run = (orgId, text) =>
+    database.transact('write', orgId, async (db) => (await sql.raw(text).execute(db)).rows);
+  const everyEntry = 'select org_id from journal_entries_searched';
+  expect(await run(ours.id, everyEntry)).toEqual([{ orgId: ours.id }]);
+  expect(await run(null, everyEntry)).toEqual([]);
+  await expect(run(ours.id, 'delete from journal_entries_searched')).rejects.toThrow('permission');
+});
+
 test('every table with an org_id has row-level security, and keys that include it', async () => {
   const tenantTables = `select attrelid from pg_attribute where attname = 'org_id'`;
   const unguarded = await server.sql(`
@@ -39,7 +53,8 @@ test('every table with an org_id has row-level security, and keys that include i
   const openViews = await server.sql(`
     select relname from pg_class
     where relkind = 'v' and relnamespace = 'public'::regnamespace
-      and not coalesce(reloptions::text ~ 'security_invoker=(true|on)', false)`);
+      and not coalesce(reloptions::text ~ 'security_invoker=(true|on)', false)
+      and pg_get_viewdef(oid, true) !~ 'WHERE \\S*org_id = current_org\\(\\);$'`);
   expect({ unguarded, plainKeys, openViews }).toEqual({
     unguarded: [],
     plainKeys: [],

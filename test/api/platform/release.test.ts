@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { expect, inject, onTestFinished, test } from 'vitest';
+import { checkBooks } from '../../../dev/check-books';
 import { freePort } from '../../../dev/ports';
 import { queryOnce, throwawayDatabase } from '../../../dev/postgres';
 import { startServerProcess } from '../../../dev/server-process';
@@ -63,12 +64,15 @@ test('two servers migrate an empty database together, and stop cleanly', async (
 test('a backup made by release 1.0 opens whole', async () => {
   const url = await database();
   await queryOnce(url, gunzipSync(readFileSync('test/fixtures/release-1.0.sql.gz')).toString());
-  const { login, replies } = JSON.parse(readFileSync('test/fixtures/release-1.0.json', 'utf8'));
+  const { login, check, replies } = JSON.parse(
+    readFileSync('test/fixtures/release-1.0.json', 'utf8'),
+  );
 
   const server = await serve(url);
   const { token } = await httpClient(server.url).post('/auth/login', login);
   const { items } = await httpClient(server.url, token).get('/orgs');
   const admin = httpClient(`${server.url}/orgs/${items[0].id}`, token);
+  expect(await checkBooks(admin)).toMatchObject(check);
   for (const [path, reply] of Object.entries(replies))
     expect(await admin.get(path), path).toMatchObject(reply);
 });

@@ -21,7 +21,11 @@ describe('a barcode', () => {
     ['015839000060', '0015839000060'],
   ])('saved as %s is found, and taken, as %s', async (barcode, otherForm) => {
     const id = await store.addItem({ barcode });
-    expect((await lookUp(otherForm)).body).toMatchObject({ id, barcode, stock: [] });
+    expect((await lookUp(otherForm)).body).toMatchObject({
+      id,
+      barcode,
+      stock: [{ onHand: '0' }, { onHand: '0' }],
+    });
     expect(await listed(`q=${otherForm}`)).toEqual([id]);
     expect(refusal(await tryAdd({ barcode: otherForm }))).toEqual([
       422,
@@ -113,4 +117,22 @@ test("a proposed item gets a free SKU, and stays out of other people's lists", a
   });
   expect(await listed('q=telescope', employee)).toEqual([first.id, second.id]);
   expect(await listed('q=telescope')).toEqual([]);
+});
+
+test('an item with the longest texts that are allowed fits its index, and is found', async () => {
+  const { admin } = await openStore(server);
+  // Three bytes each, and too varied to compress.
+  const text = (length, from) =>
+    String.fromCharCode(
+      ...Array.from({ length }, (_, n) => 0x4e00 + (((from + n) * 7919) % 20_000)),
+    );
+  const { id, name } = await admin.post('/items', {
+    sku: text(64, 0),
+    barcode: text(200, 100),
+    name: text(200, 400),
+    unit: 'each',
+  });
+  expect(
+    (await admin.get(`/items?q=${encodeURIComponent(name.slice(50, 52))}`)).items,
+  ).toMatchObject([{ id }]);
 });

@@ -1,4 +1,6 @@
+import { dayIn, lineValue, sum } from '@stewardry/contract';
 import { expect, test } from 'vitest';
+import { checkBooks } from '../../../dev/check-books';
 import { testServer } from '../../support/server';
 import { openStore } from './store';
 
@@ -49,3 +51,52 @@ test("use is reported by the institution's days, at the price of its time", asyn
     { day: '2027-03-01', onHand: '42' },
   ]);
 });
+
+test.each(['UTC', 'Pacific/Auckland', 'America/Los_Angeles'])(
+  'in %s, use over any period is the sum of its days',
+  async (timeZone) => {
+    server.setTime('2027-05-02T00:00:00Z');
+    const { admin, addItem, move } = await openStore(server, { timeZone });
+    server.setTime('2027-01-01T00:00:00Z');
+    const item = await addItem({ lastPrice: '1.0004', inA: 500 });
+    const instants = [
+      '01-31T23:59',
+      '02-01T00:00',
+      '02-28T12:00',
+      '03-01T03:00',
+      '03-31T22:00',
+      '04-01T00:00',
+      '04-20T09:00',
+    ].map((time) => new Date(`2027-${time}Z`));
+    for (const [n, instant] of instants.entries()) {
+      server.setTime(instant);
+      await move('issue', item, 2 ** n);
+    }
+    const days = ['01-15', '01-31', '02-01', '02-28', '03-01', '03-31', '04-01', '05-01'].map(
+      (day) => `2027-${day}`,
+    );
+    const expected = (from, to, places) => {
+      const isWithin = (day) => day >= from && day <= to;
+      const values = instants.map((at, n) =>
+        isWithin(dayIn(timeZone, at)) ? lineValue(2 ** n, '1.0004', places) : 0,
+      );
+      return sum(values).toFixed(places);
+    };
+    for (const [currency, places] of [
+      ['JPY', 0],
+      ['USD', 2],
+      ['KWD', 3],
+    ]) {
+      await admin.patch('', { currency });
+      for (const from of days) {
+        for (const to of days.filter((day) => day >= from)) {
+          const { total } = await admin.get(`/reports/stock-use?from=${from}&to=${to}`);
+          expect(total, `${from} to ${to}`).toBe(expected(from, to, places));
+        }
+      }
+    }
+    expect((await checkBooks(admin, server.runJobs)).agrees).toBe(true);
+    await server.sql('update stock_use_totals set value2 = value2 + 1');
+    expect((await checkBooks(admin, server.runJobs)).agrees).toBe(false);
+  },
+);

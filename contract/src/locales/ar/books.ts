@@ -35,6 +35,7 @@ export const books: ArabicFor<typeof english> = {
   dayLocked: 'الدفاتر مقفلة حتى {{through, day}}. اختر تاريخًا لاحقًا.',
   lockNotPast: 'اختر يومًا قبل اليوم.',
   alreadyLocked: 'الدفاتر مقفلة بالفعل حتى {{through, day}}، ولا يعيد فتحها إلا مسؤول النظام.',
+  currencyJustChanged: 'تغيّرت العملة أو السنة المالية للتو. راجع الأرقام ثم احفظ مرة أخرى.',
   notLocked: 'الدفاتر غير مقفلة.',
   alreadyOpen: 'هذا اليوم مفتوح بالفعل. اختر {{through, day}} أو ما قبله.',
   payablesUnsettled: 'ما زالت للموردين أرصدة في {{name}}. سوِّها أولًا، أو غيّر اسم ذلك الحساب وموضعه.',

@@ -34,6 +34,8 @@ export const books = {
   lockNotPast: 'Choose a day before today.',
   alreadyLocked:
     'The books are already locked through {{through, day}}. Only an administrator can reopen them.',
+  currencyJustChanged:
+    'The currency or the fiscal year has just been changed. Check the figures and save again.',
   notLocked: "The books aren't locked.",
   alreadyOpen: 'This day is already open. Choose {{through, day}} or earlier.',
   payablesUnsettled:

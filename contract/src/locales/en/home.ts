@@ -9,4 +9,17 @@ export const home = {
     '{{sku}} {{name}}: {{kept, quantity}} on hand, and its movements give {{computed, quantity}}.',
   wrongLevel:
     '{{sku}} {{name}} in {{warehouseName}}: {{kept, quantity}} on hand, and its movements give {{computed, quantity}}.',
+  wrongUse:
+    'Stock use in {{month, month}}: the total is {{kept, money}}, and its issues give {{computed, money}}.',
+  'check.scope': 'Entries: {{entries, quantity}} · Lines: {{lines, quantity}}',
+  'check.test': 'Check',
+  'check.result': 'Result',
+  'check.checkedAt': 'Checked at (UTC)',
+  'check.agrees': 'Agrees',
+  'check.title': 'Check the books',
+  'check.entries': "Each entry's debits equal its credits",
+  'check.numbers': 'Entry numbers run without a gap',
+  'check.totals': 'Account totals equal their lines',
+  'check.owed': 'What each order owes equals its entries',
+  'check.stock': 'Stock on hand equals its movements',
 };

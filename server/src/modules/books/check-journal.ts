@@ -1,7 +1,7 @@
 import type { Day } from '@stewardry/contract';
 import { sql } from 'kysely';
 import { departmentName } from '#modules/institution';
-import type { OrgContext } from '#platform';
+import type { OrgRecords } from '#platform';
 import { ENTRY_PREFIX } from './post-entries';
 
 const MAX_LISTED = 100;
@@ -10,7 +10,6 @@ const MAX_LISTED = 100;
 export interface JournalCheck {
   entries: number;
   lines: number;
-  totals: number;
   /** Entries whose lines don't balance, or don't add up to the entry's total. */
   unbalancedEntries: { id: string; number: string }[];
   /** `kept` and `computed` are debits less credits. */
@@ -30,7 +29,7 @@ export interface JournalCheck {
 async function unbalancedEntries({
   db,
   org,
-}: OrgContext): Promise<JournalCheck['unbalancedEntries']> {
+}: OrgRecords): Promise<JournalCheck['unbalancedEntries']> {
   const { rows } = await sql<JournalCheck['unbalancedEntries'][number]>`
     select e.id, e.number
     from journal_entries e left join (
@@ -43,7 +42,7 @@ async function unbalancedEntries({
   return rows;
 }
 
-async function wrongTotals({ db, org }: OrgContext): Promise<JournalCheck['wrongTotals']> {
+async function wrongTotals({ db, org }: OrgRecords): Promise<JournalCheck['wrongTotals']> {
   const { rows } = await sql<JournalCheck['wrongTotals'][number]>`
     select t.account_id, a.code, a.name, t.month, t.kept, t.computed,
       ${departmentName('t.departmentId')} as department_name
@@ -68,7 +67,7 @@ async function wrongTotals({ db, org }: OrgContext): Promise<JournalCheck['wrong
 
 type YearCount = JournalCheck['numberGaps'][number] & { lines: number };
 
-async function countsByYear({ db, org }: OrgContext): Promise<YearCount[]> {
+async function countsByYear({ db, org }: OrgRecords): Promise<YearCount[]> {
   const { rows } = await sql<YearCount>`
     select fiscal_year, coalesce(last_number, 0) as issued,
       coalesce(entries, 0) as entries, coalesce(lines, 0) as lines
@@ -86,21 +85,15 @@ async function countsByYear({ db, org }: OrgContext): Promise<YearCount[]> {
 }
 
 /** Recomputes from the posted lines everything that the books keep. */
-export async function checkJournal(ctx: OrgContext): Promise<JournalCheck> {
-  const [years, unbalanced, wrong, { totals }] = await Promise.all([
+export async function checkJournal(ctx: OrgRecords): Promise<JournalCheck> {
+  const [years, unbalanced, wrong] = await Promise.all([
     countsByYear(ctx),
     unbalancedEntries(ctx),
     wrongTotals(ctx),
-    ctx.db
-      .selectFrom('accountTotals')
-      .select(sql<number>`count(*)::integer`.as('totals'))
-      .where('orgId', '=', ctx.org.id)
-      .executeTakeFirstOrThrow(),
   ]);
   return {
     entries: years.reduce((count, year) => count + year.entries, 0),
     lines: years.reduce((count, year) => count + year.lines, 0),
-    totals,
     unbalancedEntries: unbalanced,
     wrongTotals: wrong,
     numberGaps: years.filter(({ issued, entries }) => issued !== entries),

@@ -2,7 +2,7 @@ import { readTypedNumber, type Page } from '@stewardry/contract';
 import type { Entry, EntryLine, EntrySummary, JournalQuery } from '@stewardry/contract/books';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { departmentName, memberName } from '#modules/institution';
-import { fetchPage, matches, notFound, type OrgContext } from '#platform';
+import { fetchPage, matchesByIndex, notFound, searchable, type OrgContext } from '#platform';
 import { namesAccount } from './account-filter';
 import { FIRST_DAY, LAST_DAY } from './posted-sums';
 
@@ -25,8 +25,8 @@ const SUMMARY_COLUMNS = [
 /** Amounts are stored plain, so `1,284.00` and its Arabic form also look for `1284.00`. */
 function matchesWord(word: string): RawBuilder<SqlBool> {
   const amount = readTypedNumber(word);
-  if (amount === null || amount === word) return matches('e.search', word);
-  return sql`(${matches('e.search', word)} or ${matches('e.search', amount)})`;
+  if (amount === null || amount === word) return matchesByIndex('e.search', word);
+  return sql`(${matchesByIndex('e.search', word)} or ${matchesByIndex('e.search', amount)})`;
 }
 
 /** The journal's search and filters, as a condition on `journal_entries as e`. */
@@ -53,7 +53,7 @@ export async function listEntries(
   query: JournalQuery,
 ): Promise<Page<EntrySummary>> {
   const entries = ctx.db
-    .selectFrom('journalEntries as e')
+    .selectFrom(searchable('journalEntries', query.q).as('e'))
     .select(SUMMARY_COLUMNS)
     .where(await journalFilter(ctx, query));
   return fetchPage(entries, query, {

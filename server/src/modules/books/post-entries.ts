@@ -32,6 +32,19 @@ function asPosting({ id, date, sourceType, sourceId = null, lines }: PostedEntry
   };
 }
 
+async function admit(ctx: OrgContext, entries: readonly NewEntry[]): Promise<PostedEntry[]> {
+  await markUsed(ctx, await vetEntries(ctx, entries, 'posted'));
+  return numbered(ctx, entries);
+}
+
+// The counter is locked by now, so the hook's first statement travels behind the writes.
+function enter(ctx: OrgContext, posted: readonly PostedEntry[]): Promise<unknown> {
+  return Promise.all([
+    writePosted(ctx, posted),
+    ctx.services.hooks.afterPosting(ctx, posted.map(asPosting)),
+  ]);
+}
+
 /**
  * The one way into the books: posts all of the entries, or throws `RowsRefused` with every
  * problem. The caller writes the activity log, in its own words.
@@ -41,18 +54,23 @@ export async function postEntries(
   entries: readonly NewEntry[],
 ): Promise<PostedEntry[]> {
   if (entries.length === 0) return [];
-  await markUsed(ctx, await vetEntries(ctx, entries, 'posted'));
-  const posted = await numbered(ctx, entries);
-  // The counter is locked from here on, so the hook's first statement travels behind the writes.
-  await Promise.all([
-    writePosted(ctx, posted),
-    ctx.services.hooks.afterPosting(ctx, posted.map(asPosting)),
-  ]);
+  const posted = await admit(ctx, entries);
+  await enter(ctx, posted);
   return posted;
 }
 
-export async function postEntry(ctx: OrgContext, entry: NewEntry): Promise<PostedEntry> {
-  const [posted] = await postEntries(ctx, [entry]);
+/** Other postings wait for this one's number, so `next` travels in the writes' own round trip. */
+export async function postEntryThen<Result>(
+  ctx: OrgContext,
+  entry: NewEntry,
+  next: (posted: PostedEntry) => Result | Promise<Result>,
+): Promise<Result> {
+  const [posted] = await admit(ctx, [entry]);
   if (!posted) throw new Error('An entry was neither posted nor refused');
-  return posted;
+  const [, result] = await Promise.all([enter(ctx, [posted]), next(posted)]);
+  return result;
+}
+
+export function postEntry(ctx: OrgContext, entry: NewEntry): Promise<PostedEntry> {
+  return postEntryThen(ctx, entry, (posted) => posted);
 }

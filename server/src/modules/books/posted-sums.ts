@@ -78,10 +78,13 @@ export interface AccountSum {
 }
 
 /** A row for each account that has lines in scope. */
-export async function sumsByAccount(ctx: OrgContext, scope: LineScope): Promise<AccountSum[]> {
-  const { rows } = await sql<AccountSum>`
+export function summedByAccount(ctx: OrgContext, scope: LineScope): RawBuilder<AccountSum> {
+  return sql`
     select account_id, sum(debit) as debit, sum(credit) as credit, sum(debit) - sum(credit) as net
     from ${postedSums(ctx, scope)} sums
-    group by account_id having sum(debit) + sum(credit) > 0`.execute(ctx.db);
-  return rows;
+    group by account_id having sum(debit) + sum(credit) > 0`;
+}
+
+export async function sumsByAccount(ctx: OrgContext, scope: LineScope): Promise<AccountSum[]> {
+  return (await summedByAccount(ctx, scope).execute(ctx.db)).rows;
 }

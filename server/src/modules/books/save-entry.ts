@@ -10,12 +10,14 @@ import {
 import { logActivity } from '#modules/institution';
 import { checked, conflict, newId, nextVersion, type OrgContext } from '#platform';
 import { getEntry } from './journal';
-import { postEntry } from './post-entries';
+import { postEntryThen } from './post-entries';
 import { vetEntries } from './vet-entries';
-import { clearDraftLines, writeDraft, type NewEntry } from './write-entries';
+import { clearDraftLines, writeDraft, type NewEntry, type PostedEntry } from './write-entries';
 
-async function post(ctx: OrgContext, entry: NewEntry): Promise<Entry> {
-  const { id, number, date, reference, lines } = await postEntry(ctx, entry);
+async function logAndRead(
+  ctx: OrgContext,
+  { id, number, date, reference, lines }: PostedEntry,
+): Promise<Entry> {
   const total = totalsOf(lines).debit.toFixed();
   const [posted] = await Promise.all([
     getEntry(ctx, id),
@@ -38,7 +40,9 @@ export function saveEntry(
   ctx: OrgContext,
   { status, ...entry }: NewEntry & Pick<EntryInput, 'status'>,
 ): Promise<Entry> {
-  return status === 'posted' ? post(ctx, entry) : keepAsDraft(ctx, entry);
+  return status === 'posted'
+    ? postEntryThen(ctx, entry, (posted) => logAndRead(ctx, posted))
+    : keepAsDraft(ctx, entry);
 }
 
 async function lockDraft(ctx: OrgContext, id: string, action: EntryAction): Promise<Entry> {

@@ -1,24 +1,18 @@
 import type { BooksSettings } from '@stewardry/contract/books';
 import { sql } from 'kysely';
-import type { OrgContext } from '#platform';
-
-const UNSET: BooksSettings = {
-  lockedThrough: null,
-  payablesAccountId: null,
-  payablesAccountLabel: null,
-};
+import { conflict, type OrgContext } from '#platform';
 
 export async function getBooksSettings({ db, org }: OrgContext): Promise<BooksSettings> {
-  const settings = await db
-    .selectFrom('booksSettings as s')
-    .leftJoin('accounts as a', (join) =>
-      join.onRef('a.orgId', '=', 's.orgId').onRef('a.id', '=', 's.payablesAccountId'),
-    )
-    .select(['s.lockedThrough', 's.payablesAccountId'])
-    .select(sql<string | null>`a.code || ' ' || a.name`.as('payablesAccountLabel'))
-    .where('s.orgId', '=', org.id)
-    .executeTakeFirst();
-  return settings ?? UNSET;
+  const { rows } = await sql<BooksSettings>`
+    select s.locked_through, s.payables_account_id, a.code || ' ' || a.name as payables_account_label
+    from orgs o
+    left join books_settings s on s.org_id = o.id
+    left join accounts a on a.org_id = o.id and a.id = s.payables_account_id
+    where o.id = ${org.id} and o.currency = ${org.currency}
+      and o.fiscal_start_month = ${org.fiscalStartMonth}`.execute(db);
+  // The request's amounts and days were checked against a currency or a year that is gone.
+  if (!rows[0]) throw conflict('books.currencyJustChanged');
+  return rows[0];
 }
 
 export async function storeSettings(

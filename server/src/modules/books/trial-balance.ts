@@ -1,28 +1,24 @@
-import { sum } from '@stewardry/contract';
 import { totalsOf, type PeriodQuery, type TrialBalance } from '@stewardry/contract/books';
+import { sql } from 'kysely';
 import type { OrgContext } from '#platform';
-import { allAccounts } from './accounts';
-import { before, sumsByAccount } from './posted-sums';
+import { HAS_CHILDREN } from './accounts';
+import { before, summedByAccount } from './posted-sums';
 
 export async function trialBalance(
   ctx: OrgContext,
   { from = null, to = null }: PeriodQuery,
 ): Promise<TrialBalance> {
-  const [accounts, sums, earlier] = await Promise.all([
-    allAccounts(ctx),
-    sumsByAccount(ctx, { from, to }),
-    from ? sumsByAccount(ctx, before({ from })) : [],
-  ]);
-  const movements = new Map(sums.map((row) => [row.accountId, row]));
-  const openings = new Map(earlier.map(({ accountId, net }) => [accountId, net]));
-  const rows = accounts
-    .filter(({ hasChildren }) => !hasChildren)
-    .map(({ id, code, name }) => {
-      const { debit = '0', credit = '0', net = '0' } = movements.get(id) ?? {};
-      const opening = openings.get(id) ?? '0';
-      const closing = sum([opening, net]).toFixed();
-      return { accountId: id, code, name, opening, debit, credit, closing };
-    });
+  const { rows } = await sql<TrialBalance['rows'][number]>`
+    select a.id as account_id, a.code, a.name, coalesce(earlier.net, 0) as opening,
+      coalesce(moved.debit, 0) as debit, coalesce(moved.credit, 0) as credit,
+      coalesce(earlier.net, 0) + coalesce(moved.net, 0) as closing
+    from accounts a
+    left join (
+      (${summedByAccount(ctx, { from, to })}) moved
+      full join (${summedByAccount(ctx, before({ from }))}) earlier using (account_id)
+    ) on account_id = a.id
+    where a.org_id = ${ctx.org.id} and not ${HAS_CHILDREN}
+    order by a.code_key`.execute(ctx.db);
   const totals = totalsOf(rows);
   return { from, to, rows, debit: totals.debit.toFixed(), credit: totals.credit.toFixed() };
 }

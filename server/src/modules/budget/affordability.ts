@@ -17,6 +17,8 @@ interface Purchase {
   authorId: string | null;
   /** The documents under which it may be committed already. */
   documentIds: string[];
+  /** It has been posted, and so stands in what is used. */
+  spent: boolean;
 }
 
 /** Otherwise an approver could read the line of any account, income included. */
@@ -43,6 +45,7 @@ async function findPurchase(
       departmentId: order.departmentId,
       authorId: null,
       documentIds,
+      spent: order.postedOn !== null,
     };
   }
   if (!requestId) throw new Refusal(400, 'common.required', { field: 'requestId' });
@@ -55,6 +58,7 @@ async function findPurchase(
     departmentId: request.departmentId,
     authorId: request.requesterId,
     documentIds: [requestId, request.orderId ?? requestId],
+    spent: request.orderStatus === 'received' || request.orderStatus === 'cancelled',
   };
 }
 
@@ -62,7 +66,10 @@ export async function checkAffordability(
   ctx: OrgContext,
   subject: PurchaseSubject,
 ): Promise<Affordability> {
-  const { cost, accountId, departmentId, authorId, documentIds } = await findPurchase(ctx, subject);
+  const { cost, accountId, departmentId, authorId, documentIds, spent } = await findPurchase(
+    ctx,
+    subject,
+  );
   const readsAny = can(ctx.member.role, 'budget.readAll') || can(ctx.member.role, 'orders.write');
   if (!readsAny && !(await mayDecide(ctx, departmentId, authorId))) throw forbidden();
   if (accountId === null) return { verdict: 'noAccount', cost, line: null };
@@ -81,7 +88,9 @@ export async function checkAffordability(
   const counted = sum(
     own.map((part) => (lineThatTakes(lines, part.departmentId) === line && part.amount) || 0),
   );
-  const left = decimal(line.available).plus(counted).minus(cost);
+  const left = decimal(line.available)
+    .plus(counted)
+    .minus(spent ? 0 : cost);
   const committed = decimal(line.committed).minus(counted).toFixed();
   return {
     verdict: left.lt(0) ? 'over' : 'fits',

@@ -1,1 +1,2 @@
+export { CHECK_BOOKS, checkBooksTask, getBooksCheck } from './books-check';
 export { homeRoutes } from './routes';

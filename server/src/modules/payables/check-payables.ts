@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
-import type { OrgContext } from '#platform';
+import type { OrgRecords } from '#platform';
+
+const MAX_LISTED = 100;
 
 export type WrongOwed = Record<'number' | 'kept' | 'computed', string>;
 
 /** The orders whose kept amount owed isn't the sum of their lines on the payables account. */
-export async function checkPayables({ db, org }: OrgContext): Promise<WrongOwed[]> {
+export async function checkPayables({ db, org }: OrgRecords): Promise<WrongOwed[]> {
   const { rows } = await sql<WrongOwed>`
     select o.number, o.owed as kept, coalesce(posted.owed, 0) as computed
     from purchase_orders o
@@ -17,6 +19,6 @@ export async function checkPayables({ db, org }: OrgContext): Promise<WrongOwed[
       group by e.source_id
     ) posted on posted.source_id = o.id
     where o.org_id = ${org.id} and o.owed <> coalesce(posted.owed, 0)
-    order by o.id`.execute(db);
+    order by o.id limit ${MAX_LISTED}`.execute(db);
   return rows;
 }

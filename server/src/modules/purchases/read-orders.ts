@@ -19,7 +19,9 @@ import {
   forbidden,
   isOneOf,
   matches,
+  matchesByIndex,
   notFound,
+  searchable,
   type OrgContext,
   type Tables,
 } from '#platform';
@@ -72,21 +74,29 @@ function selectOrders(ctx: OrgContext): Orders {
     .where(sql<SqlBool>`o.org_id = ${ctx.org.id} and s.org_id = o.org_id and w.org_id = o.org_id`);
 }
 
+async function searchFor({ db, org }: OrgContext, q: string): Promise<RawBuilder<SqlBool>> {
+  const suppliers = await db
+    .selectFrom('suppliers')
+    .select('id')
+    .where('orgId', '=', org.id)
+    .where(matches('sortName', q))
+    .execute();
+  const supplierIds = suppliers.map(({ id }) => id);
+  return sql`(${matchesByIndex('o.search', q)} or ${isOneOf('o.supplierId', supplierIds)})`;
+}
+
 export async function listOrders(ctx: OrgContext, query: OrderQuery): Promise<Page<OrderSummary>> {
   const { q, filter, status, supplierId } = query;
   // The page is found in the orders alone, so that a search passes over rows without joining them.
   let found = ctx.db
-    .selectFrom('purchaseOrders as o')
+    .selectFrom(searchable('purchaseOrders', q).as('o'))
     .select('o.id')
     .where('o.orgId', '=', ctx.org.id)
     .where(mayReadOrder(ctx));
   if (filter) found = found.where(orderFilter(ctx, filter));
   if (status) found = found.where('o.status', '=', sql.lit(status));
   if (supplierId) found = found.where('o.supplierId', '=', supplierId);
-  if (q) {
-    found = found.where(sql<SqlBool>`(${matches('o.search', q)} or o.supplier_id in (
-      select s.id from suppliers s where s.org_id = ${ctx.org.id} and ${matches('s.sortName', q)}))`);
-  }
+  if (q) found = found.where(await searchFor(ctx, q));
   const page = await fetchPage(found, query, { direction: 'desc', keys: [['o.id', 'uuid']] });
   const ids = page.items.map(({ id }) => id);
   const items = await selectOrders(ctx)

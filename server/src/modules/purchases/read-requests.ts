@@ -14,16 +14,24 @@ import {
   mayDecide,
   memberName,
 } from '#modules/institution';
-import { fetchPage, forbidden, matches, notFound, type OrgContext, type Tables } from '#platform';
+import {
+  fetchPage,
+  forbidden,
+  matchesByIndex,
+  notFound,
+  searchable,
+  type OrgContext,
+  type Tables,
+} from '#platform';
 import { accountName, LINE_ITEM, mayReadRequest } from './fragments';
 import { timelineOf } from './timeline';
 import { paperTrail } from './trail';
 
 type Requests = SelectQueryBuilder<Tables.DB & { r: Tables.PurchaseRequests }, 'r', RequestSummary>;
 
-function selectRequests({ db, org }: OrgContext): Requests {
+function selectRequests({ db, org }: OrgContext, q?: string | null): Requests {
   return db
-    .selectFrom('purchaseRequests as r')
+    .selectFrom(searchable('purchaseRequests', q).as('r'))
     .select([
       'r.id',
       'r.orgId',
@@ -54,11 +62,12 @@ function selectRequests({ db, org }: OrgContext): Requests {
         where l.org_id = r.org_id and l.request_id = r.id
       )`.as('lines'),
     ])
-    .where('r.orgId', '=', org.id);
+    .where('r.orgId', '=', org.id)
+    .where(matchesByIndex('r.search', q));
 }
 
 export function listRequests(ctx: OrgContext, query: RequestQuery): Promise<Page<RequestSummary>> {
-  let requests = selectRequests(ctx).where(mayReadRequest(ctx)).where(matches('r.search', query.q));
+  let requests = selectRequests(ctx, query.q).where(mayReadRequest(ctx));
   if (query.status) requests = requests.where('r.status', '=', sql.lit(query.status));
   if (query.mine) requests = requests.where('r.requesterId', '=', ctx.member.id);
   return fetchPage(requests, query, { direction: 'desc', keys: [['r.id', 'uuid']] });

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import type { OrgContext } from '#platform';
+import type { OrgRecords } from '#platform';
+import { summedUse } from './use-totals';
 import { warehouseName } from './warehouse-queries';
 
 const MAX_REPORTED = 100;
@@ -15,7 +16,7 @@ export interface StockDisagreement {
 }
 
 /** The kept levels and totals that differ from the sum of their movements. */
-export async function checkStock({ db, org }: OrgContext): Promise<StockDisagreement[]> {
+export async function checkStock({ db, org }: OrgRecords): Promise<StockDisagreement[]> {
   const { rows } = await sql<StockDisagreement>`
     with summed as (
       select item_id, side_id as warehouse_id, sum(side_change) as computed
@@ -35,5 +36,25 @@ export async function checkStock({ db, org }: OrgContext): Promise<StockDisagree
     from compared c join items i on i.org_id = ${org.id} and i.id = c.item_id
     where coalesce(c.kept, 0) <> coalesce(c.computed, 0)
     order by i.sku_key, warehouse_name limit ${MAX_REPORTED}`.execute(db);
+  return rows;
+}
+
+export type WrongUse = Record<'month' | 'kept' | 'computed', string>;
+
+/** The kept totals of use that differ from the sum of their issues. */
+export async function checkStockUse({ db, org }: OrgRecords): Promise<WrongUse[]> {
+  const { rows } = await sql<WrongUse>`
+    select month, coalesce(sum(value3) filter (where sign = 1), 0) as kept,
+      coalesce(sum(value3) filter (where sign = -1), 0) as computed
+    from (
+      select *, 1 as sign from stock_use_totals
+      union all
+      select *, -1 from (${summedUse('movements')}) summed
+    ) sides
+    where org_id = ${org.id}
+    group by month, warehouse_id, department_id
+    having (sum(sign * issues), sum(sign * unpriced), sum(sign * value0), sum(sign * value2),
+      sum(sign * value3)) <> (0, 0, 0, 0, 0)
+    order by month limit ${MAX_REPORTED}`.execute(db);
   return rows;
 }

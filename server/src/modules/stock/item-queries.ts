@@ -9,7 +9,15 @@ import {
 } from '@stewardry/contract/stock';
 import { sql, type SqlBool } from 'kysely';
 import { startOfDay } from '#modules/institution';
-import { fetchPage, isOneOf, matches, notFound, Refusal, type OrgContext } from '#platform';
+import {
+  fetchPage,
+  isOneOf,
+  matches,
+  notFound,
+  onePage,
+  Refusal,
+  type OrgContext,
+} from '#platform';
 import { byId, usable } from './usable';
 
 const HISTORY_WEEKS = 26;
@@ -42,32 +50,41 @@ export const BY_ITEM_NAME = {
 
 const stock = sql<ItemWithStock['stock']>`(
   select coalesce(json_agg(json_build_object('warehouseId', w.id, 'warehouseName', w.name,
-    'location', w.location, 'onHand', l.on_hand::text) order by w.name_key), '[]')
-  from stock_levels l join warehouses w on w.org_id = l.org_id and w.id = l.warehouse_id
-  where l.org_id = i.org_id and l.item_id = i.id and not w.archived)`.as('stock');
+    'location', w.location, 'onHand', coalesce(l.on_hand, 0)::text) order by w.name_key), '[]')
+  from warehouses w
+  left join stock_levels l on l.org_id = i.org_id and l.item_id = i.id and l.warehouse_id = w.id
+  where w.org_id = i.org_id and not w.archived and not i.service)`.as('stock');
 
 export function listItems(
   { db, org, member }: OrgContext,
   query: ItemQuery,
 ): Promise<Page<ListedItem>> {
   const { lowStock, service, warehouseId, archived = false } = query;
-  let items = db
+  const held = sql<string>`(
+    select on_hand from stock_levels
+    where org_id = i.org_id and item_id = i.id and warehouse_id = ${warehouseId})`;
+  // The page is found in the index alone, and only its own rows are read.
+  let found = db
     .selectFrom('items as i')
-    .select(ITEM_COLUMNS)
+    .select('i.id')
     .where('i.orgId', '=', org.id)
     .where('i.archived', '=', sql.lit(archived))
     .where(matches('i.search', query.q))
     .where(sql<SqlBool>`(not i.proposed or i.proposed_by = ${member.id})`);
-  if (lowStock !== undefined) items = items.where('i.lowStock', '=', sql.lit(lowStock));
-  if (service !== undefined) items = items.where('i.service', '=', sql.lit(service));
-  if (!warehouseId) return fetchPage(items, query, BY_ITEM_NAME);
-  const held = items
-    .innerJoin('stockLevels as l', 'l.itemId', 'i.id')
-    .select('l.onHand as inWarehouse')
-    .where('l.orgId', '=', org.id)
-    .where('l.warehouseId', '=', warehouseId)
-    .where('l.onHand', '>', sql.lit('0'));
-  return fetchPage(held, query, BY_ITEM_NAME);
+  if (lowStock !== undefined) found = found.where('i.lowStock', '=', sql.lit(lowStock));
+  if (service !== undefined) found = found.where('i.service', '=', sql.lit(service));
+  if (warehouseId) {
+    found = found.where(sql<SqlBool>`i.id in (
+      select item_id from stock_levels
+      where org_id = ${org.id} and warehouse_id = ${warehouseId} and on_hand > 0)`);
+  }
+  const items = db
+    .selectFrom('items as i')
+    .select(ITEM_COLUMNS)
+    .$if(Boolean(warehouseId), (chosen) => chosen.select(held.as('inWarehouse')))
+    .where('i.orgId', '=', org.id)
+    .where(sql<SqlBool>`i.id = any(array${onePage(found, query, BY_ITEM_NAME)})`);
+  return fetchPage(items, { limit: query.limit }, BY_ITEM_NAME);
 }
 
 export function getItem({ db, org }: OrgContext, id: string): Promise<ItemWithStock> {

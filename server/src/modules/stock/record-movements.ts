@@ -7,6 +7,7 @@ import { inLines, type FieldAt } from './field-at';
 import { lockStock, type LockedItem } from './lock-stock';
 import { notifyOfLowStock } from './low-stock';
 import { planMovement, type NewMovement, type RecordedMovement } from './plan-movements';
+import { addToUseTotals } from './use-totals';
 
 function isLow({ onHand, reorderLevel }: LockedItem): boolean {
   return decimal(onHand).lte(reorderLevel);
@@ -18,6 +19,9 @@ async function writeMovements(
   items: readonly LockedItem[],
 ): Promise<void> {
   const each = (name: keyof RecordedMovement): unknown[] => movements.map((row) => row[name]);
+  const tallied = each('kind').includes('issue')
+    ? sql`, tallied as (${addToUseTotals('moved')})`
+    : sql``;
   await sql`
     with moved as (
       insert into movements (org_id, member_id, id, at, kind, item_id, warehouse_id,
@@ -41,7 +45,7 @@ async function writeMovements(
       where side.id is not null
       order by item_id, side.id, seq desc
       on conflict (org_id, item_id, warehouse_id) do update set on_hand = excluded.on_hand
-    )
+    ) ${tallied}
     update items i set on_hand = given.on_hand, last_moved_at = given.at,
       low_notified = given.low, proposed = false
     from unnest(

@@ -1,4 +1,12 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, sql, type PostgresPoolClient } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  sql,
+  type Compilable,
+  type CompiledQuery,
+  type PostgresPoolClient,
+} from 'kysely';
 import pg from 'pg';
 import { createPool } from './pool';
 import { statementName } from './prepared-statements';
@@ -34,6 +42,9 @@ const MAX_TRIES = 3;
 const IDLE_TIMEOUT_MS = 300_000;
 
 const plugins = [new CamelCasePlugin()];
+const lastWrites = new WeakMap<Db, CompiledQuery[]>();
+
+type Send = (text: string, values: unknown[]) => Promise<pg.QueryResult>;
 
 function reportFailure(error: unknown): never {
   if (error instanceof pg.DatabaseError && !LOST_CONNECTION.test(error.code ?? '')) throw error;
@@ -44,10 +55,10 @@ function reportUnavailable(cause: unknown): never {
   throw new DatabaseUnavailable('The database is not answering', { cause });
 }
 
-function queryBuilderOn(client: pg.PoolClient, isOpen: () => boolean): Db {
+function senderOn(client: pg.PoolClient, isOpen: () => boolean): Send {
   // Statements behind a failed one fail too, and must not hide why.
   let firstFailure: unknown;
-  const query = (text: string, values: unknown[]): Promise<pg.QueryResult> => {
+  return (text, values) => {
     // By then the connection may be serving another institution.
     if (!isOpen()) throw new Error('A query was sent after its transaction ended');
     const name = statementName(text, values.length);
@@ -55,6 +66,9 @@ function queryBuilderOn(client: pg.PoolClient, isOpen: () => boolean): Db {
       .query({ name, text, values })
       .catch((error: unknown) => reportFailure((firstFailure ??= error)));
   };
+}
+
+function queryBuilderOver(query: Send): Db {
   const connection = { query, release: () => undefined } as unknown as PostgresPoolClient;
   const pool = { connect: () => Promise.resolve(connection), end: () => Promise.resolve() };
   return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins });
@@ -70,17 +84,17 @@ async function transactOnce<Result>(
   const opening = `${BEGIN[mode]}; set local app.org = ${pg.escapeLiteral(orgId ?? '')}`;
   let open = true;
   let broken = false;
+  const send = senderOn(client, () => open);
+  const db = queryBuilderOver(send);
   try {
     // The connection is pipelined, so the opening travels with the first query.
-    const [, result] = await Promise.all([
-      client.query(opening).catch(reportFailure),
-      work(queryBuilderOn(client, () => open)),
-    ]);
+    const [, result] = await Promise.all([client.query(opening).catch(reportFailure), work(db)]);
+    const written = (lastWrites.get(db) ?? []).map((last) => send(last.sql, [...last.parameters]));
     open = false;
     const committed = client.query('commit').catch(reportFailure);
     // A read has its answer already, and whatever follows on the connection queues behind this.
     if (mode === 'read') committed.catch(() => undefined);
-    else if ((await committed).command !== 'COMMIT')
+    else if ((await Promise.all([committed, ...written]))[0].command !== 'COMMIT')
       throw new Error('A failed statement went unnoticed');
     return result;
   } catch (error) {
@@ -119,6 +133,11 @@ export function openDatabase(url: string, poolSize = 10): Database {
       await Promise.all([pool.end(), ownerPool.end()]);
     },
   };
+}
+
+/** Sends a write together with the commit, so that locks aren't held for another round trip. */
+export function writeAtCommit(db: Db, write: Compilable): void {
+  lastWrites.set(db, [...(lastWrites.get(db) ?? []), write.compile()]);
 }
 
 /** For a transaction that learns its institution on the way, such as creating or joining one. */

@@ -39,28 +39,40 @@ export function readCursor(cursor: string, types: readonly KeyType[]): (string |
   }
 }
 
-/** Orders a query by its keys and runs one page of it, starting after the cursor's keys. */
+type PageQuery = Pick<ListQuery, 'limit' | 'cursor'>;
+
+function columnsOf<Tables, Table extends keyof Tables>({
+  keys,
+}: PageOrder<Tables, Table>): Expression<unknown>[] {
+  return keys.map(([key]) => (typeof key === 'string' ? sql.ref(key) : key));
+}
+
+/** Orders a query by its keys, and narrows it to the page after the cursor and one row more. */
+export function onePage<Tables, Table extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  { limit = DEFAULT_PAGE_SIZE, cursor }: PageQuery,
+  order: PageOrder<NoInfer<Tables>, NoInfer<Table>>,
+): SelectQueryBuilder<Tables, Table, Row> {
+  const columns = columnsOf(order);
+  const page = columns
+    .reduce<typeof query>((built, column) => built.orderBy(column, order.direction), query)
+    // Written out, so that the statement's one stored plan knows how few rows are wanted.
+    .limit(limit === DEFAULT_PAGE_SIZE ? sql.lit(limit + 1) : limit + 1);
+  if (!cursor) return page;
+  const types = order.keys.map(([, type]) => type);
+  const values = readCursor(cursor, types);
+  const last = sql.join(types.map((type, index) => sql`${values[index]}::${sql.raw(type)}`));
+  const after = sql.raw(order.direction === 'asc' ? '>' : '<');
+  return page.where(sql<SqlBool>`(${sql.join(columns)}) ${after} (${last})`);
+}
+
 export async function fetchPage<Tables, Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
-  { limit = DEFAULT_PAGE_SIZE, cursor }: Pick<ListQuery, 'limit' | 'cursor'>,
-  { direction, keys }: PageOrder<NoInfer<Tables>, NoInfer<Table>>,
+  { limit = DEFAULT_PAGE_SIZE, cursor }: PageQuery,
+  order: PageOrder<NoInfer<Tables>, NoInfer<Table>>,
 ): Promise<Page<Row>> {
-  const columns = keys.map(([key]) => (typeof key === 'string' ? sql.ref(key) : key));
-  const types = keys.map(([, type]) => type);
-  let ordered = columns.reduce<typeof query>(
-    (built, column) => built.orderBy(column, direction),
-    query,
-  );
-  if (cursor) {
-    const values = readCursor(cursor, types);
-    const last = sql.join(types.map((type, index) => sql`${values[index]}::${sql.raw(type)}`));
-    const after = sql.raw(direction === 'asc' ? '>' : '<');
-    ordered = ordered.where(sql<SqlBool>`(${sql.join(columns)}) ${after} (${last})`);
-  }
-  const rows = (await ordered
-    .select(sql`json_build_array(${sql.join(columns)})::text`.as('pageKey'))
-    // Written out, so that the statement's one stored plan knows how few rows are wanted.
-    .limit(limit === DEFAULT_PAGE_SIZE ? sql.lit(limit + 1) : limit + 1)
+  const rows = (await onePage(query, { limit, cursor }, order)
+    .select(sql`json_build_array(${sql.join(columnsOf(order))})::text`.as('pageKey'))
     .execute()) as (Row & { pageKey: string })[];
   const lastOfPage = rows.length > limit ? rows[limit - 1] : undefined;
   return {

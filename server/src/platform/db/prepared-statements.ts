@@ -1,11 +1,18 @@
+import { sql } from 'kysely';
+
 const MAX_STATEMENTS = 1000;
 const MAX_PARAMETERS = 150;
+const UNKEPT = '/* planned each time */';
+
+/** Put anywhere in a statement whose best plan depends on its values. */
+export const PLANNED_EACH_TIME = sql.raw(UNKEPT);
 
 const names = new Map<string, string>();
 
 /** A name makes each connection plan a statement once. Bulk statements vary too much to keep. */
 export function statementName(text: string, parameterCount: number): string | undefined {
-  if (!names.has(text) && names.size < MAX_STATEMENTS && parameterCount <= MAX_PARAMETERS) {
+  const isNew = !names.has(text) && names.size < MAX_STATEMENTS;
+  if (isNew && parameterCount <= MAX_PARAMETERS && !text.includes(UNKEPT)) {
     names.set(text, `s${names.size}`);
   }
   return names.get(text);

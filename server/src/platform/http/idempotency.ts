@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import type { UserContext } from '../context';
+import { writeAtCommit } from '../db/database';
 import { conflict } from '../refusal';
 import { sha256 } from '../secrets';
 import { checked } from './input';
@@ -38,9 +39,7 @@ export async function writeOnce(
   }
 
   const reply = await write();
-  await db
-    .insertInto('idempotentWrites')
-    .values({ userId: user.id, key, requestHash, reply, createdAt: now })
-    .execute();
+  const record = { userId: user.id, key, requestHash, reply, createdAt: now };
+  writeAtCommit(db, db.insertInto('idempotentWrites').values(record));
   return reply;
 }

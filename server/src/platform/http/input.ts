@@ -26,6 +26,11 @@ export function checked<Schema extends z.ZodType>(
   throw new Refusal(status, key, { field: path || 'body', params });
 }
 
+/** A blank parameter is an absent one. */
+function filledIn(query: unknown): object {
+  return Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== ''));
+}
+
 export function readInput<E extends Endpoint>(
   endpoint: E,
   request: FastifyRequest,
@@ -33,7 +38,7 @@ export function readInput<E extends Endpoint>(
 ): InputOf<E> {
   return {
     params: readParams(endpoint, request.params as Record<string, string>),
-    query: endpoint.query && checked(endpoint.query, request.query, minorUnit, 400),
+    query: endpoint.query && checked(endpoint.query, filledIn(request.query), minorUnit, 400),
     body: endpoint.body && checked(endpoint.body, request.body ?? {}, minorUnit, 422),
   } as InputOf<E>;
 }

@@ -2,6 +2,7 @@ import type { Task } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Dependencies, PublicContext } from '../context';
 import { newId } from '../db/ids';
+import { queueJob } from '../queue-job';
 import { Refusal } from '../refusal';
 import type { Mail } from './mailer';
 
@@ -48,7 +49,7 @@ export async function queueMail(
     .insertInto('outgoingMail')
     .values({ id: job.id, causedByUserId, queuedAt: now })
     .execute();
-  await sql`select queue_job(${SEND_MAIL}, ${JSON.stringify(job)}, ${MAX_TRIES})`.execute(db);
+  await queueJob(db, SEND_MAIL, job, MAX_TRIES);
   return job.id;
 }
 

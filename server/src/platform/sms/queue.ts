@@ -1,6 +1,6 @@
 import type { Task } from 'graphile-worker';
-import { sql } from 'kysely';
 import type { Dependencies, PublicContext, SmsSender } from '../context';
+import { queueJob } from '../queue-job';
 
 export const SEND_SMS = 'send_sms';
 // Texts carry codes, so the tries end before the code does.
@@ -9,8 +9,8 @@ const MAX_TRIES = 6;
 type Sms = Parameters<SmsSender['send']>[0];
 
 /** Queues a text message in the caller's transaction. */
-export async function queueSms({ db }: PublicContext, message: Sms): Promise<void> {
-  await sql`select queue_job(${SEND_SMS}, ${JSON.stringify(message)}, ${MAX_TRIES})`.execute(db);
+export function queueSms({ db }: PublicContext, message: Sms): Promise<void> {
+  return queueJob(db, SEND_SMS, message, MAX_TRIES);
 }
 
 export function sendSmsTask({ sms }: Dependencies): Task {

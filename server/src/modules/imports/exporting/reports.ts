@@ -8,6 +8,7 @@ import {
 import { EXPORTED_REPORTS as REPORTS, type ReportName } from '@stewardry/contract/imports';
 import type * as z from 'zod';
 import { balanceSheet, balanceSummary, incomeStatement, trialBalance } from '#modules/books';
+import { getBooksCheck } from '#modules/home';
 import { agedPayables, supplierStatement } from '#modules/payables';
 import { attendanceByDepartment } from '#modules/people';
 import { unpostedReceipts } from '#modules/purchases';
@@ -38,6 +39,7 @@ export const REPORT_EXPORTERS: Record<ReportName, Exporter<never>> = {
   trialBalance: tabulated(REPORTS.trialBalance, trialBalance),
   incomeStatement: tabulated(REPORTS.incomeStatement, incomeStatement),
   balanceSheet: tabulated(REPORTS.balanceSheet, balanceSheet),
+  booksCheck: tabulated(REPORTS.booksCheck, getBooksCheck),
   stockValue: tabulated(REPORTS.stockValue, getStockValue),
   stockUse: tabulated(REPORTS.stockUse, getStockUse),
   unpostedReceipts: tabulated(REPORTS.unpostedReceipts, unpostedReceipts),
