@@ -2,14 +2,7 @@ import * as z from 'zod';
 import { endpoint, field, listQuery, out, pageOf } from '../core';
 import { receiptInput, returnInput } from './receipts';
 import { ORDER_STATUSES } from './rules';
-import {
-  approvalInput,
-  lineItem,
-  linesOf,
-  noteInput,
-  purchaseEvent,
-  trailDocument,
-} from './shared';
+import { approvalInput, lineItem, linesOf, noteInput, purchaseProgress } from './shared';
 
 export const orderFields = z.object({
   supplierId: field.id,
@@ -99,12 +92,8 @@ export const orderSummary = z.object({
 export type OrderSummary = z.output<typeof orderSummary>;
 
 export const order = orderSummary.extend({
-  /** The names of those asked to decide, while it awaits approval. */
-  waitingFor: z.array(z.string()),
-  mayDecide: z.boolean(),
+  ...purchaseProgress.shape,
   mail: z.object({ to: z.string(), status: z.enum(['queued', 'sent', 'failed']) }).nullable(),
-  timeline: z.array(purchaseEvent),
-  trail: z.array(trailDocument),
 });
 export type Order = z.output<typeof order>;
 

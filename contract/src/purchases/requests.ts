@@ -1,14 +1,7 @@
 import * as z from 'zod';
 import { endpoint, field, listQuery, out, pageOf } from '../core';
 import { ORDER_STATUSES, REQUEST_STATUSES } from './rules';
-import {
-  approvalInput,
-  lineItem,
-  linesOf,
-  noteInput,
-  purchaseEvent,
-  trailDocument,
-} from './shared';
+import { approvalInput, lineItem, linesOf, noteInput, purchaseProgress } from './shared';
 
 export const requestInput = z.object({
   purpose: field.optional(field.text(200)),
@@ -70,12 +63,8 @@ export function requestTitle({ purpose, lines, number }: RequestSummary): string
 }
 
 export const purchaseRequest = requestSummary.extend({
-  /** The names of those asked to decide, while it is submitted. */
-  waitingFor: z.array(z.string()),
-  mayDecide: z.boolean(),
+  ...purchaseProgress.shape,
   selfApproved: z.boolean(),
-  timeline: z.array(purchaseEvent),
-  trail: z.array(trailDocument),
 });
 export type PurchaseRequest = z.output<typeof purchaseRequest>;
 

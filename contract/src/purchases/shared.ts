@@ -64,3 +64,12 @@ export const trailDocument = z.object({
   mayOpen: z.boolean(),
 });
 export type TrailDocument = z.output<typeof trailDocument>;
+
+/** What a request's or an order's own page shows besides its summary. */
+export const purchaseProgress = z.object({
+  /** The names of those asked to decide, while it awaits approval. */
+  waitingFor: z.array(z.string()),
+  mayDecide: z.boolean(),
+  timeline: z.array(purchaseEvent),
+  trail: z.array(trailDocument),
+});

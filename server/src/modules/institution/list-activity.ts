@@ -7,8 +7,7 @@ import {
   type Page,
 } from '@stewardry/contract';
 import type { Activity, ActivityQuery } from '@stewardry/contract/institution';
-import { sql } from 'kysely';
-import { fetchPage, matches, type OrgContext } from '#platform';
+import { fetchPage, matchesByIndex, searchable, type OrgContext } from '#platform';
 import { memberName } from './names';
 import { startOfDay } from './start-of-day';
 
@@ -18,11 +17,11 @@ export async function listActivity(
 ): Promise<Page<Activity>> {
   const startOf = (day: Day): string => startOfDay(org.timeZone, day);
   let log = db
-    .selectFrom('activity as a')
+    .selectFrom(searchable('activity', query.q).as('a'))
     .selectAll('a')
     .select(memberName('a.memberId').as('memberName'))
     .where('a.orgId', '=', org.id)
-    .where(matches(sql`lower(a.params::text)`, query.q));
+    .where(matchesByIndex('a.search', query.q));
   if (query.memberId) log = log.where('a.memberId', '=', query.memberId);
   if (query.module) log = log.where('a.module', '=', query.module);
   if (query.from) log = log.where('a.at', '>=', startOf(query.from));

@@ -21,10 +21,11 @@ export async function listNotifications(
   ctx: OrgContext,
   query: NotificationQuery,
 ): Promise<Page<Notification>> {
-  let mine = ctx.db.selectFrom('notifications').selectAll().where(ownedBy(ctx));
-  // The sentence is written for each reader, so a search is of the names and numbers in it.
-  if (query.q)
-    mine = mine.where(matches(sql`lower(jsonb_path_query_array(params, '$.*')::text)`, query.q));
+  let mine = ctx.db
+    .selectFrom('notifications')
+    .selectAll()
+    .where(ownedBy(ctx))
+    .where(matches('search', query.q));
   if (query.read !== undefined) mine = mine.where('read', '=', query.read);
   const page = await fetchPage(mine, query, {
     direction: 'desc',
