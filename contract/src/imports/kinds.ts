@@ -28,6 +28,7 @@ const KINDS = {
       'credit',
       'memo',
       'department',
+      'supplier',
       'signedAmount',
       'status',
     ],
@@ -40,7 +41,7 @@ const KINDS = {
   },
   items: {
     permission: 'items.write',
-    fields: ['sku', 'name', 'unit', 'barcode', 'reorderLevel', 'lastPrice', 'service'],
+    fields: ['sku', 'name', 'unit', 'barcode', 'reorderLevel', 'lastPrice', 'service', 'archived'],
     required: ['sku', 'name', 'unit'],
   },
   stock: {
@@ -50,7 +51,16 @@ const KINDS = {
   },
   suppliers: {
     permission: 'suppliers.write',
-    fields: ['name', 'taxNumber', 'phone', 'email', 'contactName', 'address', 'paymentTermsDays'],
+    fields: [
+      'name',
+      'taxNumber',
+      'phone',
+      'email',
+      'contactName',
+      'address',
+      'paymentTermsDays',
+      'archived',
+    ],
     required: ['name'],
   },
   employees: {
@@ -90,9 +100,16 @@ export function isFillable(field: string): field is FillableField {
   return FILLABLE_FIELDS.some((fillable) => fillable === field);
 }
 
-/** Leaves out the columns that are read only because other programs write them. */
+// These are read only because exports, ours or other programs', write them.
+const NOT_IN_TEMPLATES: readonly ImportField[] = [
+  'heading',
+  'signedAmount',
+  'supplier',
+  'archived',
+];
+
 export function templateFields(kind: ImportKind): ImportField[] {
-  return IMPORTS[kind].fields.filter((field) => field !== 'heading' && field !== 'signedAmount');
+  return IMPORTS[kind].fields.filter((field) => !NOT_IN_TEMPLATES.includes(field));
 }
 
 /** These have no code to match on: every import adds its rows, and none can be undone. */

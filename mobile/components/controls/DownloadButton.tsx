@@ -32,7 +32,7 @@ export function DownloadButton({ label, file, onSaved }: DownloadButtonProps): R
 
 interface FormatButtonsProps extends Pick<DownloadButtonProps, 'onSaved'> {
   heading: string;
-  hint: string;
+  hint?: string;
   file: Omit<Download, 'format'>;
 }
 
@@ -44,9 +44,11 @@ export function FormatButtons({ heading, hint, file, onSaved }: FormatButtonsPro
       <Stack gap="sm">
         <Stack gap="xxs">
           <AppText variant="strong">{heading}</AppText>
-          <AppText variant="caption" ink="quiet">
-            {hint}
-          </AppText>
+          {hint !== undefined && (
+            <AppText variant="caption" ink="quiet">
+              {hint}
+            </AppText>
+          )}
         </Stack>
         <Inline>
           {FILE_FORMATS.map((format) => (

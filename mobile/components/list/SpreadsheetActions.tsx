@@ -106,11 +106,11 @@ export function SpreadsheetActions<E extends Endpoint>({
         <Sheet title={t(open)} onClose={close}>
           <Stack gap="lg">
             {open !== 'import' &&
-              exports.map((offer) => (
+              exports.map((offer, index) => (
                 <FormatButtons
                   key={offer.title}
                   heading={headingFor(translate(language, offer.title))}
-                  hint={t('exportHint')}
+                  hint={index === 0 ? t('exportHint') : undefined}
                   file={{
                     ...offer,
                     params,

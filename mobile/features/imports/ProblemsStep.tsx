@@ -57,7 +57,7 @@ export function ProblemsStep({
           <Button
             secondary
             grow={onlyAsks}
-            label={t('step.columns')}
+            label={t(onlyAsks ? 'problems.back' : 'step.columns')}
             onPress={() => flow.goToStep('columns')}
           />
           {!onlyAsks && (

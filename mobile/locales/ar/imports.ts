@@ -63,7 +63,7 @@ export const imports: ArabicFor<typeof english> = {
 
   'columns.title': 'ماذا في كل عمود؟',
   'columns.letter': 'العمود {{letter}}',
-  'columns.choose': 'اختر عمودًا',
+  'columns.choose': 'اختر',
   'columns.absent': 'ليس في الملف',
   'columns.unused': 'لن يُستورد: {{names}}',
   'columns.sheet': 'الورقة',
@@ -113,6 +113,7 @@ export const imports: ArabicFor<typeof english> = {
   'problems.count_many': 'في هذا الملف {{problems}} مشكلة',
   'problems.count_other': 'في هذا الملف {{problems}} مشكلة',
   'problems.message': 'لم يُحفظ شيء. صحّح الجدول واحفظه ثم اختره من جديد.',
+  'problems.back': 'العودة إلى الأعمدة',
   'problems.chooseAgain': 'اختره من جديد',
 
   'count.created': 'جديد',

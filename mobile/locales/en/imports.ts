@@ -45,7 +45,7 @@ export const imports = {
   nothingSaved: 'Nothing is saved until you confirm.',
 
   'file.formats': 'Excel or CSV',
-  'file.title': 'Bring your spreadsheet as it is',
+  'file.title': 'Bring your spreadsheet',
   'file.limits': 'Up to {{size}} MB and {{rows}} rows',
   'file.columns': 'Its columns',
   'file.needed': 'Needed',
@@ -60,7 +60,7 @@ export const imports = {
 
   'columns.title': 'Which column holds what?',
   'columns.letter': 'Column {{letter}}',
-  'columns.choose': 'Choose a column',
+  'columns.choose': 'Choose',
   'columns.absent': 'Not in the file',
   'columns.unused': 'Not imported: {{names}}',
   'columns.sheet': 'Sheet',
@@ -106,6 +106,7 @@ export const imports = {
   'problems.count_one': 'This file has 1 problem',
   'problems.count_other': 'This file has {{problems}} problems',
   'problems.message': 'Nothing was saved. Correct the spreadsheet, save it, and choose it again.',
+  'problems.back': 'Back to the columns',
   'problems.chooseAgain': 'Choose it again',
 
   'count.created': 'New',

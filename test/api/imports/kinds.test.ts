@@ -158,6 +158,32 @@ test('items match on their SKU, a blank cell changes nothing, and a barcode has 
   ]);
 });
 
+test('a preview lets a barcode pass from one item to another, as the import does', async () => {
+  const { admin } = await createInstitution(server);
+  await imported(admin, 'items', 'sku,name,unit,barcode\nOLD,Pen,each,X1');
+  const file = 'sku,name,unit,barcode\nOLD,Pen,each,X2\nNEW,Ink,each,X1';
+  for (const dryRun of [true, false]) {
+    expect(await imported(admin, 'items', file, { dryRun })).toMatchObject({
+      created: 1,
+      updated: 1,
+    });
+  }
+});
+
+test.each([
+  ['items', 'sku,name,unit,archived\nA,Acme,each,'],
+  ['suppliers', 'name,inactive\nAcme,'],
+])('%s come in archived, and stay so until a file says otherwise', async (kind, file) => {
+  const { admin } = await createInstitution(server);
+  const archivedAfter = async (cell) => {
+    await imported(admin, kind, file + cell);
+    return (await admin.get(`/${kind}?archived=true`)).items.length;
+  };
+  expect([await archivedAfter('yes'), await archivedAfter(''), await archivedAfter('no')]).toEqual([
+    1, 1, 0,
+  ]);
+});
+
 test('opening stock is received, into warehouses that are added as needed', async () => {
   const { addMember } = await createInstitution(server);
   const keeper = await addMember('storekeeper');

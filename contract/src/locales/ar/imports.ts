@@ -70,6 +70,8 @@ export const imports: ArabicFor<typeof english> = {
   repeatedHeader: 'صف متجاوَز: يكرر عناوين الأعمدة.',
   repeatedRow: 'صف متجاوَز: يكرر الصف {{other}}.',
   noQuantity: 'صف متجاوَز: الكمية صفر.',
+  supplierInMemo:
+    'تُحفظ أسماء المورّدين في البيان. أوامر الشراء لا تُستورد، لذا يظهر ما بقي مستحقًا في «المستحقات» غير منسوب لمورّد، ويُسدَّد بقيد يومية.',
   doubtfulBarcode:
     '«\u2066{{cell}}\u2069» ليس باركود EAN أو UPC سليمًا، وقد لا يجده مسح المنتج. قارنه بما على العبوة.',
   otherCurrency:

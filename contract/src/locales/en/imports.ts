@@ -71,6 +71,8 @@ export const imports = {
   repeatedHeader: 'Skipped: this repeats the column names.',
   repeatedRow: 'Skipped: this repeats row {{other}}.',
   noQuantity: 'Skipped: the quantity is 0.',
+  supplierInMemo:
+    "Suppliers' names are kept in the memos. Orders aren't imported, so what is still owed shows under “We owe” as unassigned, and is paid by a journal entry.",
   doubtfulBarcode:
     "“{{cell}}” isn't a whole EAN or UPC barcode, so scanning the product may not find it. Check it against the package.",
   otherCurrency:

@@ -27,7 +27,7 @@ export function refuseFile(
   return new Refusal(422, 'imports.hasProblems', { field: 'file', params, extra });
 }
 
-/** Imports all of a file or none. A dry run does just the same and undoes it, so it can't differ. */
+/** Imports all of a file or none. A dry run passes the same checks, and is undone. */
 export async function importFile(
   ctx: OrgContext,
   { kind, options, file }: { kind: ImportKind; options: ImportOptions; file: SheetsFile },
@@ -49,9 +49,8 @@ export async function importFile(
   Object.assign(progress, { done: 0, total: rows.length });
 
   // An institution's imports take turns, so that each sees what the one before it created.
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`imports ${ctx.org.id}`}, 0))`.execute(
-    ctx.db,
-  );
+  const turn = sql`select pg_advisory_xact_lock(hashtextextended(${`imports ${ctx.org.id}`}, 0))`;
+  if (!options.dryRun) await turn.execute(ctx.db);
   await sql`savepoint before_import`.execute(ctx.db);
   const importedBefore = await rememberFile(run, rows);
   if (importedBefore && !options.dryRun && !options.again) {

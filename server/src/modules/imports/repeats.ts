@@ -8,7 +8,7 @@ import type { ImportRun, Row } from './run';
  * so that saving it under another name or in another format doesn't disguise it.
  */
 export async function rememberFile(
-  { ctx, kind }: ImportRun,
+  { ctx, kind, options }: ImportRun,
   rows: readonly Row[],
 ): Promise<string | null> {
   if (!addsEachTime(kind)) return null;
@@ -18,13 +18,17 @@ export async function rememberFile(
   }
   const file = { orgId: ctx.org.id, kind, fingerprint: hash.digest() };
   const earlier = await ctx.db
-    .deleteFrom('importedFiles')
+    .selectFrom('importedFiles')
+    .select('importedAt')
     .where((eb) => eb.and(file))
-    .returning('importedAt')
     .executeTakeFirst();
-  await ctx.db
-    .insertInto('importedFiles')
-    .values({ ...file, importedAt: ctx.now })
-    .execute();
+  if (!options.dryRun) {
+    const latest = { importedAt: ctx.now };
+    await ctx.db
+      .insertInto('importedFiles')
+      .values({ ...file, ...latest })
+      .onConflict((known) => known.columns(['orgId', 'kind', 'fingerprint']).doUpdateSet(latest))
+      .execute();
+  }
   return earlier?.importedAt ?? null;
 }

@@ -13,10 +13,17 @@ export interface FromRows<Input> {
   input: Input;
 }
 
+export interface Batching {
+  rowsInABatch?: number;
+  /** A preview undoes each batch at once, to free its locks, unless later batches rest on it. */
+  interdependent?: boolean;
+}
+
 /** Runs a module's command. If it refuses, gives its reason and leaves the transaction usable. */
 async function refusalOf(
   { db }: OrgContext,
   command: () => Promise<unknown>,
+  undo: boolean,
 ): Promise<Refusal | undefined> {
   await sql`savepoint command`.execute(db);
   let refusal: Refusal | undefined;
@@ -24,9 +31,9 @@ async function refusalOf(
     await command();
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    await sql`rollback to savepoint command`.execute(db);
     refusal = error;
   }
+  if (refusal || undo) await sql`rollback to savepoint command`.execute(db);
   await sql`release savepoint command`.execute(db);
   return refusal;
 }
@@ -49,11 +56,12 @@ export async function saveInBatches<Input>(
   run: ImportRun,
   records: readonly FromRows<Input>[],
   save: (inputs: Input[]) => Promise<unknown>,
-  rowsInABatch = ROWS_IN_A_BATCH,
+  { rowsInABatch = ROWS_IN_A_BATCH, interdependent = false }: Batching = {},
 ): Promise<void> {
+  const undo = Boolean(run.options.dryRun) && !interdependent;
   let traced = 0;
   async function saveBatch(batch: readonly FromRows<Input>[]): Promise<void> {
-    const refusal = await refusalOf(run.ctx, () => save(batch.map(({ input }) => input)));
+    const refusal = await refusalOf(run.ctx, () => save(batch.map(({ input }) => input)), undo);
     if (!refusal) return;
     if (refusal instanceof RowsRefused) {
       for (const problem of refusal.problems)

@@ -47,6 +47,7 @@ export const BOOKS_LISTS = {
     credit: 'credit',
     memo: 'memo',
     department: 'departmentName',
+    supplier: 'supplierName',
     status: 'status',
     document: 'sourceNumber',
   }),

@@ -6,6 +6,7 @@ import { departmentName } from '#modules/institution';
 import { fetchPage, type OrgContext } from '#platform';
 
 const ENTRIES_IN_A_PAGE = 200;
+const SUPPLIER_IN = { journal_lines: sql`supplier_id`, journal_draft_lines: sql`null` };
 
 interface Line {
   accountCode: string;
@@ -14,6 +15,7 @@ interface Line {
   credit: string | null;
   memo: string | null;
   departmentName: string | null;
+  supplierName: string | null;
 }
 
 export type JournalLine = Line &
@@ -39,15 +41,16 @@ export async function listJournalLines(
       ],
     },
   );
-  const [posted, drafted] = ['journal_lines', 'journal_draft_lines'].map(
-    (table) => sql`
-      select line_no, account_id, department_id, debit, credit, memo
+  const [posted, drafted] = Object.entries(SUPPLIER_IN).map(
+    ([table, supplier]) => sql`
+      select line_no, account_id, department_id, debit, credit, memo, ${supplier} as supplier_id
       from ${sql.table(table)} where org_id = ${org.id} and entry_id = wanted.id`,
   );
   const { rows } = await sql<Line & { place: number }>`
     select wanted.place::integer - 1 as place, a.code as account_code, a.name as account_name,
       nullif(l.debit, 0) as debit, nullif(l.credit, 0) as credit, l.memo,
-      ${departmentName('l.departmentId')} as department_name
+      ${departmentName('l.departmentId')} as department_name,
+      (select name from suppliers where org_id = ${org.id} and id = l.supplier_id) as supplier_name
     from unnest(${entries.items.map(({ id }) => id)}::uuid[]) with ordinality as wanted (id, place)
     cross join lateral (${posted} union all ${drafted} order by line_no) l
     join accounts a on a.org_id = ${org.id} and a.id = l.account_id

@@ -41,5 +41,7 @@ export async function importAccounts(run: ImportRun, given: readonly Row[]): Pro
     if (parentRow && findings.isFaulty(parentRow)) input.parentCode = null;
   }
   // All together, since a parent may come after its children.
-  await saveInBatches(run, accounts, (inputs) => saveAccountsByCode(ctx, inputs), Infinity);
+  await saveInBatches(run, accounts, (inputs) => saveAccountsByCode(ctx, inputs), {
+    rowsInABatch: Infinity,
+  });
 }

@@ -16,8 +16,9 @@ function yearOf({ fiscalYear }: Row): string | undefined {
 
 export async function importBudget(run: ImportRun, given: readonly Row[]): Promise<void> {
   const { ctx } = run;
+  const rows = given.map((row) => ({ ...row, fiscalYear: yearOf(row) }));
   const accountOf = await accountReference(run);
-  const departmentOf = await departmentReference(run, given);
+  const departmentOf = await departmentReference(run, rows);
   const lines = await ctx.db
     .selectFrom('budgetLines')
     .select(['id', 'fiscalYear', 'accountId', 'departmentId', 'amount'])
@@ -27,14 +28,13 @@ export async function importBudget(run: ImportRun, given: readonly Row[]): Promi
     [line.fiscalYear, line.accountId, line.departmentId].join(),
   );
   const keyOf = (row: Row): string =>
-    [yearOf(row), accountOf(row) ?? row.account, departmentOf(row) ?? row.department].join();
+    [row.fiscalYear, accountOf(row) ?? row.account, departmentOf(row) ?? row.department].join();
 
-  const plan = await planChanges(run, await withoutRepeats(run, given, 'account', keyOf), {
+  const plan = await planChanges(run, await withoutRepeats(run, rows, 'account', keyOf), {
     schema: budgetLineInput,
     titleFields: ['account', 'department', 'fiscalYear'],
     find: (row) => stored.get(keyOf(row)),
     convert: (row) => ({
-      fiscalYear: yearOf(row),
       accountId: accountOf(row),
       departmentId: departmentOf(row),
     }),

@@ -1,15 +1,28 @@
 import { barcodeKey, hasRightCheckDigit, itemInput } from '@stewardry/contract/stock';
+import * as z from 'zod';
 import { createItems, updateItems } from '#modules/stock';
 import type { OrgContext } from '#platform';
 import { quoted } from '../findings';
 import { paced } from '../pacing';
 import type { ImportRun, Row } from '../run';
-import { indexBy, keyFor, saveMatched, withoutRepeats } from './matched-records';
+import {
+  archivings,
+  flagIn,
+  indexBy,
+  keyFor,
+  saveMatched,
+  withoutRepeats,
+} from './matched-records';
 
-export async function itemsBySku({ db, org }: OrgContext): Promise<Map<string, { id: string }>> {
+const itemRow = itemInput.extend({ archived: z.boolean().optional() });
+
+type ItemsBySku = Map<string, { id: string; barcode: string | null }>;
+
+export async function itemsBySku({ db, org }: OrgContext): Promise<ItemsBySku> {
   const items = await db
     .selectFrom('items')
     .select(['id', 'sku', 'barcode', 'name', 'unit', 'reorderLevel', 'lastPrice', 'service'])
+    .select('archived')
     .where('orgId', '=', org.id)
     .execute();
   return indexBy(items, ({ sku }) => sku);
@@ -39,16 +52,25 @@ async function checkBarcodes({ findings }: ImportRun, rows: readonly Row[]): Pro
   }
 }
 
+function movesABarcode(rows: readonly Row[], stored: ItemsBySku): boolean {
+  const holders = indexBy([...stored.values()], ({ barcode }) => barcode && barcodeKey(barcode));
+  return rows.some(({ sku, barcode }) => {
+    const holder = barcode && holders.get(keyFor(barcodeKey(barcode)));
+    return holder && holder !== stored.get(keyFor(sku));
+  });
+}
+
 export async function importItems(run: ImportRun, given: readonly Row[]): Promise<void> {
   const { ctx } = run;
   await checkBarcodes(run, given);
   const stored = await itemsBySku(ctx);
   await saveMatched(run, await withoutRepeats(run, given, 'sku'), {
-    schema: itemInput,
+    schema: itemRow,
     titleFields: ['sku', 'name'],
     find: ({ sku }) => stored.get(keyFor(sku)),
-    convert: ({ service }) => ({ service: service && service === 'yes' }),
-    create: (inputs) => createItems(ctx, inputs),
+    convert: ({ service, archived }) => ({ service: flagIn(service), archived: flagIn(archived) }),
+    interdependent: movesABarcode(given, stored),
+    create: async (inputs) => updateItems(ctx, archivings(inputs, await createItems(ctx, inputs))),
     update: (edits) => updateItems(ctx, edits),
   });
 }

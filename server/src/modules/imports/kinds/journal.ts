@@ -17,11 +17,23 @@ function referenceOf({ say }: ImportRun, lines: EntryRows): string {
   );
 }
 
+/**
+ * What a supplier is owed comes from orders, which no file brings. A line tied to the supplier
+ * would put its statement at odds with its balance, so the line keeps only the name.
+ */
+function memoOf({ supplier, memo }: Row): string | undefined {
+  if (!supplier || memo?.includes(supplier)) return memo;
+  const both = memo ? `${supplier}: ${memo}` : supplier;
+  return entryInput.shape.lines.element.shape.memo.safeParse(both).data ?? memo;
+}
+
 export async function importJournal(run: ImportRun, given: readonly Row[]): Promise<void> {
   const { ctx, findings, say } = run;
   const accountOf = await accountReference(run);
   const departmentOf = await departmentReference(run, given);
   const entries: FromRows<EntryInput>[] = [];
+  if (given.some(({ supplier }) => supplier))
+    findings.note({ field: 'supplier' }, 'imports.supplierInMemo');
 
   for await (const lines of paced(await groupIntoEntries(given))) {
     const rows = lines.map(({ row }) => row);
@@ -37,6 +49,7 @@ export async function importJournal(run: ImportRun, given: readonly Row[]): Prom
       status,
       lines: lines.map((line) => ({
         ...line,
+        memo: memoOf(line),
         accountId: accountOf(line),
         departmentId: departmentOf(line),
       })),

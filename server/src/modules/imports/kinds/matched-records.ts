@@ -4,7 +4,7 @@ import type * as z from 'zod';
 import { fieldNamed, quoted } from '../findings';
 import { paced } from '../pacing';
 import type { ImportRun, Row } from '../run';
-import { saveInBatches, type FromRows } from '../save-in-batches';
+import { saveInBatches, type Batching, type FromRows } from '../save-in-batches';
 import { describeRow } from './preview';
 
 /** How rows become records that are created, or changed where they exist already. */
@@ -23,9 +23,21 @@ interface Plan<Input> {
   updates: FromRows<{ id: string; changes: Partial<Input>; whole: Input }>[];
 }
 
-interface Commands<Input> {
+interface Commands<Input> extends Batching {
   create: (inputs: Input[]) => Promise<unknown>;
   update: (edits: (Partial<Input> & { id: string })[]) => Promise<unknown>;
+}
+
+export function flagIn(cell: string | undefined): boolean | undefined {
+  return cell === undefined ? undefined : cell === 'yes';
+}
+
+/** Records are always created in use. Gives the edits that archive those which came archived. */
+export function archivings(
+  inputs: readonly { archived?: boolean }[],
+  ids: readonly string[],
+): { id: string; archived: true }[] {
+  return ids.flatMap((id, index) => (inputs[index]?.archived ? { id, archived: true } : []));
 }
 
 /** Codes, SKUs, numbers and names match without regard to case. */
@@ -126,11 +138,14 @@ export function wholeRecords<Input>({ creations, updates }: Plan<Input>): FromRo
 export async function saveMatched<Input extends object>(
   run: ImportRun,
   rows: readonly Row[],
-  { create, update, ...matching }: Matching<Input> & Commands<Input>,
+  { create, update, interdependent, ...matching }: Matching<Input> & Commands<Input>,
 ): Promise<void> {
   const { creations, updates } = await planChanges(run, rows, matching);
-  await saveInBatches(run, updates, (inputs) =>
-    update(inputs.map(({ id, changes }) => ({ ...changes, id }))),
+  await saveInBatches(
+    run,
+    updates,
+    (inputs) => update(inputs.map(({ id, changes }) => ({ ...changes, id }))),
+    { interdependent },
   );
-  await saveInBatches(run, creations, create);
+  await saveInBatches(run, creations, create, { interdependent });
 }

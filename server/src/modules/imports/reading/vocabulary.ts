@@ -9,6 +9,7 @@ const ACCOUNT_CODE =
 const ACCOUNT = `${ACCOUNT_CODE}|code|رمز|كود|account|acct|حساب`;
 const DEPARTMENT =
   'department name|dept|cost centre|cost center|division|department id|إدارة|مركز التكلفة';
+const ARCHIVED = 'is archived|inactive|is inactive|discontinued|مؤرشفة|غير نشط';
 const SKU =
   'item code|item sku|item number|item no|product code|stock code|part number|part no|article number|code|رقم الصنف|كود الصنف|رمز|كود';
 
@@ -31,6 +32,7 @@ const COLUMN_NAMES: { [Kind in ImportKind]: Record<ImportField<Kind>, string> } 
     credit: 'credits|credit amount|cr|المبلغ الدائن',
     memo: 'description|narration|details|particulars|note|notes|comment|بيان|وصف|شرح|ملاحظات',
     department: DEPARTMENT,
+    supplier: 'supplier name|vendor|vendor name|payee|اسم المورد',
     signedAmount: 'amount|debit minus credit|مبلغ',
     status: 'entry status|حالة القيد',
   },
@@ -50,6 +52,7 @@ const COLUMN_NAMES: { [Kind in ImportKind]: Record<ImportField<Kind>, string> } 
     lastPrice:
       'last purchase price|purchase price|unit cost|cost|unit price|price|سعر الشراء|تكلفة|سعر',
     service: 'is service|صنف خدمي',
+    archived: ARCHIVED,
   },
   stock: {
     sku: `${SKU}|item|صنف`,
@@ -64,6 +67,7 @@ const COLUMN_NAMES: { [Kind in ImportKind]: Record<ImportField<Kind>, string> } 
     contactName: 'contact|contact person|مسؤول',
     address: 'postal address|street address|عنوان المورد',
     paymentTermsDays: 'payment terms days|terms|مدة السداد',
+    archived: ARCHIVED,
   },
   employees: {
     number:
@@ -99,7 +103,8 @@ const CHOICES: { [Kind in ImportKind]?: Partial<Record<ImportField, Choices>> } 
     heading: YES_OR_NO,
   },
   journal: { status: { posted: 'approved|cleared', reversed: 'معكوسة', draft: 'unposted' } },
-  items: { service: YES_OR_NO },
+  items: { service: YES_OR_NO, archived: YES_OR_NO },
+  suppliers: { archived: YES_OR_NO },
   employees: {
     status: {
       active: 'employed|current|على رأس العمل',
