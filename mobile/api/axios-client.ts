@@ -1,6 +1,6 @@
 import { errorReply, fillPath, type Endpoint, type ReplyOf } from '@stewardry/contract';
 import { signInApi, tokens, type Tokens } from '@stewardry/contract/identity';
-import { AxiosError, create, isAxiosError } from 'axios';
+import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { fileForUpload } from '@/device/files';
 import { serverAddress } from '@/device/server-address';
 import { tokenStore } from '@/device/token-store';
@@ -22,9 +22,9 @@ function readableBody(data: unknown): unknown {
 }
 
 function toApiError(error: unknown): never {
+  if (isCancel(error)) throw new ApiError('timeout');
   if (!isAxiosError(error)) throw error;
-  const { response, code } = error;
-  if (code === AxiosError.ETIMEDOUT) throw new ApiError('timeout');
+  const { response } = error;
   if (!response || SERVER_DOWN.includes(response.status)) throw new ApiError('unreachable');
   const reply = errorReply.safeParse(readableBody(response.data)).data;
   throw new ApiError('refused', response.status, reply);
@@ -45,11 +45,7 @@ async function payloadOf(
 }
 
 export function createAxiosClient(): ApiClient {
-  const http = create({
-    timeout: TIMEOUT_MS,
-    withCredentials: true,
-    transitional: { clarifyTimeoutError: true },
-  });
+  const http = create({ withCredentials: true });
   http.interceptors.request.use((config) => {
     config.baseURL = serverAddress();
     config.headers.set({
@@ -60,15 +56,24 @@ export function createAxiosClient(): ApiClient {
   });
   http.interceptors.response.use(undefined, toApiError);
 
+  // Not axios's own timeout, which Android reports as a lost connection.
+  function requestWithin(
+    timeoutMs: number,
+    config: AxiosRequestConfig,
+  ): Promise<{ data: unknown }> {
+    const limit = new AbortController();
+    const timer = setTimeout(() => limit.abort(), timeoutMs);
+    return http.request({ ...config, signal: limit.signal }).finally(() => clearTimeout(timer));
+  }
+
   async function send(endpoint: Endpoint, request: ApiRequest, token?: string): Promise<unknown> {
     const { onUploadProgress } = request;
-    const { data } = await http.request<unknown>({
+    const { data } = await requestWithin(request.timeoutMs ?? TIMEOUT_MS, {
       method: endpoint.method,
       url: fillPath(endpoint.path, request.params ?? {}),
       params: request.query,
       data: await payloadOf(endpoint, request),
       responseType: endpoint.download ? 'arraybuffer' : 'json',
-      timeout: request.timeoutMs ?? TIMEOUT_MS,
       onUploadProgress: onUploadProgress && (({ progress = 0 }) => onUploadProgress(progress)),
       headers: {
         Authorization: token && `Bearer ${token}`,
@@ -137,7 +142,10 @@ export function createAxiosClient(): ApiClient {
       sendSignedIn(endpoint, request) as Promise<ReplyOf<typeof endpoint>>,
     download: (endpoint, request) => sendSignedIn(endpoint, request) as Promise<ArrayBuffer>,
     isReachable: () =>
-      (tokenStore.owesSignOut() ? finishSignOut() : http.get('/health')).then(
+      (tokenStore.owesSignOut()
+        ? finishSignOut()
+        : requestWithin(TIMEOUT_MS, { url: '/health' })
+      ).then(
         () => true,
         () => false,
       ),

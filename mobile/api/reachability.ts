@@ -10,9 +10,10 @@ const RECHECK_MS = 3000;
 
 // NetInfo would probe an outside host. What counts is our own server, whose /health is asked below.
 NetInfo.configure({ reachabilityShouldRun: () => false });
-onlineManager.setEventListener((setOnline) =>
-  useConnection.subscribe(({ online }) => setOnline(online)),
-);
+onlineManager.setEventListener((setOnline) => {
+  setOnline(useConnection.getState().online);
+  return useConnection.subscribe(({ online }) => setOnline(online));
+});
 
 function goOffline(): void {
   useConnection.setState({ online: false });

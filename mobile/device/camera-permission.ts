@@ -1,5 +1,14 @@
-import { getCameraPermissionsAsync, PermissionStatus } from 'expo-image-picker';
+import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
+let wasRefused = false;
+
+export async function askForCamera(): Promise<boolean> {
+  wasRefused = !(await requestCameraPermissionsAsync()).granted;
+  return !wasRefused;
+}
+
+// Android also says "denied" once "Only this time" has run out, and then it will ask again.
 export async function isCameraDenied(): Promise<boolean> {
-  return (await getCameraPermissionsAsync()).status === PermissionStatus.DENIED;
+  const { granted, canAskAgain } = await getCameraPermissionsAsync();
+  return !granted && (wasRefused || !canAskAgain);
 }

@@ -2,7 +2,10 @@
 import type { Language } from '@stewardry/contract';
 import { I18nManager, type ViewProps } from 'react-native';
 
-/** System dialogs and gestures follow from the next start; the app's own views follow at once. */
+/**
+ * Libraries that ask `I18nManager` follow from the next start, and the app's own views at once.
+ * System dialogs keep the phone's language.
+ */
 export function announceLanguage(language: Language): void {
   I18nManager.allowRTL(language === 'ar');
   I18nManager.forceRTL(language === 'ar');

@@ -2,10 +2,10 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
 import type { PickedFile } from '@/api/client';
+import { askForCamera } from './camera-permission';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -32,7 +32,7 @@ async function forUpload({
 
 /** Null if the user cancels, or doesn't allow the camera. */
 export async function pickPhoto(source: PhotoSource): Promise<PickedFile | null> {
-  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return null;
+  if (source === 'camera' && !(await askForCamera())) return null;
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const { assets } = await launch({ mediaTypes: 'images', quality: JPEG_QUALITY });
   return assets?.[0] ? forUpload(assets[0]) : null;

@@ -1,5 +1,10 @@
 import type { Tokens } from '@stewardry/contract/identity';
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from 'expo-secure-store';
 import { serverAddress } from './server-address';
 
 export interface TokenStore {
@@ -14,6 +19,8 @@ export interface TokenStore {
 }
 
 const KEY = 'stewardry.tokens';
+// Out of backups, and still writable when a refresh is answered just after the phone was locked.
+const KEYCHAIN = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 type Stored = Tokens & { issuer: string };
 
@@ -24,7 +31,8 @@ export const tokenStore: TokenStore = {
     // Tokens go back only to the server that issued them.
     return stored?.issuer === serverAddress() ? stored : null;
   },
-  save: (tokens) => setItemAsync(KEY, JSON.stringify({ ...tokens, issuer: serverAddress() })),
+  save: (tokens) =>
+    setItemAsync(KEY, JSON.stringify({ ...tokens, issuer: serverAddress() }), KEYCHAIN),
   clear: () => deleteItemAsync(KEY),
   // A phone deletes its tokens itself.
   owesSignOut: () => false,

@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Platform } from 'react-native';
 import { create } from 'zustand';
 
 export interface Toast {
@@ -29,6 +30,8 @@ export const useOverlays = create<Overlays>()(() => ({
 
 export function showToast(text: string, action?: Toast['action']): void {
   useOverlays.setState({ toast: { text, action } });
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
 }
 
 /** Asks in a sheet before something that can't be undone. */

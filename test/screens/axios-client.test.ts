@@ -25,6 +25,8 @@ async function withExpiredToken(refresh) {
       : config.headers.Authorization === 'Bearer fresh'
         ? 200
         : 401;
+    if (status === 'silence')
+      await new Promise((resolve) => config.signal.addEventListener('abort', resolve));
     if (typeof status === 'string') throw new AxiosError('', status, config);
     const data = isRefresh
       ? { token: 'fresh', refreshToken: 'next', userId: 'user' }
@@ -53,13 +55,23 @@ test('a refused refresh signs out', async () => {
   expect(await tokenStore.read()).toBeNull();
 });
 
-test.each([
-  [AxiosError.ERR_NETWORK, 'unreachable'],
-  [503, 'unreachable'],
-  [AxiosError.ETIMEDOUT, 'timeout'],
-])('a refresh that fails with %s is %s, and signs nobody out', async (failure, kind) => {
-  const { sent, list } = await withExpiredToken(failure);
-  await expect(list()).rejects.toMatchObject({ kind });
-  expect(sent.map(({ timeout }) => timeout)).toEqual([15_000, 15_000]);
+test.each([AxiosError.ERR_NETWORK, 503])(
+  'a refresh that fails with %s finds the server unreachable, and signs nobody out',
+  async (failure) => {
+    const { list } = await withExpiredToken(failure);
+    await expect(list()).rejects.toMatchObject({ kind: 'unreachable' });
+    expect(useSession.getState().userId).toBe('user');
+  },
+);
+
+test('a call times out after 15 seconds, and signs nobody out', async () => {
+  jest.useFakeTimers();
+  const { list } = await withExpiredToken('silence');
+  const failed = jest.fn();
+  list().catch(failed);
+  await jest.advanceTimersByTimeAsync(14_999);
+  expect(failed).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(failed).toHaveBeenCalledWith(expect.objectContaining({ kind: 'timeout' }));
   expect(useSession.getState().userId).toBe('user');
 });

@@ -20,7 +20,11 @@ function project(platform) {
     rootDir: app,
     roots: [app, __dirname],
     testMatch: [join(__dirname, '**/*.test.{ts,tsx}')],
+    // A file named for a platform runs only under that one.
+    testPathIgnorePatterns: [`\\.(?!${platform})(ios|android)\\.test`],
     setupFilesAfterEnv: [join(__dirname, 'support/native-modules.ts')],
+    // React Native's mocks would otherwise hold on to every view that was ever drawn.
+    clearMocks: true,
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     transform: {
       '\\.[jt]sx?$': [

@@ -1,6 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { dateToDay, dayToDate, formatDay } from '@stewardry/contract';
 import { lightFormat } from 'date-fns/lightFormat';
+import { getLocales } from 'expo-localization';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -37,6 +38,8 @@ export function MomentInput({
   const { t } = useTranslation();
   const language = useLanguage();
   const [picking, setPicking] = useState<Date | null>(null);
+  // Only the spinner is reliable in a language other than the phone's.
+  const asCalendar = mode === 'date' && getLocales()[0]?.languageCode === language;
 
   const finish = (date: Date | null): void => {
     setPicking(null);
@@ -71,7 +74,7 @@ export function MomentInput({
             mode={mode}
             value={picking}
             locale={language}
-            display={mode === 'date' ? 'inline' : 'spinner'}
+            display={asCalendar ? 'inline' : 'spinner'}
             themeVariant="light"
             accentColor={colors.green}
             onChange={(_event, date) => setPicking(date ?? picking)}

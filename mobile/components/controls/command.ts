@@ -6,7 +6,7 @@ export interface Command {
   label: string;
   onPress: () => unknown;
   icon?: IconName;
-  /** It saves, or opens a form that does, so it is disabled offline. */
+  /** It saves, opens a form that does, or otherwise needs the server, so it is disabled offline. */
   writes?: boolean;
   disabled?: boolean;
   pending?: boolean;

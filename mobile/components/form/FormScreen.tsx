@@ -10,6 +10,7 @@ import { Screen, type ScreenProps } from '../layout/Screen';
 import { Inline } from '../layout/Stack';
 import { ReportUnsaved } from '../overlay/Sheet';
 import { askToDiscard } from './discard';
+import { MarkedFieldsNote } from './MarkedFieldsNote';
 import type { ApiForm } from './useApiForm';
 
 interface FormButtonsProps<Values extends FieldValues> {
@@ -69,6 +70,7 @@ export function FormScreen<Values extends FieldValues>({
   const buttons = (
     <>
       {footer}
+      <MarkedFieldsNote form={form} />
       <FormButtons {...{ form, submit, secondary }} />
     </>
   );

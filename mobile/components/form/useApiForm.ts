@@ -22,6 +22,9 @@ import { describeFailure, useAction, type ActionOptions } from '@/api';
 import { OrgContext } from '@/hooks';
 import { useLanguage } from '@/stores/preferences';
 
+/** The name of an error that no field on screen shows. */
+export const UNPLACED = 'unplaced';
+
 interface ApiFormOptions<E extends Endpoint, Values> extends ActionOptions<E> {
   /** Named like the body's fields. Blank is `''` for text and `null` for all else. */
   defaults: Values;
@@ -74,7 +77,7 @@ export function useApiForm<E extends Endpoint, Values extends FieldValues>(
     if (problems.length === 0) return { values, errors: {} };
     const errors: Record<string, FieldError> = {};
     for (const found of problems) {
-      const name = shownFields.has(found.field) ? found.field : 'unplaced';
+      const name = shownFields.has(found.field) ? found.field : UNPLACED;
       errors[name] = errors[name] ?? { type: found.key, message: problemText(language, found) };
     }
     return { values: {}, errors: toNestErrors(errors, resolverOptions) };

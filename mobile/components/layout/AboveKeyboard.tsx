@@ -1,13 +1,6 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Platform, type ViewProps } from 'react-native';
-
-function watchKeyboard(onChange: () => void): () => void {
-  const watches = [
-    Keyboard.addListener('keyboardDidShow', onChange),
-    Keyboard.addListener('keyboardDidHide', onChange),
-  ];
-  return () => watches.forEach((watch) => watch.remove());
-}
+import { watchKeyboard } from '@/device/keyboard';
 
 // Android reports a closed keyboard as if it were as tall as the system's bars, which leaves a gap.
 function shouldMakeRoom(): boolean {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { colors, radius, size, space } from '@/constants/theme';
+import { useKeyboardHeight } from '@/device/keyboard';
 import { afterSheetLeaves } from '@/device/sheets';
 import { useOverlays } from '@/stores/overlays';
 import { Button } from '../controls/Button';
@@ -20,6 +21,7 @@ function dismissToast(): void {
 
 function ToastBar(): ReactNode {
   const toast = useOverlays((overlays) => overlays.toast);
+  const keyboardHeight = useKeyboardHeight();
   if (!toast) return null;
   const { text, action } = toast;
   return (
@@ -30,7 +32,11 @@ function ToastBar(): ReactNode {
       action={action}
       duration={action ? TOAST_WITH_ACTION_MS : TOAST_MS + text.length * READING_MS_PER_CHARACTER}
       onDismiss={dismissToast}
-      wrapperStyle={[styles.toastPlace, !action && styles.untouchable]}
+      wrapperStyle={[
+        styles.toastPlace,
+        { marginBottom: keyboardHeight },
+        !action && styles.untouchable,
+      ]}
       style={styles.toast}
     >
       <AppText color={colors.white}>{text}</AppText>

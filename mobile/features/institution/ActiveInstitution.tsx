@@ -4,11 +4,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCall } from '@/api';
 import { Button, Pending, Screen } from '@/components';
+import { knownTimeZone } from '@/device/time-zone';
 import { AddressKeeper } from '@/features/identity/wanted-address';
 import { OrgContext } from '@/hooks';
 import { chooseOrg, useSession } from '@/stores/session';
 
 const RECHECK_MS = 30_000;
+
+function forThisDevice(org: Org): Org {
+  return { ...org, timeZone: knownTimeZone(org.timeZone) };
+}
 
 /** Reads the chosen institution for the screens within, and starts them anew for another. */
 export function ActiveInstitution({ children }: { children: ReactNode }): ReactNode {
@@ -22,6 +27,7 @@ export function ActiveInstitution({ children }: { children: ReactNode }): ReactN
     queryKey,
     enabled: orgId !== null,
     refetchInterval: RECHECK_MS,
+    select: forThisDevice,
     async queryFn(): Promise<Org> {
       const current = await call(orgsApi.get);
       const earlier = queryClient.getQueryData<Org>(queryKey);

@@ -159,6 +159,7 @@ export function ItemDetail({ id }: { id: string }): ReactNode {
         mayEdit && {
           icon: 'pricetag-outline',
           label: t('item.printLabel'),
+          writes: true,
           onPress: () => printLabels([{ id }]),
         },
         archiving,

@@ -111,7 +111,12 @@ function ItemList(): ReactNode {
       ]}
       href={({ id }) => `/items/${id}`}
       menu={[
-        { icon: 'pricetags-outline', label: t('item.printLabels'), onPress: printLabels },
+        {
+          icon: 'pricetags-outline',
+          label: t('item.printLabels'),
+          writes: true,
+          onPress: printLabels,
+        },
         ...reportLinks,
       ]}
       create={mayAdd && { label: t('item.add'), onPress: () => router.push('/items/new') }}

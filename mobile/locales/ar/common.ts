@@ -53,6 +53,7 @@ export const common: ArabicFor<typeof english> = {
   'noMatches.title': 'لا توجد نتائج',
   'noMatches.message': 'جرّب كلمات أخرى أو تصفية مختلفة.',
   nothingToChoose: 'لا يوجد ما تختاره بعد.',
+  markedFields: 'راجع الحقول المحدَّدة أعلاه.',
   'discard.title': 'هل تريد تجاهل التغييرات؟',
   'discard.message': 'لم يُحفظ ما أدخلته هنا.',
   'discard.confirm': 'تجاهل',

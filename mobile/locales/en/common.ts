@@ -50,6 +50,7 @@ export const common = {
   'noMatches.title': 'No matches',
   'noMatches.message': 'Try other words, or another filter.',
   nothingToChoose: 'There is nothing to choose yet.',
+  markedFields: 'Check the marked fields above.',
   'discard.title': 'Discard your changes?',
   'discard.message': "What you have entered here hasn't been saved.",
   'discard.confirm': 'Discard',

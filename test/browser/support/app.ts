@@ -1,15 +1,15 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { createInstitution, PASSWORD } from '../../support/institution';
+import { axeFindings } from './findings';
 
 export { expect };
 export const DESK = { width: 1360, height: 850 };
 
-const testedServer = () => JSON.parse(process.env.TEST_SERVER);
+export const testedServer = () => JSON.parse(process.env.TEST_SERVER);
 
 /** Adds `server` and a new `institution`, and fails a test during which the page logs an error. */
 export const test = base.extend({
-  baseURL: ({}, provide) => provide(testedServer().appUrl),
+  baseURL: ({ server }, provide) => provide(server.appUrl),
   server: ({}, provide) => provide(testedServer()),
   institution: async ({ server }, provide) => provide(await createInstitution(server)),
   page: async ({ page }, provide) => {
@@ -26,10 +26,15 @@ export const test = base.extend({
 });
 
 /** Opens an address as a member, without going through the sign-in screen. */
-export async function openAs(page, member, path = '/', { language = 'en' } = {}) {
+export async function openAs(
+  page,
+  member,
+  path = '/',
+  { language = 'en', server = testedServer() } = {},
+) {
   await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto('/blank');
-  const signedIn = await page.request.post(`${testedServer().url}/auth/login`, {
+  const signedIn = await page.request.post(`${server.url}/auth/login`, {
     data: { email: member.email, password: member.password ?? PASSWORD },
     headers: { 'x-refresh-cookie': '1' },
   });
@@ -66,7 +71,5 @@ export async function pick(page, label, option) {
 }
 
 export async function expectAccessible(page) {
-  const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-  const { violations } = await new AxeBuilder({ page }).withTags(tags).analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+  expect(await axeFindings(page)).toEqual([]);
 }

@@ -10,6 +10,8 @@ const TEXTS = {
 
 function fill(schema, name = '') {
   if (name === 'nextCursor') return null;
+  // No device stores it, and a screen is to look the same from the stored copy.
+  if (name === 'monthlySalary') return undefined;
   if (schema.anyOf) return fill(schema.anyOf[0], name);
   if (schema.enum) return schema.enum[0];
   const [type] = [schema.type].flat();
@@ -24,7 +26,11 @@ function fill(schema, name = '') {
   );
 }
 
+const fillers = new Map();
+
 /** A reply of the right shape that means nothing, with one row in each list. */
 export function fillerFor({ reply }) {
-  return fill(z.toJSONSchema(reply, { unrepresentable: 'any' }));
+  if (!fillers.has(reply))
+    fillers.set(reply, fill(z.toJSONSchema(reply, { unrepresentable: 'any' })));
+  return fillers.get(reply);
 }

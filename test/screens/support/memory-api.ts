@@ -3,12 +3,35 @@ import { fillPath } from '@stewardry/contract';
 import { ApiError } from '@/api/client';
 import { fillerFor } from './filler';
 
+export const ORG = {
+  id: 'org',
+  name: 'Test College',
+  address: null,
+  currency: 'USD',
+  fiscalStartMonth: 1,
+  timeZone: 'UTC',
+  approvalThreshold: '0.00',
+  version: 1,
+  role: 'admin',
+  me: {
+    memberId: 'me',
+    name: 'Test user',
+    departmentId: null,
+    departmentName: null,
+    employeeId: null,
+    approvesFor: [],
+  },
+};
+
 /**
  * The API client over an in-memory store. It keeps rows and knows no rule of the business.
- * `stored` maps a path, without `/orgs/<id>`, to an array (a collection) or to any other reply.
- * Whatever isn't stored is answered with filler.
+ * `given` maps a path, without `/orgs/<id>`, to an array (a collection) or to any other reply.
+ * Whatever isn't stored is answered with filler, which a stored function may change.
  */
-export function memoryApi(stored = {}) {
+export function memoryApi(given = {}) {
+  const stored = { '/': ORG, '/notifications': [], ...given };
+  const held = [];
+  let isToHold = null;
   const calls = [];
   const plans = [];
   let reachable = true;
@@ -19,6 +42,7 @@ export function memoryApi(stored = {}) {
     if (Array.isArray(exact) && method === 'GET') return { items: exact, nextCursor: null };
     if (Array.isArray(exact))
       return exact[exact.push({ id: randomUUID(), version: 1, ...body }) - 1];
+    if (typeof exact === 'function') return exact(fillerFor(endpoint));
     if (exact) return exact;
     const [, collection, id] = /^(.*)\/([^/]*)$/.exec(path) ?? [];
     const rows = Array.isArray(stored[collection]) ? stored[collection] : [];
@@ -33,6 +57,8 @@ export function memoryApi(stored = {}) {
     const path = fillPath(pattern.replace('/orgs/:orgId', ''), request.params ?? {}) || '/';
     calls.push({ method, path, ...request });
     if (!reachable) throw new ApiError('unreachable');
+    if (isToHold?.(calls.at(-1)))
+      await new Promise((resolve, reject) => held.push({ resolve, reject }));
     const planned = plans.findIndex(({ only }) => !only || only === `${method} ${path}`);
     if (planned >= 0) await plans.splice(planned, 1)[0].happen();
     return JSON.parse(JSON.stringify(answer(endpoint, path, request.body)));
@@ -47,6 +73,11 @@ export function memoryApi(stored = {}) {
     signOut: async () => {},
     calls,
     setReachable: (value) => void (reachable = value),
+    /** Calls that match wait for `endHeld`, which answers them or fails them with an error. */
+    hold: (matches) => void (isToHold = matches),
+    isHolding: () => held.length > 0,
+    endHeld: (error?) =>
+      held.splice(0).forEach(({ resolve, reject }) => (error ? reject(error) : resolve())),
     delayNext: (ms, only?) => plan(only, () => new Promise((resolve) => setTimeout(resolve, ms))),
     failNext: (kind, only?) => plan(only, () => Promise.reject(new ApiError(kind))),
     refuseNext: (status, reply, only?) =>

@@ -1,5 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
+import { Linking } from 'react-native';
 
+// React notes a stack for each element, and jest asks for a hundred lines of each.
+Error.stackTraceLimit = 10;
+
+Linking.openURL.mockResolvedValue(true);
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: async () => ({ canceled: true }) }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -1,50 +1,78 @@
 import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, cleanupAsync, renderRouter } from 'expo-router/testing-library';
 import { queryClient } from '@/api/cache';
 import { ApiContext } from '@/api/client';
 import { useConnection } from '@/stores/connection';
 import { useOverlays } from '@/stores/overlays';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
-import { memoryApi } from './memory-api';
+import { memoryApi, ORG } from './memory-api';
 
-export const APP_FOLDER = join(__dirname, '../../../mobile/app');
+const APP_FOLDER = join(__dirname, '../../../mobile/app');
 
-const ORG = {
-  id: 'org',
-  name: 'Test College',
-  address: null,
-  currency: 'USD',
-  fiscalStartMonth: 1,
-  timeZone: 'UTC',
-  approvalThreshold: '0.00',
-  version: 1,
-  me: {
-    memberId: 'me',
-    name: 'Test user',
-    departmentId: null,
-    departmentName: null,
-    employeeId: null,
-    approvesFor: [],
-  },
-};
+const FIRST_START = Date.parse('2027-03-10T09:10:00Z');
 
-export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+let currentApi;
+let waitedMs = 0;
 
-/** Renders the whole app at an address, over the in-memory API. A null role is signed out. */
-export async function openApp(initialUrl, stored = {}, { role = 'admin', language = 'en' } = {}) {
-  const api = memoryApi({ '/': { ...ORG, role }, '/notifications': [], ...stored });
+export function wait(ms) {
+  waitedMs += ms;
+  return act(() => jest.advanceTimersByTimeAsync(ms));
+}
+
+/** Waits until replies lead to no more calls. */
+export async function settle() {
+  let calls;
+  do {
+    calls = currentApi.calls.length;
+    await wait(150);
+    // What that drew may have set timers of its own.
+    await wait(150);
+  } while (currentApi.calls.length > calls);
+}
+
+async function start(api, initialUrl) {
+  currentApi = api;
   queryClient.clear();
-  await AsyncStorage.clear();
-  useSession.setState(role ? { userId: 'user', orgId: ORG.id } : { userId: null, orgId: null });
-  usePreferences.setState({ language });
-  useConnection.setState({ online: true });
+  useConnection.setState(useConnection.getInitialState());
   useOverlays.setState(useOverlays.getInitialState());
-
   const wrapper = ({ children }) => <ApiContext value={api}>{children}</ApiContext>;
   renderRouter(APP_FOLDER, { initialUrl, wrapper });
-  // The cache, the institution and then the screen's own reads each take a turn.
-  for (let turn = 0; turn < 4; turn += 1) await wait(50);
+  // That has set the fake clocks back, and the app's modules remember earlier times.
+  jest.setSystemTime(FIRST_START);
+  act(() => jest.advanceTimersByTime(waitedMs));
+  await settle();
+}
+
+/** Renders the whole app at an address, on a device that holds nothing. */
+export async function openOver(api, initialUrl, { signedIn = true, language = 'en' } = {}) {
+  await AsyncStorage.clear();
+  useSession.setState({
+    ...useSession.getInitialState(),
+    ...(signedIn && { userId: 'user', orgId: ORG.id }),
+  });
+  usePreferences.setState({ language });
+  await start(api, initialUrl);
+}
+
+export async function openApp(initialUrl, stored = {}, user = {}) {
+  const api = memoryApi(stored);
+  await openOver(api, initialUrl, user);
   return api;
 }
+
+/** Starts the app anew, with only what it has stored on the device. */
+export async function restartOver(api, initialUrl) {
+  await closeApp();
+  await start(api, initialUrl);
+}
+
+async function closeApp() {
+  await cleanupAsync();
+  currentApi = undefined;
+  // The cache is written at most once a second.
+  await wait(2000);
+}
+
+afterEach(async () => currentApi && closeApp());
