@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { colors } from '@/constants/theme';
 import { useRightToLeft } from '@/stores/preferences';
 
-const [COLUMNS, ROWS, STEP_X, STEP_Y] = [6, 10, 36, 44];
+const [COLUMNS, ROWS, STEP_X, STEP_Y] = [6, 16, 36, 44];
 const STRONGEST = 0.12;
 
 function archColumn(column: number): string {

@@ -3,8 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, size as sizes } from '@/constants/theme';
 import { AppText } from '../text/AppText';
 
+const PUNCTUATION = /[!-/:-@[-`{-~–—«»“”]/g;
+
 function initials(name: string): string {
-  const letters = name.split(/\s+/).map((word) => [...word][0] ?? '');
+  const words = name.replace(PUNCTUATION, '').trim().split(/\s+/);
+  const letters = words.map((word) => [...word][0] ?? '');
   // The non-joiner keeps Arabic initials from reading as a word.
   return letters.slice(0, 2).join('\u200C').toUpperCase();
 }

@@ -1,10 +1,34 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { size, space, typeScale } from '@/constants/theme';
 import { StatusPill } from '../feedback/StatusPill';
 import { AppText, TextOrNode } from '../text/AppText';
 import { Card } from './Card';
 import { Inline, Stack } from './Stack';
 
-const LONG_FIGURE = 15;
+// A digit's width as a share of its size, and what the screen and the card keep at their sides.
+const DIGIT_WIDTH = 0.56;
+const MARGINS = 4 * space.lg + 2 * size.outline;
+
+/** As large as fits one line, so that no amount is ever cut or broken. */
+function LeadFigure({ figure, unit }: { figure: string; unit?: string }): ReactNode {
+  const { width } = useWindowDimensions();
+  const room = Math.min(width, size.detailPane) - MARGINS;
+  const fontSize = Math.min(typeScale.display.fontSize, room / (figure.length * DIGIT_WIDTH));
+  return (
+    <AppText
+      variant="display"
+      ink="link"
+      maxFontSizeMultiplier={1}
+      style={[styles.figure, { fontSize }]}
+    >
+      {figure}
+      {unit !== undefined && (
+        <AppText variant="strong" ink="link" maxFontSizeMultiplier={1.5}>{` ${unit}`}</AppText>
+      )}
+    </AppText>
+  );
+}
 
 interface LeadCardProps {
   /** The record's number or code. */
@@ -15,7 +39,7 @@ interface LeadCardProps {
   /** The one figure that matters, and its unit. */
   figure?: string;
   unit?: string;
-  /** A button beside the figure. */
+  /** Beside the figure, or under it where there is no room: a button, or lesser figures. */
   action?: ReactNode;
   children?: ReactNode;
 }
@@ -47,10 +71,7 @@ export function LeadCard({
       </Stack>
       {figure !== undefined && (
         <Inline spread>
-          <AppText variant={figure.length > LONG_FIGURE ? 'title' : 'display'} ink="link">
-            {figure}
-            {unit !== undefined && <AppText variant="strong" ink="link">{` ${unit}`}</AppText>}
-          </AppText>
+          <LeadFigure figure={figure} unit={unit} />
           {action}
         </Inline>
       )}
@@ -58,3 +79,5 @@ export function LeadCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ figure: { maxWidth: '100%' } });

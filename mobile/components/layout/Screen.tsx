@@ -11,6 +11,7 @@ import { Button } from '../controls/Button';
 import { SyncBanner } from '../feedback/SyncBanner';
 import { usePullToRefresh } from '../list/usePullToRefresh';
 import { GroupChips, useGroupOf } from '../navigation/GroupChips';
+import { useIsOffTabs } from '../navigation/tabs';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Ground } from './Ground';
 import { ScreenHeader, type HeaderActions } from './ScreenHeader';
@@ -52,6 +53,7 @@ export function Screen(props: ScreenProps): ReactNode {
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined && !isDesk;
   const refreshControl = usePullToRefresh();
   const group = useGroupOf(destination);
+  const offTabs = useIsOffTabs(destination);
   const ownTitle = title ?? (destination ? t(`nav.${destination}`) : '');
   usePageTitle(inPane ? undefined : ownTitle);
 
@@ -65,8 +67,8 @@ export function Screen(props: ScreenProps): ReactNode {
     footer ?? (actions.create && !isDesk ? <Button writes icon="add" {...actions.create} /> : null);
   const safeArea = {
     paddingTop: insets.top + (isDesk ? space.xl : space.md),
-    paddingLeft: isDesk ? 0 : insets.left,
-    paddingRight: isDesk ? 0 : insets.right,
+    // The same on both sides, since a right-to-left phone swaps them.
+    paddingHorizontal: isDesk ? 0 : Math.max(insets.left, insets.right),
     paddingBottom: aboveTabs ? 0 : insets.bottom,
   };
 
@@ -79,7 +81,7 @@ export function Screen(props: ScreenProps): ReactNode {
               <ScreenHeader
                 {...actions}
                 title={group ? t(`nav.${group}`) : ownTitle}
-                canLeave={!destination && !withoutBack}
+                canLeave={(!destination || offTabs) && !withoutBack}
               />
             ) : (
               header
@@ -92,6 +94,7 @@ export function Screen(props: ScreenProps): ReactNode {
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
+              style={isDesk && !inPane && Boolean(footer) && styles.asTallAsContent}
               contentContainerStyle={[column, styles.content]}
             >
               {children}
@@ -115,6 +118,8 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center', gap: space.sm, paddingHorizontal: space.lg },
   deskColumn: { gap: space.md, paddingHorizontal: space.xl },
   paneColumn: { paddingStart: space.xxs },
+  // At a desk, a short form's buttons stand under its fields.
+  asTallAsContent: { flexGrow: 0 },
   top: { paddingBottom: space.sm },
   content: { flexGrow: 1, gap: space.md, paddingTop: space.xxs, paddingBottom: space.xl },
   footer: { paddingTop: space.sm, paddingBottom: space.lg },

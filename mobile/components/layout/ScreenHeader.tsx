@@ -10,6 +10,10 @@ import { ActionMenu } from '../overlay/ActionMenu';
 import { AppText } from '../text/AppText';
 import type { IconName } from '../text/Icon';
 import { SplitContext, useLeaveScreen } from './SplitView';
+import { useRoom } from './useRoom';
+
+// In characters. A phone sets a longer title smaller, to keep it on one line.
+const LONG_TITLE = { narrow: 14, usual: 19 };
 
 export interface HeaderActions {
   /** Icon buttons, such as Edit. */
@@ -39,6 +43,8 @@ export function ScreenHeader({
   const isDesk = useIsDesk();
   const inPane = use(SplitContext)?.pane === 'detail';
   const leave = useLeaveScreen();
+  const { narrow } = useRoom();
+  const isLong = !isDesk && title.length > LONG_TITLE[narrow ? 'narrow' : 'usual'];
   return (
     <View style={styles.header}>
       {canLeave && !inPane && (
@@ -49,7 +55,7 @@ export function ScreenHeader({
       <AppText
         role="heading"
         aria-level={inPane ? 2 : 1}
-        variant={inPane ? 'heading' : 'title'}
+        variant={inPane || isLong ? 'heading' : 'title'}
         numberOfLines={2}
         style={styles.title}
       >
@@ -67,7 +73,15 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: size.button },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    gap: space.xs,
+    minHeight: size.button,
+  },
   back: { marginStart: -space.md },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: size.tile },
 });

@@ -20,8 +20,11 @@ export function useLeaveScreen(): () => void {
   const split = use(SplitContext);
   const pathname = usePathname();
   const list = DESTINATIONS[destinationAt(pathname) ?? 'home'].href;
-  return () =>
-    split?.pane === 'detail' && pathname === list ? split.open(undefined) : goBack(list);
+  return () => {
+    if (pathname !== list) goBack(list);
+    else if (split?.pane === 'detail') split.open(undefined);
+    else goBack(DESTINATIONS.home.href);
+  };
 }
 
 interface SplitViewProps {

@@ -43,7 +43,7 @@ export function Inline({
 }
 
 const styles = StyleSheet.create({
-  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', maxWidth: '100%' },
   grow: { flex: 1, minWidth: 0 },
   middle: { alignItems: 'center' },
   centered: { justifyContent: 'center' },

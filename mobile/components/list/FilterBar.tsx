@@ -19,7 +19,7 @@ export function FilterBar({
     return (
       <Inline>
         {search ? <View style={styles.search}>{search}</View> : null}
-        {filters}
+        {filters ? <Inline>{filters}</Inline> : null}
       </Inline>
     );
   }

@@ -2,8 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { colors, size, space } from '@/constants/theme';
 import { useIsDesk, useWidth } from '@/hooks';
+import { useRightToLeft } from '@/stores/preferences';
 import { Touchable } from '../controls/Touchable';
-import { AppText, dotted, TextOrNode } from '../text/AppText';
+import { useRoom } from '../layout/useRoom';
+import { dotted, TextOrNode, type AppTextProps } from '../text/AppText';
+import { DOCUMENT_NUMBER } from '../text/line-breaks';
 import { Row } from './Row';
 
 type Slot = 'leading' | 'title' | 'subtitle' | 'value' | 'badge' | 'below';
@@ -19,7 +22,7 @@ export interface Column<Item> {
   phoneCell?: (item: Item) => ReactNode;
   /** Its share of a table's width: 1 unless given, and 0 for phones only. */
   share?: number;
-  /** Aligned to the end, in even digits. The `value` slot is by default. */
+  /** Aligned to the right, in even digits. The `value` slot is by default. */
   figure?: boolean;
   /** Left out of a table while a record is open beside it. */
   spare?: boolean;
@@ -38,48 +41,65 @@ interface RecordRowProps<Item> {
 /** Whether there is room for a table, and the `onLayout` that finds out. */
 export function useTableLayout(): [boolean, (event: LayoutChangeEvent) => void] {
   const [width, measure] = useWidth(useIsDesk() ? size.table : 0);
-  return [width >= size.table, measure];
+  const { fontScale } = useRoom();
+  return [width >= size.table * fontScale, measure];
 }
 
 function isFigure<Item>({ figure, slot }: Column<Item>): boolean {
   return figure ?? slot === 'value';
 }
 
-function Cells<Item>({
-  columns,
-  render,
-}: {
-  columns: readonly Column<Item>[];
-  render: (column: Column<Item>) => ReactNode;
-}): ReactNode {
-  return columns
-    .filter(({ share, slot }) => share !== 0 && slot !== 'leading')
-    .map((column, index) => (
-      <View
-        key={index}
-        style={[
-          styles.cell,
-          { flex: column.share ?? 1 },
-          isFigure(column) && styles.figure,
-          column.slot === 'below' && styles.stretched,
-        ]}
+interface TableColumn<Item> extends Column<Item> {
+  /** Text that follows a figure, which it would otherwise touch. */
+  setOff: boolean;
+}
+
+function tableColumns<Item>(columns: readonly Column<Item>[]): TableColumn<Item>[] {
+  const shown = columns.filter(({ share, slot }) => share !== 0 && slot !== 'leading');
+  const figures = shown.map(isFigure);
+  return shown.map((column, index) => ({
+    ...column,
+    setOff: figures[index - 1] === true && !figures[index],
+  }));
+}
+
+interface CellProps<Item> extends AppTextProps {
+  column: TableColumn<Item>;
+}
+
+function Cell<Item>({ column, children, ...text }: CellProps<Item>): ReactNode {
+  // Digits run the same way in every language, so figures line up on the right in Arabic too.
+  const atEnd = !useRightToLeft() && isFigure(column);
+  const isNumber = typeof children === 'string' && children.replace(DOCUMENT_NUMBER, '') === '';
+  return (
+    <View
+      style={[
+        styles.cell,
+        { flex: column.share ?? 1 },
+        atEnd && styles.atEnd,
+        (text.figure === true || isNumber) && styles.whole,
+        column.slot === 'below' && styles.stretched,
+      ]}
+    >
+      <TextOrNode
+        {...text}
+        align={atEnd ? 'end' : 'start'}
+        style={[styles.text, column.setOff && styles.setOff]}
       >
-        {render(column)}
-      </View>
-    ));
+        {children}
+      </TextOrNode>
+    </View>
+  );
 }
 
 export function TableHead<Item>({ columns }: { columns: readonly Column<Item>[] }): ReactNode {
   return (
     <View style={[styles.tableRow, styles.head]}>
-      <Cells
-        columns={columns}
-        render={(column) => (
-          <AppText variant="pill" color={colors.ink} align={isFigure(column) ? 'end' : 'start'}>
-            {column.title}
-          </AppText>
-        )}
-      />
+      {tableColumns(columns).map((column, index) => (
+        <Cell key={index} column={column} variant="pill" color={colors.ink}>
+          {column.title}
+        </Cell>
+      ))}
     </View>
   );
 }
@@ -117,22 +137,17 @@ export function RecordRow<Item>(props: RecordRowProps<Item>): ReactNode {
       </View>
     );
   }
-  const cells = (
-    <Cells
-      columns={columns}
-      render={(column) => (
-        <TextOrNode
-          variant={strong || column.slot === 'title' ? 'strong' : 'body'}
-          figure={isFigure(column)}
-          align={isFigure(column) ? 'end' : 'start'}
-          numberOfLines={isFigure(column) ? undefined : 2}
-          style={styles.text}
-        >
-          {column.cell(item)}
-        </TextOrNode>
-      )}
-    />
-  );
+  const cells = tableColumns(columns).map((column, index) => (
+    <Cell
+      key={index}
+      column={column}
+      variant={strong || column.slot === 'title' ? 'strong' : 'body'}
+      figure={isFigure(column)}
+      numberOfLines={isFigure(column) ? undefined : 2}
+    >
+      {column.cell(item)}
+    </Cell>
+  ));
   const style = [styles.tableRow, strong && styles.strong, selected && styles.selected];
   if (!onPress) return <View style={style}>{cells}</View>;
   return (
@@ -158,7 +173,10 @@ const styles = StyleSheet.create({
   strong: { backgroundColor: colors.disabled },
   selected: { borderColor: colors.green, backgroundColor: colors.input },
   cell: { minWidth: 0, alignItems: 'flex-start' },
-  figure: { alignItems: 'flex-end' },
+  atEnd: { alignItems: 'flex-end' },
+  // It takes room from its neighbours sooner than be cut.
+  whole: { minWidth: 'auto' },
+  setOff: { paddingStart: space.lg },
   stretched: { alignItems: 'stretch' },
   text: { maxWidth: '100%' },
 });

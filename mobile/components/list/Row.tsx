@@ -5,19 +5,13 @@ import { Divider } from 'react-native-paper';
 import { colors, size, space } from '@/constants/theme';
 import { Touchable } from '../controls/Touchable';
 import { Card } from '../layout/Card';
-import { TextOrNode } from '../text/AppText';
 import { Icon, IconBadge, type IconName } from '../text/Icon';
+import { RowWords, type RowWordsProps } from './RowWords';
 
-export interface RowProps {
+export interface RowProps extends RowWordsProps {
   icon?: IconName;
   /** In place of an icon, such as an avatar. */
   leading?: ReactNode;
-  title: ReactNode;
-  subtitle?: ReactNode;
-  /** The figure at the end. */
-  value?: ReactNode;
-  /** A status pill or a small remark, under the figure. */
-  badge?: ReactNode;
   /** At the very end. A row that opens something has a chevron there, unless it has a figure. */
   trailing?: ReactNode;
   /** Across the row, under the rest: a meter. */
@@ -35,24 +29,7 @@ export function Row(props: RowProps): ReactNode {
     <>
       <View style={styles.line}>
         {icon ? <IconBadge name={icon} /> : leading}
-        <View style={styles.middle}>
-          <View style={styles.words}>
-            <TextOrNode variant="strong">{title}</TextOrNode>
-            <TextOrNode variant="caption" ink="quiet">
-              {subtitle}
-            </TextOrNode>
-          </View>
-          {hasEnd && (
-            <View style={styles.end}>
-              <TextOrNode variant="strong" figure align="end">
-                {value}
-              </TextOrNode>
-              <TextOrNode variant="caption" ink="quiet" align="end">
-                {badge}
-              </TextOrNode>
-            </View>
-          )}
-        </View>
+        <RowWords {...{ title, subtitle, value, badge }} />
         {trailing === undefined && onPress && !hasEnd ? <Icon name="chevron-forward" /> : trailing}
       </View>
       {below}
@@ -99,16 +76,5 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.input },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  // A long figure drops under the words before it squeezes them.
-  middle: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: space.md,
-  },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: size.tile, gap: space.xxs },
-  end: { alignItems: 'flex-end', gap: space.xs, maxWidth: '100%' },
   divider: { marginHorizontal: space.lg },
 });

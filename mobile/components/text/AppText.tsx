@@ -4,7 +4,15 @@ import { fontFamilies, typeScale, type TextVariant } from '@/constants/theme';
 import { textEdge } from '@/device/page';
 import { fromTheRight, PART_SEPARATOR } from '@/locales/direction';
 import { useRightToLeft } from '@/stores/preferences';
+import { breakWell } from './breakWell';
 import { useSurface } from './surface';
+
+// Headings start large, so the phone's text size setting enlarges them less.
+const MOST_GROWTH: Partial<Record<TextVariant, number>> = {
+  display: 1.25,
+  title: 1.4,
+  heading: 1.7,
+};
 
 export type Ink = 'text' | 'quiet' | 'link' | 'error';
 
@@ -35,7 +43,7 @@ export function useLettering({ variant = 'body', figure, align = 'start' }: Lett
 }
 
 export function AppText({
-  variant,
+  variant = 'body',
   figure,
   align,
   ink = 'text',
@@ -48,8 +56,17 @@ export function AppText({
   const surface = useSurface();
   const rightToLeft = useRightToLeft();
   return (
-    <Text {...text} style={[lettering, { color: color ?? surface[ink] }, style]}>
-      {rightToLeft && typeof children === 'string' ? fromTheRight(children) : children}
+    <Text
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
+      {...text}
+      style={[lettering, { color: color ?? surface[ink] }, style]}
+    >
+      {typeof children === 'string'
+        ? breakWell(
+            rightToLeft ? fromTheRight(children) : children,
+            text.numberOfLines !== undefined,
+          )
+        : children}
     </Text>
   );
 }

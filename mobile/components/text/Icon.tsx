@@ -8,7 +8,7 @@ import { useSurface } from './surface';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-const POINTS_SIDEWAYS = /-(back|forward)/;
+const POINTS_SIDEWAYS = /-(back|forward|undo)|^(log-out|exit|paper-plane)/;
 
 interface IconProps {
   name: IconName;
