@@ -13,6 +13,7 @@ import { FISCAL_START_MONTH, type College } from './college';
 import { addWaitingInvitation, foundCollege, signEveryoneUp } from './institution';
 import { addBooks } from './books';
 import { addBudget } from './budget';
+import { readOldNotifications } from './notifications';
 import { addPayables } from './payables';
 import { addPeople } from './people';
 import { addPerformance } from './performance';
@@ -33,6 +34,7 @@ const PARTS: ((college: College) => Promise<void>)[] = [
   addPerformance,
   addTickets,
   addWaitingInvitation,
+  readOldNotifications,
 ];
 
 /** Makes Riverside College through the API, as its staff would have over the past year and more. */

@@ -48,6 +48,7 @@ export * from './layout/Section';
 export * from './layout/SplitView';
 export * from './layout/Stack';
 export * from './layout/useRoom';
+export * from './list/EdgeToEdgeRows';
 export * from './list/FilterBar';
 export * from './list/ListScreen';
 export * from './list/LongTable';

@@ -90,6 +90,6 @@ export function destinationsIn(org: Org, group: GroupName): DestinationName[] {
 
 /** The destination under which an address lies: `/orders/…` is under Orders. */
 export function destinationAt(pathname: string): DestinationName | undefined {
-  const root = `/${pathname.split('/')[1] ?? ''}`;
+  const root = `/${pathname.split(/[/?]/)[1] ?? ''}`;
   return NAMES.find((name) => DESTINATIONS[name].href === root);
 }

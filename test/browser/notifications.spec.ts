@@ -34,17 +34,16 @@ test('a notification that arrives while the app is open is an alert that opens i
   await expect(page).toHaveURL(`/budget/${line.id}`);
 });
 
-test('a notification is marked read and unread without a swipe', async ({
+test('a notification is marked read and unread from its row', async ({
   page,
   institution: { admin },
 }) => {
   await overspend(admin);
   await openAs(page, admin, '/notifications');
-  await page.getByRole('checkbox', { name: 'Mark read or unread' }).click();
-  const row = page.getByRole('button', { name: 'Repairs is over budget' });
-  await row.click();
-  await expect(row).not.toContainText('New');
-  await row.click();
-  await expect(row).toContainText('New');
+  const isRead = async () => (await admin.get('/notifications')).items[0].read;
+  await button(page, 'Mark read').click();
+  await expect.poll(isRead).toBe(true);
+  await button(page, 'Mark unread').click();
+  await expect.poll(isRead).toBe(false);
   await expectAccessible(page);
 });

@@ -15,6 +15,7 @@ const row = (page, name) => page.getByRole('button', { name });
 
 async function requestLeave(page, from, to) {
   await input(page, 'From').fill(from);
+  await expect(input(page, 'To')).toHaveValue(from);
   await input(page, 'To').fill(to);
   await expect(text(page, '3 days')).toBeVisible();
   await button(page, 'Send request').click();

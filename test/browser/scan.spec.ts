@@ -84,6 +84,10 @@ test('with the camera denied, SKU search takes the place of scanning', async ({
   await page.getByRole('tab', { name: 'SKU search' }).click();
   await expect(text(page, "The camera isn't allowed")).toBeVisible();
   await expect(button(page, 'Take a photo')).toBeHidden();
+  const searched = page.waitForResponse(/items\?.*limit=1\b/);
+  await page.getByRole('searchbox').pressSequentially('paper\n');
+  await searched;
+  await expect(text(page, 'Copy paper')).toBeVisible();
   await page.getByRole('searchbox').fill('pap-a4');
   await page.keyboard.press('Enter');
   await expect(page).toHaveURL(`/items/${item.id}`);

@@ -57,25 +57,28 @@ test('a count is entered over two sittings, reviewed and posted', async ({ page,
   const pens = await store.addItem({ name: 'Pens', inA: 20 });
   const pads = await store.addItem({ name: 'Pads', inA: 10 });
   await store.addItem({ name: 'Clips', sku: 'CLP', inA: 7 });
+  await store.addItem({ name: 'Pencils', inA: 5 });
   const enter = async (qty) => {
     await input(sheet(page), 'Counted quantity').fill(qty);
-    await button(sheet(page), 'Save').click();
+    await button(sheet(page), /^Save/).click();
   };
   await openAs(page, store.admin, '/counts');
   await expect(text(page, 'No counts yet')).toBeVisible();
   await button(page, 'Start a count').click();
   await pick(page, 'Warehouse', 'Store A');
   await button(sheet(page), 'Start a count').click();
-  await page.getByRole('button', { name: /^Pens/ }).click();
+  await page.getByRole('button', { name: /^Pencils/ }).click();
+  await enter('5');
+  await expect(text(sheet(page), 'Expected 20 box')).toBeVisible();
   await enter('18');
-  await expect(text(page, '1 of 3 counted')).toBeVisible();
+  await expect(text(page, '2 of 4 counted')).toBeVisible();
 
   await page.reload();
-  await expect(text(page, '1 of 3 counted')).toBeVisible();
+  await expect(text(page, '2 of 4 counted')).toBeVisible();
   await expectAccessible(page);
   await input(page, 'Name, SKU or barcode').pressSequentially('clp\n');
   await enter('7');
-  await expect(text(page, '2 of 3 counted')).toBeVisible();
+  await expect(text(page, '3 of 4 counted')).toBeVisible();
   await button(page, 'Review differences').click();
   await expect(page.getByRole('button', { name: /^Pens.*−2/ })).toBeVisible();
   await button(page, 'Post count').click();

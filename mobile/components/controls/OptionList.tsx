@@ -1,9 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { space } from '@/constants/theme';
 import { useIsDesk } from '@/hooks';
-import { Row, Rows } from '../list/Row';
+import { EdgeToEdgeRows } from '../list/EdgeToEdgeRows';
+import { Row } from '../list/Row';
 import { AppText } from '../text/AppText';
 import { Icon } from '../text/Icon';
 import type { Choice } from './choices';
@@ -63,22 +62,18 @@ export function OptionList<Value>({
           {t(search.typed ? 'noMatches.title' : 'nothingToChoose')}
         </AppText>
       )}
-      <View style={styles.edgeToEdge}>
-        <Rows>
-          {options.map(({ value, label, description }, index) => (
-            <Row
-              key={index}
-              title={label}
-              subtitle={description}
-              selected={isDesk && search !== undefined && index === cursor}
-              trailing={isChosen(value) ? <Icon name="checkmark" ink="link" /> : null}
-              onPress={() => onChoose(value)}
-            />
-          ))}
-        </Rows>
-      </View>
+      <EdgeToEdgeRows>
+        {options.map(({ value, label, description }, index) => (
+          <Row
+            key={index}
+            title={label}
+            subtitle={description}
+            selected={isDesk && search !== undefined && index === cursor}
+            trailing={isChosen(value) ? <Icon name="checkmark" ink="link" /> : null}
+            onPress={() => onChoose(value)}
+          />
+        ))}
+      </EdgeToEdgeRows>
     </>
   );
 }
-
-const styles = StyleSheet.create({ edgeToEdge: { marginHorizontal: -space.lg } });

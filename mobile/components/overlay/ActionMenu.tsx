@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { size, space } from '@/constants/theme';
 import { afterSheetLeaves } from '@/device/sheets';
 import { useUnavailable, type Command } from '../controls/command';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
-import { Rows } from '../list/Row';
+import { EdgeToEdgeRows } from '../list/EdgeToEdgeRows';
 import { AppText } from '../text/AppText';
 import { Icon } from '../text/Icon';
 import { Sheet } from './Sheet';
@@ -48,13 +48,11 @@ export function ActionMenu({
       />
       {open && (
         <Sheet title={label ?? t('more')} onClose={() => setOpen(false)}>
-          <View style={styles.edgeToEdge}>
-            <Rows>
-              {commands.map((command) => (
-                <MenuEntry key={command.label} {...command} onPress={() => run(command)} />
-              ))}
-            </Rows>
-          </View>
+          <EdgeToEdgeRows>
+            {commands.map((command) => (
+              <MenuEntry key={command.label} {...command} onPress={() => run(command)} />
+            ))}
+          </EdgeToEdgeRows>
         </Sheet>
       )}
     </>
@@ -62,7 +60,6 @@ export function ActionMenu({
 }
 
 const styles = StyleSheet.create({
-  edgeToEdge: { marginHorizontal: -space.lg, marginBottom: -space.md },
   entry: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, IconButton, Sheet } from '@/components';
+import { Banner, Button, IconButton, Sheet, TextButton } from '@/components';
 import { useCameraDenied } from '@/hooks';
 import { usePhotoScan, type Scanned } from './usePhotoScan';
 
@@ -36,8 +36,14 @@ export function PhotoButtons({ onScanned }: { onScanned: (scanned: Scanned) => v
   );
 }
 
+interface ScanButtonProps {
+  onScanned: (scanned: Scanned) => void;
+  /** With its name beside the icon, where there is room. */
+  labelled?: boolean;
+}
+
 /** Scanning from within a form. It isn't there when the camera is denied. */
-export function ScanButton({ onScanned }: { onScanned: (scanned: Scanned) => void }): ReactNode {
+export function ScanButton({ onScanned, labelled }: ScanButtonProps): ReactNode {
   const { t } = useTranslation('barcodes');
   const [open, setOpen] = useState(false);
   const unreported = useRef<Scanned | null>(null);
@@ -53,9 +59,10 @@ export function ScanButton({ onScanned }: { onScanned: (scanned: Scanned) => voi
     unreported.current = scanned;
     setOpen(false);
   };
+  const Opener = labelled ? TextButton : IconButton;
   return (
     <>
-      <IconButton writes icon="barcode-outline" label={t('scan')} onPress={() => setOpen(true)} />
+      <Opener writes icon="barcode-outline" label={t('scan')} onPress={() => setOpen(true)} />
       {open && (
         <Sheet title={t('scan')} onClose={() => setOpen(false)}>
           <PhotoButtons onScanned={finish} />

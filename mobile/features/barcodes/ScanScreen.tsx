@@ -3,7 +3,16 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRefusal, showFailure, useApiQuery, useCall } from '@/api';
-import { dotted, EmptyState, Loaded, Row, RowCard, Screen, SearchBox } from '@/components';
+import {
+  dotted,
+  EmptyState,
+  Loaded,
+  NoMatches,
+  Row,
+  RowCard,
+  Screen,
+  SearchBox,
+} from '@/components';
 import { useCameraDenied, useDebounced, useFormat, useIsDesk } from '@/hooks';
 import { PhotoButtons } from './ScanButton';
 import { UnknownBarcode } from './UnknownBarcode';
@@ -12,7 +21,6 @@ import type { Scanned } from './usePhotoScan';
 const MATCHES_SHOWN = 20;
 
 function Matches({ q }: { q: string }): ReactNode {
-  const { t } = useTranslation();
   const format = useFormat();
   const matches = useApiQuery(itemsApi.list, {
     query: { q, service: false, limit: MATCHES_SHOWN },
@@ -22,11 +30,7 @@ function Matches({ q }: { q: string }): ReactNode {
     <Loaded query={matches}>
       {({ items }) =>
         items.length === 0 ? (
-          <EmptyState
-            icon="search-outline"
-            title={t('noMatches.title')}
-            message={t('noMatches.message')}
-          />
+          <NoMatches />
         ) : (
           <RowCard>
             {items.map(({ id, name, sku, barcode, onHand, unit }) => (
@@ -61,25 +65,29 @@ export function ScanScreen(): ReactNode {
     setUnknown(item ? undefined : code);
     if (item) router.push(`/items/${item.id}`);
   };
+  async function find(code: string): Promise<void> {
+    try {
+      show({ code, item: await call(itemsApi.lookup, { query: { barcode: code } }) });
+    } catch (error) {
+      if (!isRefusal(error) || error.status !== 404) throw error;
+      // Words that match some names are a search, whose results stay.
+      const { items } = await call(itemsApi.list, { query: { q: code, service: false, limit: 1 } });
+      if (items.length === 0) show({ code, item: null });
+    }
+  }
   function lookUp(text: string): void {
     const code = text.trim();
-    if (code === '') return;
-    call(itemsApi.lookup, { query: { barcode: code } }).then(
-      (item) => show({ code, item }),
-      (error: unknown) => {
-        if (isRefusal(error) && error.status === 404) show({ code, item: null });
-        else showFailure(error, () => lookUp(code));
-      },
-    );
+    if (code !== '') find(code).catch((error: unknown) => showFailure(error, () => lookUp(code)));
   }
 
+  const photoButtons = !cameraDenied && typed === '' && <PhotoButtons onScanned={show} />;
   const intro = cameraDenied ? 'denied' : 'start';
   return (
     <Screen
       destination="scan"
       title={cameraDenied ? t('common:nav.skuSearch') : undefined}
       width="narrowPage"
-      footer={!cameraDenied && typed === '' && <PhotoButtons onScanned={show} />}
+      footer={!isDesk && photoButtons}
     >
       <SearchBox
         placeholder={t('search')}
@@ -99,6 +107,7 @@ export function ScanScreen(): ReactNode {
           message={t(`${intro}.message`)}
         />
       )}
+      {isDesk && photoButtons}
     </Screen>
   );
 }

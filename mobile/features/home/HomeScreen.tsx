@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   AppText,
-  goTo,
-  IconButton,
+  DestinationButton,
   InstitutionSwitch,
   Screen,
   SearchBox,
@@ -12,37 +11,35 @@ import {
 } from '@/components';
 import { size, space } from '@/constants/theme';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
-import { LatestNotifications } from '@/features/notifications/NotificationsScreen';
-import { useDebounced, useIsDesk, useOrg } from '@/hooks';
+import { LatestNotifications } from '@/features/notifications/LatestNotifications';
+import { useCan, useDebounced, useIsDesk, useOrg } from '@/hooks';
 import { KeyFigures } from './KeyFigures';
 import { SearchResults } from './SearchResults';
 import { SetUpChecklist } from './SetUpChecklist';
+import { Shortcuts } from './Shortcuts';
 import { Tiles } from './Tiles';
 import { useOverview } from './useOverview';
 
-function PhoneHeader({ year }: { year: string }): ReactNode {
-  const { t } = useTranslation();
+function PhoneHeader({ year }: { year?: string }): ReactNode {
   return (
     <View style={styles.header}>
       <View style={styles.institution}>
         <InstitutionSwitch remark={year} />
       </View>
       <NotificationBell />
-      <IconButton
-        icon="person-circle-outline"
-        label={t('nav.profile')}
-        onPress={() => goTo('profile')}
-      />
+      <DestinationButton name="profile" icon="person-circle-outline" />
     </View>
   );
 }
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation(['home', 'common']);
+  const { t } = useTranslation('home');
   const { name } = useOrg();
   const isDesk = useIsDesk();
-  const year = t('common:fiscalYear.named', { year: useCurrentFiscalYear().year });
-  const { data: overview } = useOverview();
+  const twoColumns = useWindowDimensions().width >= size.widePage;
+  const fiscalYear = useCurrentFiscalYear();
+  const year = useCan('budget.read') ? t('year', { year: fiscalYear.year }) : undefined;
+  const { data: overview, isLoading } = useOverview();
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
 
@@ -54,17 +51,20 @@ export function HomeScreen(): ReactNode {
       header={isDesk ? undefined : <PhoneHeader year={year} />}
       accessory={<AppText ink="quiet">{year}</AppText>}
     >
-      <KeyFigures overview={overview} />
+      <KeyFigures overview={overview} loading={isLoading} />
       <SearchBox placeholder={t('search')} value={typed} onChange={setTyped} />
       {q === '' ? (
         <View style={styles.columns}>
-          <View style={[styles.column, styles.main]}>
+          <View style={styles.main}>
             {overview && <SetUpChecklist counts={overview.counts} />}
-            <Tiles counts={overview?.counts} />
+            <Shortcuts />
+            <Tiles counts={overview?.counts}>{!twoColumns && <LatestNotifications />}</Tiles>
           </View>
-          <View style={styles.column}>
-            <LatestNotifications />
-          </View>
+          {twoColumns && (
+            <View style={styles.aside}>
+              <LatestNotifications />
+            </View>
+          )}
         </View>
       ) : (
         <SearchResults q={q} />
@@ -76,7 +76,7 @@ export function HomeScreen(): ReactNode {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   institution: { flex: 1, flexDirection: 'row' },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.lg },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: size.sideBar + size.tile, gap: space.md },
-  main: { flexGrow: 3, flexBasis: size.table },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },
+  main: { flex: 5, gap: space.md },
+  aside: { flex: 3 },
 });

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, goTo, Touchable } from '@/components';
-import { space } from '@/constants/theme';
+import { colors, radius, size, space } from '@/constants/theme';
 import { useFormat, useIsDesk, useOrg } from '@/hooks';
 
 /** Each figure opens the records behind it. */
@@ -42,13 +42,19 @@ const FIGURES: Record<Role, readonly Figure[]> = {
 
 const UNKNOWN = '–';
 
+interface KeyFiguresProps {
+  overview: Overview | undefined;
+  loading: boolean;
+}
+
 /** The three figures that matter most to the user's role. */
-export function KeyFigures({ overview }: { overview: Overview | undefined }): ReactNode {
-  const { t } = useTranslation('home');
+export function KeyFigures({ overview, loading }: KeyFiguresProps): ReactNode {
+  const { t } = useTranslation(['home', 'common']);
   const format = useFormat();
-  const isDesk = useIsDesk();
+  const variant = useIsDesk() ? 'display' : 'heading';
   const { role } = useOrg();
 
+  const inDeficit = overview?.surplus?.startsWith('-') === true;
   const shown = (figure: Figure): string => {
     if (figure === 'budgetUsedPercent') {
       const percent = overview?.[figure];
@@ -67,19 +73,34 @@ export function KeyFigures({ overview }: { overview: Overview | undefined }): Re
         {FIGURES[role].map((figure) => (
           <Touchable key={figure} onPress={OPENS[figure]} style={styles.figure}>
             <AppText variant="caption" ink="quiet" align="center">
-              {t(`figure.${figure}`)}
+              {t(figure === 'surplus' && inDeficit ? 'figure.deficit' : `figure.${figure}`)}
             </AppText>
-            <AppText variant={isDesk ? 'display' : 'heading'} ink="link" align="center">
-              {shown(figure)}
-            </AppText>
+            {loading ? (
+              <View style={styles.placeholder}>
+                <AppText variant={variant}> </AppText>
+              </View>
+            ) : (
+              <AppText variant={variant} ink="link" align="center">
+                {shown(figure)}
+              </AppText>
+            )}
           </Touchable>
         ))}
       </View>
+      {loading && (
+        <View role="progressbar" aria-label={t('common:loading')} style={StyleSheet.absoluteFill} />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap' },
+  placeholder: {
+    alignSelf: 'center',
+    width: size.emblem,
+    borderRadius: radius.input,
+    backgroundColor: colors.disabled,
+  },
   figure: { flexGrow: 1, minWidth: '30%', paddingHorizontal: space.xs, paddingVertical: space.md },
 });

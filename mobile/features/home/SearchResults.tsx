@@ -2,7 +2,7 @@ import { searchApi } from '@stewardry/contract/home';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
-import { dotted, EmptyState, goTo, Loaded, Row, RowCard, Section } from '@/components';
+import { dotted, goTo, Loaded, NoMatches, Row, RowCard, Section } from '@/components';
 import { DESTINATIONS, mayOpen } from '@/constants/destinations';
 import { useFormat, useOrg } from '@/hooks';
 
@@ -11,15 +11,7 @@ export function SearchResults({ q }: { q: string }): ReactNode {
   const format = useFormat();
   const org = useOrg();
   const results = useApiQuery(searchApi.everything, { query: { q }, fleeting: true });
-  if (results.data?.groups.length === 0) {
-    return (
-      <EmptyState
-        icon="search-outline"
-        title={t('noMatches.title')}
-        message={t('noMatches.message')}
-      />
-    );
-  }
+  if (results.data?.groups.length === 0) return <NoMatches />;
   return (
     <Loaded query={results}>
       {({ groups }) =>

@@ -1,7 +1,7 @@
 import type { Overview } from '@stewardry/contract/home';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goTo, Icon, Row, RowCard, Section } from '@/components';
+import { goTo, Meter, Row, RowCard, Section } from '@/components';
 import { DESTINATIONS } from '@/constants/destinations';
 import { useOrg } from '@/hooks';
 import { usePreferences } from '@/stores/preferences';
@@ -21,8 +21,9 @@ export function SetUpChecklist({ counts }: Pick<Overview, 'counts'>): ReactNode 
     ['suppliers', counts.suppliers],
     ['employees', counts.activeEmployees],
   ] as const;
-  const done = steps.filter(([, isDone]) => isDone).length;
-  if (role !== 'admin' || done === steps.length || hiddenIn.includes(id)) return null;
+  const left = steps.filter(([, isDone]) => !isDone);
+  const done = steps.length - left.length;
+  if (role !== 'admin' || left.length === 0 || hiddenIn.includes(id)) return null;
 
   const hide = (): void => void usePreferences.setState({ checklistHiddenIn: [...hiddenIn, id] });
   return (
@@ -30,14 +31,14 @@ export function SetUpChecklist({ counts }: Pick<Overview, 'counts'>): ReactNode 
       title={t('setUp.title', { done, all: steps.length })}
       action={{ label: t('setUp.hide'), onPress: hide }}
     >
+      <Meter parts={[{ share: done / steps.length, tone: 'brand' }]} />
       <RowCard>
-        {steps.map(([name, isDone]) => (
+        {left.map(([name]) => (
           <Row
             key={name}
             icon={`${DESTINATIONS[name].icon}-outline`}
             title={t(`setUp.${name}`)}
-            subtitle={t(isDone ? 'setUp.done' : `setUp.${name}.why`)}
-            trailing={isDone ? <Icon name="checkmark-circle" ink="link" /> : undefined}
+            subtitle={t(`setUp.${name}.why`)}
             onPress={() => goTo(name)}
           />
         ))}

@@ -2,13 +2,13 @@ import type { CountName, Overview } from '@stewardry/contract/home';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, Card, goTo, IconBadge, Touchable } from '@/components';
+import { AppText, Card, goTo, IconBadge, Section, Touchable } from '@/components';
 import { DESTINATIONS, mayOpen, type DestinationName } from '@/constants/destinations';
 import { size, space } from '@/constants/theme';
 import { useFormat, useIsDesk, useOrg, useWidth } from '@/hooks';
 
-/** The tiles in order. Each shows the first of its counts that is above 0. */
-const TILES: [DestinationName, ...CountName[]][] = [
+/** The tiles in order. Each shows the first of its counts that is above 0, or else what it is for. */
+const TILES = [
   ['approvals', 'toDecide'],
   ['journal', 'drafts'],
   ['accounts', 'accounts'],
@@ -30,49 +30,92 @@ const TILES: [DestinationName, ...CountName[]][] = [
   ['members', 'invited', 'members'],
   ['departments', 'departments'],
   ['activity'],
-];
+] as const satisfies [DestinationName, ...CountName[]][];
+type TileName = (typeof TILES)[number][0];
 
 const NEEDS_ACTION: readonly CountName[] = ['toDecide', 'overBudget', 'lowStock', 'overdueBills'];
 
-export function Tiles({ counts = {} }: Partial<Pick<Overview, 'counts'>>): ReactNode {
+const LEADING_ROWS = 3;
+
+interface TileProps {
+  name: TileName;
+  /** The count that it shows. */
+  note: CountName | undefined;
+  counts: Overview['counts'];
+}
+
+function Tile({ name, note, counts }: TileProps): ReactNode {
   const { t } = useTranslation(['home', 'common']);
   const format = useFormat();
+  const isDesk = useIsDesk();
+  const urgent = note !== undefined && NEEDS_ACTION.includes(note);
+  const calm = isDesk ? 'caption' : 'tab';
+  return (
+    <Card flush fill>
+      <Touchable onPress={() => goTo(name)} style={isDesk ? styles.deskTile : styles.tile}>
+        <IconBadge
+          name={`${DESTINATIONS[name].icon}-outline`}
+          size={isDesk ? size.badge : size.chip}
+        />
+        <View style={styles.words}>
+          <AppText variant={isDesk ? 'strong' : 'label'}>{t(`common:nav.${name}`)}</AppText>
+          <AppText variant={urgent ? 'pill' : calm} ink={urgent ? 'error' : 'quiet'}>
+            {note
+              ? t(`note.${note}`, { n: format.quantity(counts[note] ?? 0) })
+              : t(`about.${name}`)}
+          </AppText>
+        </View>
+      </Touchable>
+    </Card>
+  );
+}
+
+interface TilesProps extends Partial<Pick<Overview, 'counts'>> {
+  /** Stands after the first rows, so that many tiles don't bury it. */
+  children?: ReactNode;
+}
+
+export function Tiles({ counts = {}, children }: TilesProps): ReactNode {
+  const { t } = useTranslation('home');
   const org = useOrg();
   const window = useWindowDimensions();
   const [width, measure] = useWidth(Math.min(window.width - space.xxl, size.page));
-  const narrowest = (useIsDesk() ? size.field : size.tile + space.lg) * window.fontScale;
-  const columns = Math.max(Math.floor(width / narrowest), 1);
+  const tiles = TILES.filter(([name]) => mayOpen(org, name));
+  const narrowest = (useIsDesk() ? size.chart : size.tile + space.md) * window.fontScale;
+  const square = Math.ceil(Math.sqrt(tiles.length));
+  const columns = Math.min(Math.max(Math.floor(width / narrowest), 1), square);
+  const splits = Boolean(children) && tiles.length > columns * (LEADING_ROWS + 1);
+  const leading = splits ? columns * LEADING_ROWS : tiles.length;
 
+  const grid = (shown: typeof tiles): ReactNode => (
+    <View style={styles.grid}>
+      {shown.map(([name, ...notes]) => (
+        <View key={name} style={[styles.place, { width: `${100 / columns}%` }]}>
+          <Tile name={name} counts={counts} note={notes.find((count) => counts[count])} />
+        </View>
+      ))}
+    </View>
+  );
   return (
-    <View style={styles.grid} onLayout={measure}>
-      {TILES.filter(([name]) => mayOpen(org, name)).map(([name, ...notes]) => {
-        const note = notes.find((count) => counts[count]);
-        const urgent = note !== undefined && NEEDS_ACTION.includes(note);
-        return (
-          <View key={name} style={[styles.place, { width: `${100 / columns}%` }]}>
-            <Card flush fill>
-              <Touchable onPress={() => goTo(name)} style={styles.tile}>
-                <IconBadge name={`${DESTINATIONS[name].icon}-outline`} size={size.chip} />
-                <AppText variant="label" style={styles.name}>
-                  {t(`common:nav.${name}`)}
-                </AppText>
-                {note && (
-                  <AppText variant={urgent ? 'pill' : 'tab'} ink={urgent ? 'error' : 'quiet'}>
-                    {t(`note.${note}`, { n: format.quantity(counts[note] ?? 0) })}
-                  </AppText>
-                )}
-              </Touchable>
-            </Card>
-          </View>
-        );
-      })}
+    <View style={styles.parts} onLayout={measure}>
+      {grid(tiles.slice(0, leading))}
+      {children}
+      {splits && <Section title={t('more')}>{grid(tiles.slice(leading))}</Section>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  parts: { gap: space.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   place: { padding: space.xs },
-  tile: { flexGrow: 1, minHeight: size.tile, padding: space.sm + space.xxs, paddingEnd: space.xxs },
-  name: { paddingTop: space.xs },
+  tile: { flexGrow: 1, gap: space.xs, padding: space.sm + space.xxs, paddingEnd: space.xxs },
+  deskTile: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+  },
+  words: { flexShrink: 1 },
 });

@@ -2,21 +2,10 @@ import { profileApi } from '@stewardry/contract/identity';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
-import {
-  AppText,
-  Avatar,
-  Button,
-  Card,
-  Facts,
-  goTo,
-  Inline,
-  Screen,
-  Stack,
-  StatusPill,
-} from '@/components';
-import { size } from '@/constants/theme';
+import { Button, editCommand, Facts, goTo, Screen } from '@/components';
 import { useRoleName } from '@/features/institution/useRoleName';
 import { MyEmployment } from '@/features/people/MyEmployment';
+import { PersonCard } from '@/features/people/PersonCard';
 import { useOrg } from '@/hooks';
 import { AccountSheet } from './AccountSheet';
 import { ConfirmEmailBanner } from './ConfirmEmailBanner';
@@ -29,47 +18,32 @@ export function ProfileScreen(): ReactNode {
   const signOut = useSignOut();
   const { data: profile } = useApiQuery(profileApi.get);
   const [naming, setNaming] = useState(false);
-  const buttons = (
-    <Inline>
-      <Button secondary label={t('signOut')} onPress={signOut} />
-      <Button grow label={t('common:nav.settings')} onPress={() => goTo('settings')} />
-    </Inline>
-  );
   return (
     <Screen
       destination="profile"
       actions={[
-        profile && {
-          writes: true,
-          icon: 'create-outline',
-          label: t('name.edit'),
-          onPress: () => setNaming(true),
+        profile && editCommand(t('name.edit'), () => setNaming(true)),
+        {
+          icon: 'settings-outline',
+          label: t('common:nav.settings'),
+          onPress: () => goTo('settings'),
         },
       ]}
-      footer={buttons}
     >
-      <Card patterned>
-        <Stack gap="sm">
-          <Inline centered>
-            <Avatar name={me.name} size={size.emblem} />
-          </Inline>
-          <AppText variant="title" align="center">
-            {me.name}
-          </AppText>
-          <Inline centered>
-            <StatusPill tone="brand" label={roleName(role)} />
-          </Inline>
-        </Stack>
-      </Card>
+      <PersonCard
+        name={me.name}
+        tag={roleName(role)}
+        subtitle={profile?.email !== me.name && profile?.email}
+      />
       <ConfirmEmailBanner />
       <Facts
         facts={[
-          { label: t('email'), value: profile?.email },
           { label: t('common:nav.institution'), value: name, href: '/institutions' },
           me.employeeId === null && { label: t('common:department'), value: me.departmentName },
         ]}
       />
       <MyEmployment />
+      <Button secondary icon="log-out-outline" label={t('signOut')} onPress={signOut} />
       {naming && profile && (
         <AccountSheet part="name" profile={profile} onClose={() => setNaming(false)} />
       )}

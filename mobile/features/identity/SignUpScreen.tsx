@@ -23,8 +23,15 @@ export function SignUpScreen(): ReactNode {
         label={t('yourName')}
         autoComplete="name"
         autoCapitalize="words"
+        onSubmitEditing={() => form.setFocus('email')}
       />
-      <TextField form={form} name="email" kind="email" label={t('email')} />
+      <TextField
+        form={form}
+        name="email"
+        kind="email"
+        label={t('email')}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
       <NewPasswordField form={form} name="password" label={t('password')} />
       <FormButtons form={form} submit={{ label: t('signUp') }} />
       <BackToSignIn question={t('haveAccount')} />

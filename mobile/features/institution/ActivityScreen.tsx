@@ -8,7 +8,7 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, ChoiceChip, ListScreen, PeriodChip, RecordChip } from '@/components';
+import { anyOr, Avatar, ChoiceChip, ListScreen, PeriodChip, RecordChip } from '@/components';
 import { useFormat } from '@/hooks';
 import { ActivitySheet } from './ActivitySheet';
 import { memberSource } from './member-source';
@@ -22,10 +22,7 @@ export function ActivityScreen(): ReactNode {
   const [module, setModule] = useState<ActivityModule | null>(null);
   const [period, setPeriod] = useState<DayRange | null>(null);
   const [opened, setOpened] = useState<Activity>();
-  const modules = [
-    { value: null, label: t('activity.allModules') },
-    ...ACTIVITY_MODULES.map((value) => ({ value, label: t(`module.${value}`) })),
-  ];
+  const modules = anyOr(t('activity.allModules'), ACTIVITY_MODULES, (name) => t(`module.${name}`));
   const filters = (
     <>
       <RecordChip
@@ -34,7 +31,7 @@ export function ActivityScreen(): ReactNode {
         value={memberId ?? null}
         onChange={(member) => router.setParams({ memberId: member?.id })}
       />
-      <ChoiceChip<ActivityModule | null>
+      <ChoiceChip
         label={t('activity.module')}
         choices={modules}
         value={module}

@@ -28,12 +28,19 @@ export function DepartmentForm({
   });
   return (
     <SheetForm form={form}>
-      <TextField form={form} name="name" label={t('common:name')} autoFocus={!department} />
+      <TextField
+        form={form}
+        name="name"
+        label={t('common:name')}
+        autoFocus={!department}
+        onSubmitEditing={form.submit}
+      />
       <PickerField
         form={form}
         name="managerMemberId"
         label={t('department.manager')}
         hint={t('department.managerHint')}
+        placeholder={t('common:none')}
         source={memberSource}
         initialLabel={department?.managerName}
         clearable

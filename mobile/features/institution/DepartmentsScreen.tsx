@@ -1,7 +1,7 @@
 import { departmentsApi, type Department } from '@stewardry/contract/institution';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListScreen, Sheet, useArchivedFilter } from '@/components';
+import { IconBadge, ListScreen, Sheet, useArchivedFilter } from '@/components';
 import { DepartmentForm } from './DepartmentForm';
 
 export function DepartmentsScreen(): ReactNode {
@@ -17,6 +17,7 @@ export function DepartmentsScreen(): ReactNode {
         searchHint={t('department.search')}
         {...archivedFilter}
         columns={[
+          { title: '', slot: 'leading', cell: () => <IconBadge name="grid-outline" /> },
           { title: t('common:name'), slot: 'title', cell: ({ name }) => name },
           {
             title: t('department.manager'),

@@ -3,7 +3,17 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
-import { FormScreen, goBack, goTo, Loaded, PickerField, Screen, useApiForm } from '@/components';
+import {
+  Avatar,
+  FormScreen,
+  goBack,
+  goTo,
+  LoadedScreen,
+  PickerField,
+  Row,
+  RowCard,
+  useApiForm,
+} from '@/components';
 import { useEmployeeSource } from '@/features/people/useEmployeeSource';
 import { useOrg } from '@/hooks';
 import { askToConfirm } from '@/stores/overlays';
@@ -12,7 +22,7 @@ import { useDepartmentSource } from './useDepartmentSource';
 
 function MemberForm({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation(['institution', 'common']);
-  const { id, name, version, role, departmentId, departmentName, employeeId } = member;
+  const { id, name, email, version, role, departmentId, departmentName, employeeId } = member;
   const { me } = useOrg();
   const departments = useDepartmentSource();
   const employees = useEmployeeSource();
@@ -34,12 +44,16 @@ function MemberForm({ member }: { member: Member }): ReactNode {
     onSaved: (saved) => (stepsDown(saved) ? goTo('home') : goBack(`/members/${id}`)),
   });
   return (
-    <FormScreen title={name} form={form}>
+    <FormScreen title={t('member.edit')} form={form}>
+      <RowCard>
+        <Row leading={<Avatar name={name} />} title={name} subtitle={email !== name && email} />
+      </RowCard>
       <RoleField form={form} name="role" />
       <PickerField
         form={form}
         name="departmentId"
         label={t('common:department')}
+        placeholder={t('common:none')}
         source={departments}
         initialLabel={departmentName}
         clearable
@@ -49,6 +63,7 @@ function MemberForm({ member }: { member: Member }): ReactNode {
         name="employeeId"
         label={t('member.employee')}
         hint={t('member.employeeHint')}
+        placeholder={t('member.notLinked')}
         source={employees}
         clearable
       />
@@ -61,12 +76,8 @@ export function EditMemberScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(membersApi.get, { params: { id } });
   return (
-    <Loaded
-      fresh
-      query={query}
-      frame={(waiting) => <Screen title={t('member.edit')}>{waiting}</Screen>}
-    >
+    <LoadedScreen fresh title={t('member.edit')} query={query}>
       {(member) => <MemberForm member={member} />}
-    </Loaded>
+    </LoadedScreen>
   );
 }

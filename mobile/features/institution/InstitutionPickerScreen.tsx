@@ -1,8 +1,10 @@
+import { profileApi } from '@stewardry/contract/identity';
 import { orgsApi } from '@stewardry/contract/institution';
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, ListScreen, Stack } from '@/components';
+import { useApiQuery } from '@/api';
+import { AppText, Avatar, Inline, ListScreen, Stack, StatusPill, TextButton } from '@/components';
 import { ConfirmEmailBanner } from '@/features/identity/ConfirmEmailBanner';
 import { NoPasswordBanner } from '@/features/identity/NoPasswordBanner';
 import { useSignOut } from '@/features/identity/useSignOut';
@@ -17,6 +19,7 @@ export function InstitutionPickerScreen(): ReactNode {
   const { orgId, invitationCode } = useSession();
   const enter = useEnterInstitution();
   const signOut = useSignOut();
+  const { data: profile } = useApiQuery(profileApi.get);
   if (invitationCode)
     return <Redirect href={{ pathname: '/invite', params: { code: invitationCode } }} />;
   return (
@@ -24,7 +27,12 @@ export function InstitutionPickerScreen(): ReactNode {
       title={t('picker.title')}
       width="mediumPage"
       withoutBack={orgId === null}
-      actions={[{ icon: 'log-out-outline', label: t('identity:signOut'), onPress: signOut }]}
+      filters={
+        <Inline>
+          <AppText ink="quiet">{profile?.email}</AppText>
+          <TextButton icon="log-out-outline" label={t('identity:signOut')} onPress={signOut} />
+        </Inline>
+      }
       endpoint={orgsApi.list}
       lead={() => (
         <Stack>
@@ -40,6 +48,12 @@ export function InstitutionPickerScreen(): ReactNode {
           title: '',
           slot: 'subtitle',
           cell: ({ role }) => roleName(role),
+        },
+        {
+          title: '',
+          slot: 'badge',
+          cell: ({ id }) =>
+            id === orgId && <StatusPill tone="good" icon="checkmark" label={t('picker.current')} />,
         },
       ]}
       onPress={({ id }) => enter(id)}

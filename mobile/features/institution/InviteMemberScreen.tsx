@@ -32,6 +32,8 @@ export function InviteMemberScreen(): ReactNode {
         form={form}
         name="departmentId"
         label={t('common:department')}
+        placeholder={t('common:none')}
+        hint={t('member.departmentHint')}
         source={departments}
         clearable
       />

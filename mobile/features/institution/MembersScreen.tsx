@@ -2,7 +2,7 @@ import { membersApi, type MemberStatus } from '@stewardry/contract/institution';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Chips, ListScreen, SplitView } from '@/components';
+import { anyOr, AppText, Avatar, Chips, ListScreen, SplitView } from '@/components';
 import { MemberDetail } from './MemberDetail';
 import { MemberStatusPill } from './MemberStatusPill';
 import { useRoleName } from './useRoleName';
@@ -11,11 +11,9 @@ function MemberList(): ReactNode {
   const { t } = useTranslation(['institution', 'common']);
   const roleName = useRoleName();
   const [status, setStatus] = useState<MemberStatus | null>(null);
-  const statuses = [
-    { value: null, label: t('member.current') },
-    { value: 'invited', label: t('member.status.invited') },
-    { value: 'removed', label: t('member.status.removed') },
-  ] as const;
+  const statuses = anyOr(t('member.filter.current'), ['invited', 'removed'] as const, (value) =>
+    t(`member.filter.${value}`),
+  );
   return (
     <ListScreen
       destination="members"
@@ -33,7 +31,22 @@ function MemberList(): ReactNode {
       filtered={status !== null}
       columns={[
         { title: '', slot: 'leading', cell: ({ name }) => <Avatar name={name} /> },
-        { title: t('common:name'), slot: 'title', share: 1.7, cell: ({ name }) => name },
+        {
+          title: t('common:name'),
+          slot: 'title',
+          share: 1.5,
+          cell: ({ name }) => name,
+          // An address has no space at which to wrap.
+          phoneCell: ({ name, email }) =>
+            name === email ? (
+              <AppText variant="strong" numberOfLines={1}>
+                {email}
+              </AppText>
+            ) : (
+              name
+            ),
+        },
+        { title: t('field.email'), share: 1.7, spare: true, cell: ({ email }) => email },
         { title: t('field.role'), slot: 'subtitle', cell: ({ role }) => roleName(role) },
         {
           title: t('common:department'),

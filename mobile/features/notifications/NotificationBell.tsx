@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, goTo, IconButton } from '@/components';
+import { AppText, DestinationButton } from '@/components';
 import { colors, radius, space } from '@/constants/theme';
 import { useUnread } from './useInbox';
 
 export function NotificationBell(): ReactNode {
-  const { t } = useTranslation(['notifications', 'common']);
+  const { t } = useTranslation('notifications');
   const { items = [], nextCursor } = useUnread().data ?? {};
   const unread = `${items.length}${nextCursor ? '+' : ''}`;
   return (
     <View>
-      <IconButton
-        icon="notifications-outline"
-        label={items.length > 0 ? t('bell', { unread }) : t('common:nav.notifications')}
-        onPress={() => goTo('notifications')}
+      <DestinationButton
+        name="notifications"
+        label={items.length > 0 ? t('bell', { unread }) : undefined}
       />
       {items.length > 0 && (
         <View aria-hidden style={styles.badge}>

@@ -8,40 +8,14 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction, useApiList } from '@/api';
-import { Avatar, Chips, dotted, ListScreen, type Column } from '@/components';
+import { anyOr, Chips, dotted, ListScreen } from '@/components';
 import { useToday } from '@/hooks';
 import { AttendanceSheet } from './AttendanceSheet';
 import { DepartmentFilter } from './DepartmentFilter';
-import { GoToDaySheet } from './GoToDaySheet';
 import { MarkRestSheet } from './MarkRestSheet';
-import { ATTENDANCE_LOOKS, AttendancePill } from './statuses';
-import { usePeopleFormat } from './usePeopleFormat';
+import { ATTENDANCE_LOOKS } from './statuses';
+import { useRosterColumns } from './useRosterColumns';
 import { WeekStrip } from './WeekStrip';
-
-function useRosterColumns(): Column<RosterLine>[] {
-  const { t } = useTranslation(['people', 'common']);
-  const { shift, hours } = usePeopleFormat();
-  return [
-    { title: '', slot: 'leading', cell: (line) => <Avatar name={line.employeeName} /> },
-    { title: t('employee.numberShort'), share: 0.5, cell: (line) => line.employeeNumber },
-    { title: t('common:name'), slot: 'title', share: 1.3, cell: (line) => line.employeeName },
-    { title: t('common:department'), cell: (line) => line.departmentName },
-    {
-      title: t('attendance.times'),
-      slot: 'subtitle',
-      share: 1.2,
-      cell: shift,
-      phoneCell: (line) =>
-        dotted(shift(line), line.hours && hours(line.hours)) || line.departmentName,
-    },
-    { title: t('attendance.hours'), share: 0.5, cell: (line) => line.hours && hours(line.hours) },
-    {
-      title: t('common:status'),
-      slot: 'badge',
-      cell: (line) => <AttendancePill status={line.status} />,
-    },
-  ];
-}
 
 export function AttendanceScreen(): ReactNode {
   const { t } = useTranslation(['people', 'common']);
@@ -50,8 +24,8 @@ export function AttendanceScreen(): ReactNode {
   const [chosenDay, setDay] = useState<string>();
   const date = chosenDay ?? today;
   const [departmentId, setDepartmentId] = useState<string | null>(null);
-  const [status, setStatus] = useState<RosterStatus>();
-  const [sheet, setSheet] = useState<RosterLine | 'markRest' | 'goTo'>();
+  const [status, setStatus] = useState<RosterStatus | null>(null);
+  const [sheet, setSheet] = useState<RosterLine | 'markRest'>();
   const close = (): void => setSheet(undefined);
   const columns = useRosterColumns();
   const record = useAction(attendanceApi.record);
@@ -60,13 +34,9 @@ export function AttendanceScreen(): ReactNode {
   // While another day loads, the rows on screen are still the earlier day's.
   const settled = !roster.isPlaceholderData;
   const totals = roster.data?.firstPage.totals;
-  const statuses = [
-    { value: undefined, label: t('common:all') },
-    ...ROSTER_STATUSES.map((value) => ({
-      value,
-      label: dotted(t(`attendance.status.${value}`), totals?.[value].toString()),
-    })),
-  ];
+  const statuses = anyOr(t('common:all'), ROSTER_STATUSES, (value) =>
+    dotted(t(`attendance.status.${value}`), totals?.[value].toString()),
+  );
   const addEmployee = { label: t('employee.add'), onPress: () => router.push('/employees/new') };
   const markRest = {
     label: t('markRest'),
@@ -80,10 +50,9 @@ export function AttendanceScreen(): ReactNode {
       <ListScreen
         destination="attendance"
         endpoint={attendanceApi.roster}
-        query={{ date, departmentId, status }}
+        query={{ date, departmentId, status: status ?? undefined }}
         searchHint={t('employee.search')}
         actions={[
-          { icon: 'today-outline', label: t('attendance.goTo'), onPress: () => setSheet('goTo') },
           {
             icon: 'stats-chart-outline',
             label: t('summary.title'),
@@ -101,7 +70,7 @@ export function AttendanceScreen(): ReactNode {
             />
           </>
         }
-        filtered={departmentId !== null || status !== undefined}
+        filtered={departmentId !== null || status !== null}
         lead={() => <WeekStrip day={date} onChange={setDay} />}
         columns={columns}
         onPress={(line) => settled && setSheet(line)}
@@ -124,7 +93,6 @@ export function AttendanceScreen(): ReactNode {
           message: t('attendance.empty.message'),
         }}
       />
-      {sheet === 'goTo' && <GoToDaySheet day={date} onChange={setDay} onClose={close} />}
       {sheet === 'markRest' && totals && (
         <MarkRestSheet {...{ date, departmentId }} unrecorded={totals.unrecorded} onClose={close} />
       )}

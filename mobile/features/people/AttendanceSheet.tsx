@@ -3,7 +3,7 @@ import { ATTENDANCE_STATUSES, attendanceApi, type RosterLine } from '@stewardry/
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AppText, ChoiceField, Sheet, SheetForm, useApiForm } from '@/components';
+import { AppText, ChoiceField, choicesOf, Sheet, SheetForm, useApiForm } from '@/components';
 import { useFormat } from '@/hooks';
 import { ShiftFields } from './ShiftFields';
 
@@ -36,10 +36,7 @@ export function AttendanceSheet(props: AttendanceSheetProps): ReactNode {
     onSaved: onClose,
   });
   const status = useWatch({ control: form.control, name: 'status' });
-  const statuses = ATTENDANCE_STATUSES.map((value) => ({
-    value,
-    label: t(`attendance.status.${value}`),
-  }));
+  const statuses = choicesOf(ATTENDANCE_STATUSES, (value) => t(`attendance.status.${value}`));
   return (
     <Sheet title={employeeName} onClose={onClose}>
       <SheetForm form={form}>

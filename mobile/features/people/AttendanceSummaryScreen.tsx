@@ -53,8 +53,8 @@ export function AttendanceSummaryScreen(): ReactNode {
   const [departmentId, setDepartmentId] = useState<string | null>(null);
   const tallyColumns = useTallyColumns();
   const groupings = [
-    { value: true, label: t('common:nav.employees') },
-    { value: false, label: t('common:nav.departments') },
+    { value: true, label: t('summary.byPerson') },
+    { value: false, label: t('summary.byDepartment') },
   ];
   const filters = (
     <>

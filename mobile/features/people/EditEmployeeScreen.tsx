@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
-import { FormScreen, goBack, Loaded, Screen, useApiForm } from '@/components';
+import { FormScreen, goBack, LoadedScreen, useApiForm } from '@/components';
 import { EmployeeFields, employeeValues } from './EmployeeFields';
 
 function EditEmployeeForm({ employee }: { employee: Employee }): ReactNode {
@@ -39,12 +39,8 @@ export function EditEmployeeScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const record = useApiQuery(employeesApi.get, { params: { id } });
   return (
-    <Loaded
-      query={record}
-      fresh
-      frame={(waiting) => <Screen title={t('employee.edit')}>{waiting}</Screen>}
-    >
+    <LoadedScreen fresh title={t('employee.edit')} query={record}>
       {(employee) => <EditEmployeeForm employee={employee} />}
-    </Loaded>
+    </LoadedScreen>
   );
 }

@@ -3,7 +3,8 @@ import { attendanceApi, type Attendance, type Employee } from '@stewardry/contra
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
-import { Card, dotted, Loaded, Row, RowCard, Section } from '@/components';
+import { Card, dotted, Inline, Loaded, Row, RowCard, Section, Stack } from '@/components';
+import { SpreadsheetActions } from '@/components/list/SpreadsheetActions';
 import { useCan, useFormat, useToday } from '@/hooks';
 import { AttendanceSheet } from './AttendanceSheet';
 import { MonthGrid, type DayMark } from './MonthGrid';
@@ -22,10 +23,8 @@ export function EmployeeAttendance({ employee }: { employee: Employee }): ReactN
   const keepsPeople = useCan('people.keep');
   const [month, setMonth] = useState(monthStart(useToday()));
   const [day, setDay] = useState<Day>();
-  const read = useApiQuery(attendanceApi.ofEmployee, {
-    params: { id: employee.id },
-    query: { month },
-  });
+  const asked = { params: { id: employee.id }, query: { month } };
+  const read = useApiQuery(attendanceApi.ofEmployee, asked);
 
   const rowOf = (date?: Day): Attendance | undefined =>
     read.data?.days.find((row) => row.date === date);
@@ -41,7 +40,12 @@ export function EmployeeAttendance({ employee }: { employee: Employee }): ReactN
   return (
     <Section title={t('common:nav.attendance')}>
       <Card>
-        <MonthStepper month={month} onChange={turnTo} />
+        <Inline>
+          <Stack grow>
+            <MonthStepper month={month} onChange={turnTo} />
+          </Stack>
+          <SpreadsheetActions endpoint={attendanceApi.ofEmployee} {...asked} />
+        </Inline>
         <Loaded query={read}>
           {({ total }) => (
             <>

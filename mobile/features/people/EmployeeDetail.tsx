@@ -8,20 +8,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
-import {
-  AppText,
-  Avatar,
-  Banner,
-  Card,
-  dotted,
-  Inline,
-  Loaded,
-  Screen,
-  Section,
-  Stack,
-  StatusPill,
-} from '@/components';
-import { size } from '@/constants/theme';
+import { Banner, dotted, editCommand, Loaded, Screen, Section } from '@/components';
 import { useCan } from '@/hooks';
 import { useRemoveMember } from '../institution/useRemoveMember';
 import { Trends } from '../performance/Trends';
@@ -29,6 +16,7 @@ import { EmployeeAttendance } from './EmployeeAttendance';
 import { EmployeeFacts } from './EmployeeFacts';
 import { EmployeeLeave } from './EmployeeLeave';
 import { EmployeeStatusSheet } from './EmployeeStatusSheet';
+import { PersonCard } from './PersonCard';
 import { EmployeePill } from './statuses';
 
 const STATUS_ICONS = {
@@ -41,26 +29,6 @@ const STATUS_ICONS = {
 function lingeringMember(employee: Employee | undefined): { id: string; name: string } | undefined {
   if (employee?.status !== 'terminated' || !employee.memberId || employee.memberRemoved) return;
   return { id: employee.memberId, name: employee.fullName };
-}
-
-function ProfileCard({ employee }: { employee: Employee }): ReactNode {
-  return (
-    <Card patterned>
-      <Inline spread>
-        <StatusPill tone="brand" label={employee.number} />
-        <EmployeePill employee={employee} />
-      </Inline>
-      <Stack centered gap="xs">
-        <Avatar name={employee.fullName} size={size.emblem} />
-        <AppText variant="title" align="center">
-          {employee.fullName}
-        </AppText>
-        <AppText ink="quiet" align="center">
-          {dotted(employee.jobTitle, employee.departmentName)}
-        </AppText>
-      </Stack>
-    </Card>
-  );
 }
 
 export function EmployeeDetail({ id }: { id: string }): ReactNode {
@@ -82,12 +50,7 @@ export function EmployeeDetail({ id }: { id: string }): ReactNode {
     <Screen
       title={t('employee.title')}
       actions={[
-        editable && {
-          icon: 'create-outline',
-          label: t('common:edit'),
-          writes: true,
-          onPress: () => router.push(`/employees/${id}/edit`),
-        },
+        editable && editCommand(t('common:edit'), () => router.push(`/employees/${id}/edit`)),
       ]}
       menu={EMPLOYEE_STATUSES.filter((status) => editable && status !== editable.status).map(
         (status) => ({
@@ -102,7 +65,12 @@ export function EmployeeDetail({ id }: { id: string }): ReactNode {
       <Loaded query={record}>
         {(employee) => (
           <>
-            <ProfileCard employee={employee} />
+            <PersonCard
+              name={employee.fullName}
+              tag={employee.number}
+              status={<EmployeePill employee={employee} />}
+              subtitle={dotted(employee.jobTitle, employee.departmentName)}
+            />
             {lingering && (
               <Banner
                 tone="warning"

@@ -2,7 +2,7 @@ import { EMPLOYEE_STATUSES, employeesApi, type EmployeeStatus } from '@stewardry
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Chips, ListScreen, SplitView } from '@/components';
+import { anyOr, Avatar, Chips, ListScreen, SplitView } from '@/components';
 import { useCan } from '@/hooks';
 import { DepartmentFilter } from './DepartmentFilter';
 import { EmployeeDetail } from './EmployeeDetail';
@@ -12,16 +12,15 @@ function EmployeeList(): ReactNode {
   const { t } = useTranslation(['people', 'common']);
   const keepsPeople = useCan('people.keep');
   const [departmentId, setDepartmentId] = useState<string | null>(null);
-  const [status, setStatus] = useState<EmployeeStatus>();
-  const statuses = [
-    { value: undefined, label: t('common:all') },
-    ...EMPLOYEE_STATUSES.map((value) => ({ value, label: t(`employee.status.${value}`) })),
-  ];
+  const [status, setStatus] = useState<EmployeeStatus | null>(null);
+  const statuses = anyOr(t('common:all'), EMPLOYEE_STATUSES, (value) =>
+    t(`employee.status.${value}`),
+  );
   return (
     <ListScreen
       destination="employees"
       endpoint={employeesApi.list}
-      query={{ departmentId, status }}
+      query={{ departmentId, status: status ?? undefined }}
       searchHint={t('employee.search')}
       filters={
         <>
@@ -34,13 +33,18 @@ function EmployeeList(): ReactNode {
           />
         </>
       }
-      filtered={departmentId !== null || status !== undefined}
+      filtered={departmentId !== null || status !== null}
       columns={[
         { title: '', slot: 'leading', cell: ({ fullName }) => <Avatar name={fullName} /> },
         { title: t('employee.numberShort'), share: 0.6, cell: ({ number }) => number },
         { title: t('common:name'), slot: 'title', share: 1.3, cell: ({ fullName }) => fullName },
-        { title: t('employee.jobTitle'), slot: 'subtitle', share: 1.3, cell: (e) => e.jobTitle },
-        { title: t('common:department'), slot: 'subtitle', cell: (e) => e.departmentName },
+        {
+          title: t('employee.jobTitle'),
+          slot: 'subtitle',
+          share: 1.3,
+          cell: ({ jobTitle }) => jobTitle,
+        },
+        { title: t('common:department'), slot: 'subtitle', cell: (row) => row.departmentName },
         {
           title: t('common:status'),
           slot: 'badge',

@@ -2,8 +2,7 @@ import { LEAVE_TYPES, leaveApi, type LeaveBalance } from '@stewardry/contract/pe
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
-import { AppText, Card, dotted, Inline, Loaded, Meter, Stack } from '@/components';
-import { Stepper } from '@/components/controls/Stepper';
+import { AppText, Card, dotted, Inline, Loaded, Meter, Stack, Stepper } from '@/components';
 import { useToday } from '@/hooks';
 import { Figures } from './Figures';
 

@@ -4,11 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
 import {
-  AppText,
   Avatar,
   Banner,
   Button,
-  Card,
   dotted,
   Inline,
   LeadCard,
@@ -18,6 +16,7 @@ import {
   Screen,
   Section,
   StatusPill,
+  TextOrNode,
   type Command,
 } from '@/components';
 import { AllowanceWarnings } from './AllowanceWarnings';
@@ -68,7 +67,9 @@ function LeaveRecord({ leave }: { leave: LeaveDetail }): ReactNode {
         status={<StatusPill label={status} {...LEAVE_LOOKS[leave.status]} />}
         title={dates(leave)}
         figure={t('days', { count: leave.days })}
-      />
+      >
+        <TextOrNode selectable>{leave.reason}</TextOrNode>
+      </LeadCard>
       <AllowanceWarnings excess={leave.overAllowance} />
       <RowCard>
         <Row
@@ -78,13 +79,6 @@ function LeaveRecord({ leave }: { leave: LeaveDetail }): ReactNode {
           href={`/employees/${leave.employeeId}`}
         />
       </RowCard>
-      {leave.reason !== '' && (
-        <Section title={t('leave.reason')}>
-          <Card>
-            <AppText>{leave.reason}</AppText>
-          </Card>
-        </Section>
-      )}
       <AlsoAway leave={leave} />
       <Section title={t('history.title')}>
         <LeaveTimeline leave={leave} />

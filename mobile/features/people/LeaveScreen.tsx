@@ -2,7 +2,7 @@ import { LEAVE_STATUSES, leaveApi, type LeaveStatus } from '@stewardry/contract/
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips, ChoiceChip, ListScreen, SplitView } from '@/components';
+import { anyOr, Chips, ChoiceChip, ListScreen, SplitView } from '@/components';
 import { useCan, useOrg } from '@/hooks';
 import { DepartmentFilter } from './DepartmentFilter';
 import { LeaveBalanceCard } from './LeaveBalanceCard';
@@ -16,7 +16,7 @@ function LeaveList(): ReactNode {
   const keepsPeople = useCan('people.keep');
   const overseesOthers = useOverseesOthers();
   const [mine, setMine] = useState(!keepsPeople && (employeeId !== null || !overseesOthers));
-  const [status, setStatus] = useState<LeaveStatus>();
+  const [status, setStatus] = useState<LeaveStatus | null>(null);
   const [chosenDepartment, setDepartment] = useState<string | null>(null);
   const departmentId = mine ? null : chosenDepartment;
   const columns = useLeaveColumns({ named: !mine, status: true });
@@ -27,15 +27,12 @@ function LeaveList(): ReactNode {
     { value: true, label: t('leave.mine') },
     { value: false, label: t(keepsPeople ? 'leave.everyone' : 'leave.team') },
   ];
-  const statuses = [
-    { value: undefined, label: t('anyStatus') },
-    ...LEAVE_STATUSES.map((value) => ({ value, label: t(`leave.status.${value}`) })),
-  ];
+  const statuses = anyOr(t('anyStatus'), LEAVE_STATUSES, (value) => t(`leave.status.${value}`));
   return (
     <ListScreen
       destination="leave"
       endpoint={leaveApi.list}
-      query={{ mine, status, departmentId }}
+      query={{ mine, status: status ?? undefined, departmentId }}
       searchHint={mine ? undefined : t('employee.search')}
       actions={[
         {
@@ -58,7 +55,7 @@ function LeaveList(): ReactNode {
           {!mine && <DepartmentFilter value={departmentId} onChange={setDepartment} />}
         </>
       }
-      filtered={status !== undefined || departmentId !== null}
+      filtered={status !== null || departmentId !== null}
       lead={() => mine && employeeId !== null && <LeaveBalanceCard employeeId={employeeId} />}
       columns={columns}
       href={({ id }) => `/leave/${id}`}

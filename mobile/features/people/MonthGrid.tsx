@@ -21,7 +21,7 @@ export interface DayMark extends StatusLook {
 interface MonthGridProps {
   /** Its first day. */
   month: Day;
-  markOf: (day: Day) => DayMark | undefined;
+  markOf?: (day: Day) => DayMark | undefined;
   selected: Day | undefined;
   onSelect: (day: Day) => void;
 }
@@ -29,7 +29,7 @@ interface MonthGridProps {
 function DayCell({ day, markOf, selected, onSelect }: MonthGridProps & { day: Day }): ReactNode {
   const format = useFormat();
   const isToday = useToday() === day;
-  const mark = markOf(day);
+  const mark = markOf?.(day);
   const tone = day === selected ? tones.brand : mark && tones[mark.tone];
   return (
     <Touchable
@@ -41,7 +41,7 @@ function DayCell({ day, markOf, selected, onSelect }: MonthGridProps & { day: Da
         <AppText variant="label" color={tone?.text} {...DAY_TEXT}>
           {format.day(day, 'd')}
         </AppText>
-        <View style={styles.mark}>
+        <View style={markOf && styles.mark}>
           {mark?.icon && <Icon name={mark.icon} size={space.md} color={tone?.text} />}
           {mark?.figure !== undefined && (
             <AppText variant="tab" color={tone?.text} {...DAY_TEXT}>
@@ -55,13 +55,14 @@ function DayCell({ day, markOf, selected, onSelect }: MonthGridProps & { day: Da
 }
 
 export function MonthGrid(props: MonthGridProps): ReactNode {
-  const { month } = props;
+  const { month, markOf } = props;
   const format = useFormat();
   const weekOf = useWeekOf();
   const inMonth = (day: Day): boolean => monthStart(day) === month;
+  // A plain picker keeps all six weeks, so that its sheet stays put from month to month.
   const weeks = Array.from({ length: MOST_WEEKS }, (_, index) =>
     weekOf(plusDays(month, index * DAYS_IN_WEEK)),
-  ).filter((week) => week.some(inMonth));
+  ).filter((week) => week.some(inMonth) || !markOf);
   return (
     <View style={styles.grid}>
       <View aria-hidden style={styles.week}>
@@ -77,7 +78,7 @@ export function MonthGrid(props: MonthGridProps): ReactNode {
             inMonth(day) ? (
               <DayCell key={day} day={day} {...props} />
             ) : (
-              <View key={day} style={styles.column} />
+              <View key={day} style={[styles.column, styles.blank]} />
             ),
           )}
         </View>
@@ -87,16 +88,22 @@ export function MonthGrid(props: MonthGridProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { marginHorizontal: -space.sm },
+  grid: { marginHorizontal: -space.md },
   week: { flexDirection: 'row' },
   column: { flex: 1, padding: space.xxs, borderRadius: radius.input },
   day: {
     minHeight: size.target,
-    paddingTop: space.xxs,
+    justifyContent: 'center',
     borderRadius: radius.input,
     borderWidth: size.outline,
     borderColor: colors.clear,
   },
+  blank: { minHeight: size.tab },
   today: { borderColor: colors.green },
-  mark: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  mark: {
+    minHeight: space.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -1,8 +1,7 @@
 import { plusMonths, type Day } from '@stewardry/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components';
-import { Stepper } from '@/components/controls/Stepper';
+import { AppText, Stepper } from '@/components';
 import { useFormat } from '@/hooks';
 
 interface MonthStepperProps {

@@ -5,9 +5,18 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
-import { ChoiceField, FormScreen, PickerField, Screen, TextField, useApiForm } from '@/components';
+import {
+  ChoiceField,
+  choicesOf,
+  FormScreen,
+  PickerField,
+  Screen,
+  TextField,
+  useApiForm,
+} from '@/components';
 import { useCan, useOrg } from '@/hooks';
 import { AllowanceWarnings } from './AllowanceWarnings';
+import { LeaveBalanceCard } from './LeaveBalanceCard';
 import { LeaveDateFields } from './LeaveDateFields';
 import { MissingRecord } from './MissingRecord';
 import { useEmployeeSource } from './useEmployeeSource';
@@ -65,7 +74,7 @@ export function NewLeaveScreen(): ReactNode {
         form={form}
         name="type"
         label={t('leave.type')}
-        choices={LEAVE_TYPES.map((value) => ({ value, label: t(`leave.kind.${value}`) }))}
+        choices={choicesOf(LEAVE_TYPES, (kind) => t(`leave.kind.${kind}`))}
       />
       <LeaveDateFields form={form} />
       {type === 'annual' && employeeId !== null && dates.ok && (
@@ -78,6 +87,7 @@ export function NewLeaveScreen(): ReactNode {
         hint={t('leave.reason.hint')}
         multiline
       />
+      {employeeId !== null && <LeaveBalanceCard employeeId={employeeId} />}
     </FormScreen>
   );
 }

@@ -1,13 +1,16 @@
 import { plusDays, type Day } from '@stewardry/contract';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, dotted, Surface, Touchable } from '@/components';
-import { Stepper } from '@/components/controls/Stepper';
+import { AppText, Chip, dotted, Inline, Stepper, Surface, Touchable } from '@/components';
 import { colors, radius, size, space, tones } from '@/constants/theme';
-import { useFormat, useToday } from '@/hooks';
+import { useFormat, useToday, useWidth } from '@/hooks';
+import { GoToDaySheet } from './GoToDaySheet';
 import { DAY_TEXT } from './MonthGrid';
 import { DAYS_IN_WEEK, useWeekOf } from './useWeekOf';
+
+/** The days around the chosen one, for a phone too narrow for seven thumbs. */
+const NEARBY = [-2, -1, 0, 1, 2];
 
 interface WeekStripProps {
   day: Day;
@@ -19,20 +22,35 @@ export function WeekStrip({ day: chosen, onChange }: WeekStripProps): ReactNode 
   const format = useFormat();
   const today = useToday();
   const weekOf = useWeekOf();
+  const [picking, setPicking] = useState(false);
+  const [width, measure] = useWidth(size.sheet);
+  const days =
+    width >= DAYS_IN_WEEK * size.target
+      ? weekOf(chosen)
+      : NEARBY.map((offset) => plusDays(chosen, offset));
+  const title = dotted(
+    chosen === today ? t('today') : format.day(chosen, 'EEE'),
+    format.day(chosen),
+  );
   return (
-    <View style={styles.strip}>
+    <View style={styles.strip} onLayout={measure}>
       <Stepper
         previousLabel={t('week.previous')}
         nextLabel={t('week.next')}
         onStep={(by) => onChange(plusDays(chosen, by * DAYS_IN_WEEK))}
       >
-        <AppText variant="section" align="center" aria-live="polite" style={styles.share}>
-          {dotted(chosen === today ? t('today') : format.day(chosen, 'EEEE'), format.day(chosen))}
-        </AppText>
+        <Inline grow centered>
+          <Chip
+            label={title}
+            accessibleName={`${t('attendance.goTo')}: ${title}`}
+            icon="chevron-down"
+            onPress={() => setPicking(true)}
+          />
+        </Inline>
       </Stepper>
       <Surface value="card">
         <View role="radiogroup" aria-label={t('common:date')} style={styles.days}>
-          {weekOf(chosen).map((day) => (
+          {days.map((day) => (
             <Touchable
               key={day}
               role="radio"
@@ -59,6 +77,9 @@ export function WeekStrip({ day: chosen, onChange }: WeekStripProps): ReactNode 
           ))}
         </View>
       </Surface>
+      {picking && (
+        <GoToDaySheet day={chosen} onChange={onChange} onClose={() => setPicking(false)} />
+      )}
     </View>
   );
 }
@@ -69,7 +90,7 @@ const styles = StyleSheet.create({
   share: { flex: 1 },
   target: { padding: space.xxs, borderRadius: radius.card },
   pill: {
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
     borderRadius: radius.card,
     borderWidth: size.outline,
     borderColor: colors.outline,

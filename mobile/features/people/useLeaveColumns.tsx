@@ -19,7 +19,12 @@ export function useLeaveColumns(shown: {
       cell: ({ employeeName, type }) =>
         named ? <Avatar name={employeeName} /> : <IconBadge name={LEAVE_ICONS[type]} />,
     },
-    named && { title: t('employee.title'), slot: 'title', share: 1.2, cell: (l) => l.employeeName },
+    named && {
+      title: t('employee.title'),
+      slot: 'title',
+      share: 1.2,
+      cell: (row) => row.employeeName,
+    },
     { title: t('leave.dates'), slot: named ? 'subtitle' : 'title', share: 1.4, cell: dates },
     {
       title: t('leave.type'),
@@ -34,7 +39,11 @@ export function useLeaveColumns(shown: {
       cell: ({ days }) => t('days', { count: days }),
     },
     shown.status
-      ? { title: t('common:status'), slot: 'badge', cell: (l) => <LeavePill status={l.status} /> }
+      ? {
+          title: t('common:status'),
+          slot: 'badge',
+          cell: ({ status }) => <LeavePill status={status} />,
+        }
       : { title: t('common:department'), cell: ({ departmentName }) => departmentName },
   ];
 }

@@ -3,12 +3,14 @@ import type { Attendance, LeaveDates } from '@stewardry/contract/people';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks';
 
+const MINUTES_IN_HOUR = 60;
+
 interface PeopleFormats {
   /** `3 – 5 Mar` */
   dates: (dates: LeaveDates) => string;
   /** `22:00 – 06:00 next day`, or blank without times. */
   shift: (times: Pick<Attendance, 'checkIn' | 'checkOut'>) => string;
-  /** `7.5 h` */
+  /** `7 h 30 min` */
   hours: (hours: string) => string;
 }
 
@@ -30,6 +32,13 @@ export function usePeopleFormat(): PeopleFormats {
       if (checkIn) return t('shift.in', { checkIn });
       return checkOut ? t('shift.out', { checkOut }) : '';
     },
-    hours: (hours) => t('common:time.hours', { hours: format.quantity(hours) }),
+    hours(hours) {
+      const all = Math.round(Number(hours) * MINUTES_IN_HOUR);
+      const minutes = all % MINUTES_IN_HOUR;
+      const whole = t('common:time.hours', {
+        hours: format.quantity((all - minutes) / MINUTES_IN_HOUR),
+      });
+      return minutes === 0 ? whole : `${whole} ${t('common:time.minutes', { minutes })}`;
+    },
   };
 }

@@ -2,7 +2,7 @@ import { kpisApi, type Kpi } from '@stewardry/contract/performance';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, IconBadge, ListScreen } from '@/components';
+import { IconBadge, ListScreen, useArchivedFilter } from '@/components';
 import { useCan, useFormat } from '@/hooks';
 import { KpiSheet } from './KpiSheet';
 
@@ -11,7 +11,7 @@ export function KpiList({ views }: { views: ReactNode }): ReactNode {
   const { t } = useTranslation(['performance', 'common']);
   const format = useFormat();
   const mayDefine = useCan('kpis.write');
-  const [archived, setArchived] = useState(false);
+  const archived = useArchivedFilter();
   const [adding, setAdding] = useState(false);
   const openNew = ({ id }: Kpi): void => {
     setAdding(false);
@@ -22,20 +22,14 @@ export function KpiList({ views }: { views: ReactNode }): ReactNode {
       <ListScreen
         destination="performance"
         endpoint={kpisApi.list}
-        query={{ archived }}
+        {...archived}
         searchHint={t('kpi.search')}
         filters={
           <>
             {views}
-            <Chip
-              role="checkbox"
-              label={t('common:archived')}
-              selected={archived}
-              onPress={() => setArchived(!archived)}
-            />
+            {archived.filters}
           </>
         }
-        filtered={archived}
         columns={[
           { title: '', slot: 'leading', cell: () => <IconBadge name="trending-up" /> },
           { title: t('kpi.title'), slot: 'title', share: 2, cell: ({ name }) => name },

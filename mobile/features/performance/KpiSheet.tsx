@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   CheckField,
   ChoiceField,
+  choicesOf,
   FieldRow,
   NumberField,
   PickerField,
@@ -36,7 +37,7 @@ export function KpiSheet({ kpi, onSaved, onClose }: KpiSheetProps): ReactNode {
     },
     onSaved,
   });
-  const periods = KPI_PERIODS.map((value) => ({ value, label: t(`period.${value}`) }));
+  const periods = choicesOf(KPI_PERIODS, (period) => t(`period.${period}`));
   return (
     <Sheet title={t(kpi ? 'kpi.edit' : 'kpi.add')} onClose={onClose}>
       <SheetForm form={form}>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips, FilterBar, Screen } from '@/components';
+import { Chips, choicesOf, FilterBar, Screen } from '@/components';
 import { useOrg } from '@/hooks';
 import { MissingRecord } from '../people/MissingRecord';
 import { useOverseesOthers } from '../people/useOverseesOthers';
@@ -19,7 +19,7 @@ export function PerformanceScreen(): ReactNode {
   const views = overseesOthers && (
     <Chips
       label={t('view')}
-      choices={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
+      choices={choicesOf(VIEWS, (name) => t(`view.${name}`))}
       value={view}
       onChange={setView}
     />

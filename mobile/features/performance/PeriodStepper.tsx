@@ -2,8 +2,7 @@ import type { Day } from '@stewardry/contract';
 import { plusPeriods, type KpiPeriod } from '@stewardry/contract/performance';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChip } from '@/components';
-import { Stepper } from '@/components/controls/Stepper';
+import { ChoiceChip, Stepper } from '@/components';
 import { useScoreFormat } from './useScoreFormat';
 
 const OFFERED_AHEAD = 3;

@@ -2,10 +2,10 @@ import { check, problemText } from '@stewardry/contract';
 import { scoreValue, type TeamLine } from '@stewardry/contract/performance';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, FieldFrame, NumberInput, StatusPill, type ApiForm } from '@/components';
 import { size, space } from '@/constants/theme';
-import { useFormat } from '@/hooks';
+import { useFormat, useIsDesk } from '@/hooks';
 import { useLanguage } from '@/stores/preferences';
 import { PercentPill } from './PercentPill';
 
@@ -23,6 +23,8 @@ export function ScoreCell({
   const { t } = useTranslation('performance');
   const format = useFormat();
   const language = useLanguage();
+  const isDesk = useIsDesk();
+  const { fontScale } = useWindowDimensions();
   const [typed, setTyped] = useState(
     () => (form.getValues('scores').find((edit) => edit.employeeId === line.id) ?? line).value,
   );
@@ -39,9 +41,11 @@ export function ScoreCell({
   return (
     <View style={styles.cell}>
       {result?.ok && <PercentPill value={result.value} target={line.target} />}
-      {!result && line.missing && <StatusPill tone="neutral" label={t('team.missing')} />}
+      {!result && line.missing && !line.mayScore && (
+        <StatusPill tone="neutral" label={t('team.missing')} />
+      )}
       {line.mayScore ? (
-        <View style={error ? styles.explained : styles.input}>
+        <View style={{ width: (error || isDesk ? size.field : size.emblem) * fontScale }}>
           <FieldFrame hideLabel label={label} error={error}>
             <NumberInput label={label} value={typed} onChange={change} invalid={Boolean(error)} />
           </FieldFrame>
@@ -57,7 +61,5 @@ export function ScoreCell({
 
 const styles = StyleSheet.create({
   cell: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  input: { width: size.emblem },
-  explained: { width: size.field },
   saved: { minWidth: size.badge },
 });

@@ -14,11 +14,11 @@ import { useApiQuery } from '@/api';
 import {
   Button,
   Chip,
+  editCommand,
   FormButtons,
   LeaveGuard,
   ListScreen,
-  Loaded,
-  Screen,
+  LoadedScreen,
   TextButton,
   useApiForm,
 } from '@/components';
@@ -32,7 +32,7 @@ import { TeamSummary } from './TeamSummary';
 
 const NO_EDITS: ScoreEdits = { scores: [] };
 
-function ScoreSheet({ kpi }: { kpi: Kpi }): ReactNode {
+function TeamScores({ kpi }: { kpi: Kpi }): ReactNode {
   const { t } = useTranslation(['performance', 'people', 'common']);
   const { fiscalStartMonth, me } = useOrg();
   const mayDefine = useCan('kpis.write');
@@ -69,14 +69,7 @@ function ScoreSheet({ kpi }: { kpi: Kpi }): ReactNode {
         params={{ id: kpi.id }}
         query={{ periodStart, missing, departmentId }}
         searchHint={t('people:employee.search')}
-        actions={[
-          mayDefine && {
-            icon: 'create-outline',
-            label: t('kpi.edit'),
-            writes: true,
-            onPress: () => setEditing(true),
-          },
-        ]}
+        actions={[mayDefine && editCommand(t('kpi.edit'), () => setEditing(true))]}
         filters={
           <>
             <PeriodStepper
@@ -146,8 +139,8 @@ export function TeamScoresScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const kpi = useApiQuery(kpisApi.get, { params: { id } });
   return (
-    <Loaded query={kpi} frame={(waiting) => <Screen title={t('team.title')}>{waiting}</Screen>}>
-      {(loaded) => <ScoreSheet kpi={loaded} />}
-    </Loaded>
+    <LoadedScreen title={t('team.title')} query={kpi}>
+      {(loaded) => <TeamScores kpi={loaded} />}
+    </LoadedScreen>
   );
 }

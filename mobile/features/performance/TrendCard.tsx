@@ -2,7 +2,7 @@ import { periodsSpanning, type Trend } from '@stewardry/contract/performance';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LineChartDotRenderProps } from 'react-native-chart-kit/v2';
-import { AppText, dotted, Inline, LineChartCard, Rows, Stack, TextButton } from '@/components';
+import { dotted, EdgeToEdgeRows, Inline, LineChartCard, Row, TextButton } from '@/components';
 import { LabelledDot } from '@/components/charts/LabelledDot';
 import { shortFigure } from '@/components/charts/chart-theme';
 import { useFormat } from '@/hooks';
@@ -58,22 +58,19 @@ export function TrendCard({ trend }: { trend: Trend }): ReactNode {
       formatValue={percentLabel}
       renderDot={(dot) => drawDot(points, dot)}
     >
-      <Rows>
+      <EdgeToEdgeRows>
         {listed.map((score) => (
-          <Inline key={score.id} spread>
-            <Stack grow gap="xxs">
-              <AppText variant="label">{period(score)}</AppText>
-              <AppText variant="caption" ink="quiet">
-                {dotted(
-                  result(score),
-                  score.selfScored ? t('score.selfScored') : score.scoredByName,
-                )}
-              </AppText>
-            </Stack>
-            <PercentPill value={score.value} target={score.target} />
-          </Inline>
+          <Row
+            key={score.id}
+            title={period(score)}
+            subtitle={dotted(
+              result(score),
+              score.selfScored ? t('score.selfScored') : score.scoredByName,
+            )}
+            badge={<PercentPill value={score.value} target={score.target} />}
+          />
         ))}
-      </Rows>
+      </EdgeToEdgeRows>
       {listed.length < trend.scores.length && (
         <Inline centered>
           <TextButton label={t('common:showMore')} onPress={() => setExpanded(true)} />

@@ -1,4 +1,4 @@
-import { field } from '@stewardry/contract';
+import { field, MAX_PAGE_SIZE } from '@stewardry/contract';
 import { countsApi, type CountLine } from '@stewardry/contract/stock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,19 +20,23 @@ const WITH_QUANTITY = z.object({
   lines: z.array(z.object({ countedQty: field.quantity('nonNegative') })),
 });
 
-interface CountEntrySheetProps {
+export interface CountEntry {
+  id: string;
+  name: string;
+  /** Taken from the list and not scanned, so that saving goes on to the next uncounted item. */
+  inTurn?: boolean;
+}
+
+interface CountEntryFormProps {
   countId: string;
-  item: { id: string; name: string };
-  onClose: () => void;
+  line: CountLine;
+  goesOn: boolean;
+  onSaved: () => void;
 }
 
 // The field starts blank even for a counted item: a saved figure is compared with the books as they
 // are now, so an old one must not be sent again by accident.
-function CountEntryForm({
-  countId,
-  line,
-  onClose,
-}: Omit<CountEntrySheetProps, 'item'> & { line: CountLine }): ReactNode {
+function CountEntryForm({ countId, line, goesOn, onSaved }: CountEntryFormProps): ReactNode {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const { id: itemId, sku, unit, bookQty, countedQty } = line;
@@ -41,12 +45,13 @@ function CountEntryForm({
     params,
     defaults: { lines: [{ itemId, countedQty: null as string | null }] },
     schema: WITH_QUANTITY,
-    onSaved: onClose,
+    onSaved,
   });
-  const clear = useAction(countsApi.enter, { onSaved: onClose });
+  const clear = useAction(countsApi.enter, { onSaved });
   return (
     <SheetForm
       form={form}
+      submit={goesOn ? { label: t('count.saveAndNext') } : undefined}
       secondary={
         countedQty !== null && {
           label: t('count.clear'),
@@ -74,19 +79,42 @@ function CountEntryForm({
   );
 }
 
-export function CountEntrySheet({ item, ...entry }: CountEntrySheetProps): ReactNode {
+interface CountEntrySheetProps {
+  countId: string;
+  entry: CountEntry;
+  /** Gets the next entry, or null to close. */
+  onChange: (entry: CountEntry | null) => void;
+}
+
+export function CountEntrySheet({ countId, entry, onChange }: CountEntrySheetProps): ReactNode {
   const { t } = useTranslation('stock');
+  const params = { id: countId };
   const found = useApiQuery(countsApi.lines, {
-    params: { id: entry.countId },
-    query: { itemId: item.id },
+    params,
+    query: { itemId: entry.id },
     fleeting: true,
   });
+  const uncounted =
+    useApiQuery(countsApi.lines, {
+      params,
+      query: { filter: 'uncounted', limit: MAX_PAGE_SIZE },
+      enabled: entry.inTurn === true,
+      fleeting: true,
+    }).data?.items ?? [];
+  const next =
+    entry.inTurn && uncounted.find((_line, index) => uncounted[index - 1]?.id === entry.id);
+  const goOn = (): void => onChange(next ? { id: next.id, name: next.name, inTurn: true } : null);
   return (
-    <Sheet title={item.name} onClose={entry.onClose}>
+    <Sheet title={entry.name} onClose={() => onChange(null)}>
       <Loaded query={found}>
         {({ items: [line] }) =>
           line ? (
-            <CountEntryForm {...entry} line={line} />
+            <CountEntryForm
+              key={line.id}
+              {...{ countId, line }}
+              goesOn={Boolean(next)}
+              onSaved={goOn}
+            />
           ) : (
             <Banner tone="warning" title={t('count.notCountable')} />
           )

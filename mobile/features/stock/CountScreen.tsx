@@ -2,7 +2,6 @@ import { allows } from '@stewardry/contract';
 import {
   countsApi,
   countTransitions,
-  type CountLine,
   type CountLineFilter,
   type CountWithProgress,
   type Item,
@@ -12,79 +11,25 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
 import {
-  AppText,
+  anyOr,
   Banner,
   Button,
   Chips,
-  dotted,
   goTo,
-  Inline,
-  LeadCard,
   ListScreen,
-  Loaded,
-  Meter,
+  LoadedScreen,
   offered,
   RecordSheet,
-  Screen,
-  StatusPill,
 } from '@/components';
 import { ScanButton } from '@/features/barcodes/ScanButton';
-import { useCan, useFormat } from '@/hooks';
+import { useCan } from '@/hooks';
 import { showToast } from '@/stores/overlays';
-import { CountEntrySheet } from './CountEntrySheet';
-import { CountStatusPill } from './CountStatusPill';
+import { CountEntrySheet, type CountEntry } from './CountEntrySheet';
+import { CountLead } from './CountLead';
 import { useCodeLookup } from './useCodeLookup';
 import { useCountClosing } from './useCountClosing';
+import { useCountColumns } from './useCountColumns';
 import { useItemSource } from './useItemSource';
-import { signedQuantity } from './useMovementWords';
-
-interface CountProps {
-  count: CountWithProgress;
-}
-
-function CountLead({ count }: CountProps): ReactNode {
-  const { t } = useTranslation('stock');
-  const format = useFormat();
-  const { countedLines, differingLines } = count;
-  const all = countedLines + count.uncountedLines;
-  return (
-    <LeadCard
-      tag={count.number}
-      status={<CountStatusPill status={count.status} />}
-      title={count.warehouseName}
-      subtitle={t(`count.by.${count.status}`, {
-        name: count.closedByName ?? count.startedByName,
-        when: format.instant(count.closedAt ?? count.startedAt),
-      })}
-    >
-      <Meter parts={[{ share: countedLines / all, tone: 'good' }]} />
-      <Inline spread>
-        <AppText variant="label">
-          {t('count.progress', {
-            counted: format.quantity(countedLines),
-            all: format.quantity(all),
-          })}
-        </AppText>
-        <AppText variant="label">
-          {dotted(
-            t('count.differing', { lines: format.quantity(differingLines) }),
-            differingLines > 0 && format.money(count.differenceValue),
-          )}
-        </AppText>
-      </Inline>
-    </LeadCard>
-  );
-}
-
-function LineStatus({ difference, recount }: CountLine): ReactNode {
-  const { t } = useTranslation('stock');
-  const format = useFormat();
-  if (difference === null) return <StatusPill tone="neutral" label={t('count.filter.uncounted')} />;
-  if (recount) return <StatusPill tone="bad" icon="refresh" label={t('count.filter.recount')} />;
-  if (difference === '0')
-    return <StatusPill tone="good" icon="checkmark" label={t('count.agrees')} />;
-  return <StatusPill tone="warning" icon="warning" label={signedQuantity(format, difference)} />;
-}
 
 /** An empty list has no search box, and a new warehouse's first count starts empty. */
 function FindItemButton({ onFound }: { onFound: (item: Item | null) => void }): ReactNode {
@@ -107,11 +52,11 @@ function FindItemButton({ onFound }: { onFound: (item: Item | null) => void }): 
   );
 }
 
-function CountPage({ count }: CountProps): ReactNode {
+function CountPage({ count }: { count: CountWithProgress }): ReactNode {
   const { t } = useTranslation(['stock', 'barcodes', 'common']);
-  const format = useFormat();
+  const columns = useCountColumns();
   const [filter, setFilter] = useState<CountLineFilter | null>(null);
-  const [entering, setEntering] = useState<{ id: string; name: string } | null>(null);
+  const [entering, setEntering] = useState<CountEntry | null>(null);
   const lookUp = useCodeLookup(setEntering);
   const { post, cancel } = useCountClosing(count);
   const mayEnter = useCan('stock.write') && allows(countTransitions, count.status, 'enter');
@@ -119,7 +64,7 @@ function CountPage({ count }: CountProps): ReactNode {
     mayEnter && 'uncounted',
     'differences',
     (count.recountLines > 0 || filter === 'recount') && 'recount',
-  ]).map((value) => ({ value, label: t(`count.filter.${value}`) }));
+  ]);
   const unreviewed = count.differingLines > 0 && filter !== 'differences';
   // A review starts the list afresh, so that no earlier search hides a difference.
   const [reviews, setReviews] = useState(0);
@@ -144,7 +89,7 @@ function CountPage({ count }: CountProps): ReactNode {
         filters={
           <Chips
             label={t('items')}
-            choices={[{ value: null, label: t('common:all') }, ...filters]}
+            choices={anyOr(t('common:all'), filters, (name) => t(`count.filter.${name}`))}
             value={filter}
             onChange={setFilter}
           />
@@ -163,31 +108,9 @@ function CountPage({ count }: CountProps): ReactNode {
             )}
           </>
         )}
-        columns={[
-          { title: t('item'), slot: 'title', share: 2, cell: ({ name }) => name },
-          { title: t('sku'), cell: ({ sku }) => sku },
-          {
-            title: t('count.book'),
-            slot: 'subtitle',
-            figure: true,
-            cell: ({ bookQty, unit }) => `${format.quantity(bookQty)} ${unit}`,
-            phoneCell: ({ bookQty, unit, sku }) =>
-              dotted(t('count.bookQty', { qty: format.quantity(bookQty), unit }), sku),
-          },
-          {
-            title: t('count.counted'),
-            slot: 'value',
-            cell: ({ countedQty }) => countedQty && format.quantity(countedQty),
-          },
-          {
-            title: t('count.difference'),
-            slot: 'badge',
-            figure: true,
-            cell: (line) => <LineStatus {...line} />,
-          },
-        ]}
+        columns={columns}
         href={({ id }) => !mayEnter && `/items/${id}`}
-        onPress={setEntering}
+        onPress={({ id, name }) => setEntering({ id, name, inTurn: true })}
         accessory={
           mayEnter && (
             <ScanButton
@@ -214,9 +137,7 @@ function CountPage({ count }: CountProps): ReactNode {
           children: mayEnter && <FindItemButton onFound={setEntering} />,
         }}
       />
-      {entering && (
-        <CountEntrySheet countId={count.id} item={entering} onClose={() => setEntering(null)} />
-      )}
+      {entering && <CountEntrySheet countId={count.id} entry={entering} onChange={setEntering} />}
     </>
   );
 }
@@ -226,8 +147,8 @@ export function CountScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const count = useApiQuery(countsApi.get, { params: { id } });
   return (
-    <Loaded query={count} frame={(waiting) => <Screen title={t('count')}>{waiting}</Screen>}>
+    <LoadedScreen title={t('count')} query={count}>
       {(loaded) => <CountPage count={loaded} />}
-    </Loaded>
+    </LoadedScreen>
   );
 }

@@ -1,36 +1,10 @@
 import { COUNT_STATUSES, countsApi, type CountStatus } from '@stewardry/contract/stock';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips, ListScreen, PickerField, Sheet, SheetForm, useApiForm } from '@/components';
+import { anyOr, Chips, ListScreen } from '@/components';
 import { useCan, useFormat } from '@/hooks';
 import { CountStatusPill } from './CountStatusPill';
-import { useWarehouseSource } from './useWarehouseSource';
-
-function StartCountForm({ onOpen }: { onOpen: (id: string) => void }): ReactNode {
-  const { t } = useTranslation('stock');
-  const warehouses = useWarehouseSource();
-  const [openCountId, setOpenCountId] = useState<string | null>();
-  const form = useApiForm(countsApi.start, {
-    defaults: { warehouseId: null as string | null },
-    onSaved: ({ id }) => onOpen(id),
-  });
-  const submit = openCountId
-    ? { label: t('count.continue'), onPress: () => onOpen(openCountId) }
-    : { label: t('count.start') };
-  return (
-    <SheetForm form={form} submit={submit}>
-      <PickerField
-        form={form}
-        name="warehouseId"
-        label={t('warehouse')}
-        hint={t(openCountId ? 'count.alreadyOpen' : 'count.startHint')}
-        source={warehouses}
-        onPicked={(warehouse) => setOpenCountId(warehouse?.openCountId)}
-      />
-    </SheetForm>
-  );
-}
+import { StartCountSheet } from './StartCountSheet';
 
 export function CountsScreen(): ReactNode {
   const { t } = useTranslation(['stock', 'common']);
@@ -38,11 +12,6 @@ export function CountsScreen(): ReactNode {
   const [status, setStatus] = useState<CountStatus | null>(null);
   const [starting, setStarting] = useState(false);
   const mayStart = useCan('stock.write');
-  const statuses = COUNT_STATUSES.map((value) => ({ value, label: t(`count.status.${value}`) }));
-  const open = (id: string): void => {
-    setStarting(false);
-    router.push(`/counts/${id}`);
-  };
   return (
     <>
       <ListScreen
@@ -53,7 +22,7 @@ export function CountsScreen(): ReactNode {
         filters={
           <Chips
             label={t('common:status')}
-            choices={[{ value: null, label: t('common:all') }, ...statuses]}
+            choices={anyOr(t('common:all'), COUNT_STATUSES, (value) => t(`count.status.${value}`))}
             value={status}
             onChange={setStatus}
           />
@@ -91,11 +60,7 @@ export function CountsScreen(): ReactNode {
           message: t('count.empty.message'),
         }}
       />
-      {starting && (
-        <Sheet title={t('count.start')} onClose={() => setStarting(false)}>
-          <StartCountForm onOpen={open} />
-        </Sheet>
-      )}
+      {starting && <StartCountSheet onClose={() => setStarting(false)} />}
     </>
   );
 }

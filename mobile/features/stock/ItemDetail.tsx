@@ -6,6 +6,7 @@ import { useApiQuery } from '@/api';
 import {
   Button,
   dotted,
+  editCommand,
   Facts,
   LeadCard,
   Loaded,
@@ -147,14 +148,7 @@ export function ItemDetail({ id }: { id: string }): ReactNode {
   return (
     <Screen
       title={t('item')}
-      actions={[
-        mayEdit && {
-          icon: 'create-outline',
-          label: t('common:edit'),
-          writes: true,
-          onPress: () => router.push(`/items/${id}/edit`),
-        },
-      ]}
+      actions={[mayEdit && editCommand(t('common:edit'), () => router.push(`/items/${id}/edit`))]}
       menu={[
         mayEdit && {
           icon: 'pricetag-outline',

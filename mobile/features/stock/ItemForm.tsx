@@ -66,7 +66,14 @@ export function ItemFields({ form, hasMoved = false }: ItemFieldsProps): ReactNo
         />
       </FieldRow>
       {!service && (
-        <TextField form={form} name="barcode" kind="code" label={t('barcode')} trailing={scan} />
+        <TextField
+          form={form}
+          name="barcode"
+          kind="code"
+          label={t('barcode')}
+          placeholder={t('optional')}
+          trailing={scan}
+        />
       )}
       <FieldRow>
         {!service && (
@@ -74,6 +81,7 @@ export function ItemFields({ form, hasMoved = false }: ItemFieldsProps): ReactNo
             form={form}
             name="reorderLevel"
             label={t('reorderLevel')}
+            placeholder={t('optional')}
             hint={t('item.reorderHint')}
           />
         )}
@@ -81,6 +89,7 @@ export function ItemFields({ form, hasMoved = false }: ItemFieldsProps): ReactNo
           form={form}
           name="lastPrice"
           label={t('lastPrice')}
+          placeholder={t('optional')}
           hint={t('item.priceHint')}
         />
       </FieldRow>

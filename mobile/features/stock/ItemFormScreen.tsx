@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
-import { FormScreen, goBack, Loaded, Screen } from '@/components';
+import { FormScreen, goBack, LoadedScreen } from '@/components';
 import { ItemFields, useItemForm } from './ItemForm';
 
 export function NewItemScreen(): ReactNode {
@@ -32,12 +32,8 @@ export function EditItemScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const item = useApiQuery(itemsApi.get, { params: { id } });
   return (
-    <Loaded
-      fresh
-      query={item}
-      frame={(waiting) => <Screen title={t('item.edit')}>{waiting}</Screen>}
-    >
+    <LoadedScreen fresh title={t('item.edit')} query={item}>
       {(loaded) => <ItemEditor item={loaded} />}
-    </Loaded>
+    </LoadedScreen>
   );
 }

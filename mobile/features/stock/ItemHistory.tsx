@@ -27,12 +27,7 @@ export function RecentMovements({ item }: { item: Item }): ReactNode {
                 key={movement.id}
                 icon={MOVEMENT_ICONS[movement.kind]}
                 title={words.what(movement)}
-                subtitle={dotted(
-                  words.day(movement),
-                  words.where(movement),
-                  movement.byName,
-                  movement.reason,
-                )}
+                subtitle={dotted(words.day(movement), words.where(movement), movement.reason)}
                 value={words.change(movement)}
                 badge={t('movement.leaves', { qty: words.balance(movement) })}
                 href={`/movements/${movement.id}`}

@@ -1,14 +1,19 @@
-import { MAX_PAGE_SIZE } from '@stewardry/contract';
-import { itemsApi, type ItemQuery, type ListedItem } from '@stewardry/contract/stock';
+import { itemsApi, type ItemQuery } from '@stewardry/contract/stock';
 import { router, useLocalSearchParams } from 'expo-router';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showFailure, useCall } from '@/api';
-import { Button, Chips, ListScreen, RecordChip, SplitContext, SplitView } from '@/components';
-import { usePrintLabels } from '@/features/barcodes/usePrintLabels';
+import {
+  Button,
+  Chips,
+  choicesOf,
+  ListScreen,
+  RecordChip,
+  SplitContext,
+  SplitView,
+} from '@/components';
+import { usePrintListedLabels } from '@/features/barcodes/usePrintListedLabels';
 import { useReorder } from '@/features/purchases/useReorder';
 import { useCan, useFormat } from '@/hooks';
-import { showToast } from '@/stores/overlays';
 import { ItemDetail } from './ItemDetail';
 import { useCodeLookup } from './useCodeLookup';
 import { useItemStatus } from './useItemStatus';
@@ -22,22 +27,6 @@ const FILTERS = {
   archived: { archived: true },
 } satisfies Record<string, ItemQuery>;
 const FILTER_NAMES = Object.keys(FILTERS) as (keyof typeof FILTERS)[];
-
-function usePrintListedLabels(query: ItemQuery): () => void {
-  const { t } = useTranslation('stock');
-  const call = useCall();
-  const printLabels = usePrintLabels();
-  async function readFrom(cursor: string | null): Promise<ListedItem[]> {
-    const page = await call(itemsApi.list, { query: { ...query, cursor, limit: MAX_PAGE_SIZE } });
-    return page.nextCursor ? [...page.items, ...(await readFrom(page.nextCursor))] : page.items;
-  }
-  return function print() {
-    readFrom(null).then(
-      (items) => (items.length > 0 ? printLabels(items) : showToast(t('item.noLabels'))),
-      (error: unknown) => showFailure(error, print),
-    );
-  };
-}
 
 function ItemList(): ReactNode {
   const { t } = useTranslation(['stock', 'common']);
@@ -66,7 +55,7 @@ function ItemList(): ReactNode {
         <>
           <Chips
             label={t('item.filter')}
-            choices={FILTER_NAMES.map((name) => ({ value: name, label: t(`item.filter.${name}`) }))}
+            choices={choicesOf(FILTER_NAMES, (name) => t(`item.filter.${name}`))}
             value={filter}
             onChange={(name) => router.setParams({ filter: name })}
           />

@@ -2,17 +2,16 @@ import { MOVEMENT_KINDS } from '@stewardry/contract/stock';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { RoundButton } from '@/components';
+import { Inline, RoundButton } from '@/components';
 import { useCan } from '@/hooks';
 import { MOVEMENT_ICONS } from './useMovementWords';
 
-/** The four movements, each opening the form with this item or warehouse filled in. */
-export function MovementButtons(subject: { itemId: string } | { warehouseId: string }): ReactNode {
+/** The four movements, each opening the form with any given item or warehouse filled in. */
+export function MovementButtons(subject: { itemId?: string; warehouseId?: string }): ReactNode {
   const { t } = useTranslation('stock');
   if (!useCan('stock.write')) return null;
   return (
-    <View style={styles.row}>
+    <Inline gap="xxs">
       {MOVEMENT_KINDS.map((kind) => (
         <RoundButton
           key={kind}
@@ -22,10 +21,6 @@ export function MovementButtons(subject: { itemId: string } | { warehouseId: str
           onPress={() => router.push({ pathname: '/movements/new', params: { kind, ...subject } })}
         />
       ))}
-    </View>
+    </Inline>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'space-around' },
-});

@@ -3,7 +3,7 @@ import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
-import { Facts, LeadCard, Loaded, Screen, Section, type Fact } from '@/components';
+import { dotted, Facts, LeadCard, Loaded, Screen, Section, type Fact } from '@/components';
 import { MovementTrail } from '@/features/purchases/PaperTrail';
 import { useFormat } from '@/hooks';
 import { useMovementWords } from './useMovementWords';
@@ -30,7 +30,7 @@ function MovementPage({ movement }: { movement: Movement }): ReactNode {
       <LeadCard
         tag={movement.sku}
         title={words.what(movement)}
-        subtitle={words.where(movement)}
+        subtitle={dotted(movement.itemName, words.where(movement))}
         figure={words.change(movement)}
         unit={movement.unit}
       />

@@ -12,12 +12,12 @@ import { useTranslation } from 'react-i18next';
 import { describeFailure, useApiQuery } from '@/api';
 import {
   ChoiceField,
+  choicesOf,
   FieldRow,
   FormScreen,
   goBack,
-  Loaded,
+  LoadedScreen,
   PickerField,
-  Screen,
   Section,
   TextField,
   useApiForm,
@@ -56,7 +56,7 @@ function MovementForm({ defaults }: { defaults: MovementValues }): ReactNode {
         name="kind"
         hideLabel
         label={t('movement.kind')}
-        choices={MOVEMENT_KINDS.map((value) => ({ value, label: t(`movement.do.${value}`) }))}
+        choices={choicesOf(MOVEMENT_KINDS, (value) => t(`movement.do.${value}`))}
       />
       <FieldRow>
         <PickerField
@@ -78,7 +78,7 @@ function MovementForm({ defaults }: { defaults: MovementValues }): ReactNode {
             form={form}
             name="departmentId"
             label={t('common:department')}
-            placeholder={t('movement.optional')}
+            placeholder={t('optional')}
             source={departments}
             clearable
           />
@@ -91,7 +91,7 @@ function MovementForm({ defaults }: { defaults: MovementValues }): ReactNode {
         form={form}
         name="reason"
         label={t('movement.reason')}
-        placeholder={kind === 'adjust' ? undefined : t('movement.optional')}
+        placeholder={kind === 'adjust' ? undefined : t('optional')}
       />
     </FormScreen>
   );
@@ -106,11 +106,8 @@ export function MovementFormScreen(): ReactNode {
     params: { id: itemId ?? '' },
     enabled: Boolean(itemId),
   });
-  const frame = (waiting: ReactNode): ReactNode => (
-    <Screen title={t('movement.new')}>{waiting}</Screen>
-  );
   const formFor = (given?: ItemWithStock): ReactNode => (
-    <Loaded fresh query={warehouses} frame={frame}>
+    <LoadedScreen fresh title={t('movement.new')} query={warehouses}>
       {({ items }) => (
         <MovementForm
           defaults={{
@@ -123,12 +120,12 @@ export function MovementFormScreen(): ReactNode {
           }}
         />
       )}
-    </Loaded>
+    </LoadedScreen>
   );
   if (!itemId) return formFor();
   return (
-    <Loaded fresh query={item} frame={frame}>
+    <LoadedScreen fresh title={t('movement.new')} query={item}>
       {formFor}
-    </Loaded>
+    </LoadedScreen>
   );
 }

@@ -151,7 +151,7 @@ export function MovementLines({ form }: { form: ApiForm<MovementValues> }): Reac
           label={t('common:line.add')}
           onPress={() => append({ itemId: null, qty: null })}
         />
-        <ScanButton onScanned={takeScanned} />
+        <ScanButton labelled onScanned={takeScanned} />
       </Inline>
     </Stack>
   );

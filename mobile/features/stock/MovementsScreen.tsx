@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  anyOr,
   Chip,
   ChoiceChip,
   dotted,
@@ -33,7 +34,9 @@ function MovementList(): ReactNode {
   const warehouses = useWarehouseSource();
   const reportLinks = useReportLinks();
   const mayMove = useCan('stock.write');
-  const kinds = MOVEMENT_KINDS.map((value) => ({ value, label: t(`movement.done.${value}`) }));
+  const kinds = anyOr(t('movement.allKinds'), MOVEMENT_KINDS, (value) =>
+    t(`movement.done.${value}`),
+  );
 
   const filters = (
     <>
@@ -59,7 +62,7 @@ function MovementList(): ReactNode {
       />
       <ChoiceChip
         label={t('movement.kind')}
-        choices={[{ value: null, label: t('movement.allKinds') }, ...kinds]}
+        choices={kinds}
         value={kind ?? null}
         onChange={(chosen) => router.setParams({ kind: chosen ?? undefined })}
       />

@@ -16,7 +16,7 @@ import { useValueColumns } from './useValueColumns';
 function UseByDepartment({ from, to, rows, total }: StockUse): ReactNode {
   const { t } = useTranslation(['stock', 'common']);
   const format = useFormat();
-  const valueColumns = useValueColumns(total);
+  const valueColumns = useValueColumns(rows, total);
   if (rows.length === 0) {
     return (
       <EmptyState
@@ -51,7 +51,8 @@ function UseByDepartment({ from, to, rows, total }: StockUse): ReactNode {
             slot: 'subtitle',
             figure: true,
             cell: ({ issues }) => format.quantity(issues),
-            phoneCell: ({ issues }) => t('report.issueCount', { qty: format.quantity(issues) }),
+            phoneCell: ({ issues }) =>
+              t('report.issueCount', { count: issues, qty: format.quantity(issues) }),
           },
           ...valueColumns,
         ]}
@@ -61,10 +62,12 @@ function UseByDepartment({ from, to, rows, total }: StockUse): ReactNode {
 }
 
 export function StockUseScreen(): ReactNode {
+  const { t } = useTranslation('stock');
   const { from, to } = useCurrentFiscalYear();
   const [period, setPeriod] = useState<DayRange | null>({ from, to });
   return (
     <ReportScreen
+      title={t('report.use')}
       report={stockUseReport}
       query={{ ...period }}
       filters={<PeriodChip value={period} onChange={setPeriod} />}

@@ -8,7 +8,7 @@ import { useValueColumns } from './useValueColumns';
 function ValueByWarehouse({ day, rows, total }: StockValue): ReactNode {
   const { t } = useTranslation('stock');
   const format = useFormat();
-  const valueColumns = useValueColumns(total);
+  const valueColumns = useValueColumns(rows, total);
   if (rows.length === 0) {
     return (
       <EmptyState

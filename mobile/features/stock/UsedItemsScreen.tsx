@@ -23,7 +23,7 @@ export function UsedItemsScreen(): ReactNode {
     params: { id: departmentId ?? '' },
     enabled: departmentId !== undefined,
   }).data;
-  const unnamed = t(departmentId ? 'report.useOf' : 'report.noDepartment');
+  const unnamed = t(departmentId ? 'report.useOf' : 'report.useByNobody');
   return (
     <ListScreen
       title={department ? t('movement.issuedTo', { department: department.name }) : unnamed}

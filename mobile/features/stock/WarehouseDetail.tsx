@@ -8,7 +8,16 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction, useApiQuery } from '@/api';
-import { dotted, goTo, LeadCard, ListScreen, Sheet, StatusPill, type Command } from '@/components';
+import {
+  dotted,
+  editCommand,
+  goTo,
+  LeadCard,
+  ListScreen,
+  Sheet,
+  StatusPill,
+  type Command,
+} from '@/components';
 import { useCan, useFormat, useOrg } from '@/hooks';
 import { MovementButtons } from './MovementButtons';
 import { useArchiving } from './useArchiving';
@@ -92,14 +101,7 @@ export function WarehouseDetail({ id }: { id: string }): ReactNode {
           },
         ]}
         href={(holding) => `/items/${holding.id}`}
-        actions={[
-          mayEdit && {
-            icon: 'create-outline',
-            label: t('common:edit'),
-            writes: true,
-            onPress: () => setEditing(true),
-          },
-        ]}
+        actions={[mayEdit && editCommand(t('common:edit'), () => setEditing(true))]}
         menu={[
           counting,
           mayReadMovements && {

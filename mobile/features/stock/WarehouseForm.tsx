@@ -19,8 +19,20 @@ export function WarehouseForm({ warehouse, typed = '', onSaved }: WarehouseFormP
   });
   return (
     <SheetForm form={form}>
-      <TextField form={form} name="name" label={t('common:name')} autoFocus={!warehouse} />
-      <TextField form={form} name="location" label={t('warehouse.location')} />
+      <TextField
+        form={form}
+        name="name"
+        label={t('common:name')}
+        autoFocus={!warehouse}
+        onSubmitEditing={() => form.setFocus('location')}
+      />
+      <TextField
+        form={form}
+        name="location"
+        label={t('warehouse.location')}
+        placeholder={t('optional')}
+        onSubmitEditing={form.submit}
+      />
     </SheetForm>
   );
 }

@@ -1,14 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { Meter, type Column } from '@/components';
+import { Meter, type Column, type Offered } from '@/components';
 import { useFormat, useOrg } from '@/hooks';
 
+interface Valued {
+  unpriced: number;
+  value: string;
+}
+
 /** The columns that both stock reports end with. */
-export function useValueColumns(total: string): Column<{ unpriced: number; value: string }>[] {
+export function useValueColumns(rows: readonly Valued[], total: string): Offered<Column<Valued>> {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const { currency } = useOrg();
   return [
-    {
+    rows.some(({ unpriced }) => unpriced > 0) && {
       title: t('report.unpriced'),
       slot: 'subtitle',
       figure: true,

@@ -13,6 +13,7 @@ import { useApiQuery } from '@/api';
 import {
   Button,
   dotted,
+  editCommand,
   Facts,
   Inline,
   LeadCard,
@@ -94,14 +95,7 @@ export function TicketDetail({ id }: { id: string }): ReactNode {
   return (
     <Screen
       title={t('ticket')}
-      actions={[
-        editable && {
-          icon: 'create-outline',
-          label: t('edit'),
-          writes: true,
-          onPress: () => router.push(`/tickets/${id}/edit`),
-        },
-      ]}
+      actions={[editable && editCommand(t('edit'), () => router.push(`/tickets/${id}/edit`))]}
       footer={moves.length > 0 && <Inline>{buttons}</Inline>}
     >
       <Loaded query={read}>{(ticket) => <TicketRecord ticket={ticket} />}</Loaded>

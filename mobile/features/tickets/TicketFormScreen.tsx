@@ -10,10 +10,10 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
 import {
   ChoiceField,
+  choicesOf,
   FormScreen,
   goBack,
-  Loaded,
-  Screen,
+  LoadedScreen,
   TextField,
   useApiForm,
 } from '@/components';
@@ -33,8 +33,8 @@ export function TicketFormScreen({ ticket }: { ticket?: Ticket }): ReactNode {
     savedMessage: ticket ? undefined : t('raised'),
     onSaved: ({ id }) => (ticket ? goBack(`/tickets/${id}`) : router.replace(`/tickets/${id}`)),
   });
-  const kinds = TICKET_KINDS.map((value) => ({ value, label: t(`kind.${value}`) }));
-  const priorities = TICKET_PRIORITIES.map((value) => ({ value, label: t(`priority.${value}`) }));
+  const kinds = choicesOf(TICKET_KINDS, (kind) => t(`kind.${kind}`));
+  const priorities = choicesOf(TICKET_PRIORITIES, (priority) => t(`priority.${priority}`));
   return (
     <FormScreen
       title={t(ticket ? 'edit' : 'raise')}
@@ -55,8 +55,8 @@ export function EditTicketScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const read = useApiQuery(ticketsApi.get, { params: { id } });
   return (
-    <Loaded fresh query={read} frame={(waiting) => <Screen title={t('edit')}>{waiting}</Screen>}>
+    <LoadedScreen fresh title={t('edit')} query={read}>
       {(ticket) => <TicketFormScreen ticket={ticket} />}
-    </Loaded>
+    </LoadedScreen>
   );
 }

@@ -8,21 +8,20 @@ import {
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, ChoiceChip, IconBadge, Inline, ListScreen, type Choice } from '@/components';
+import {
+  anyOr,
+  AppText,
+  ChoiceChip,
+  dotted,
+  IconBadge,
+  Inline,
+  ListScreen,
+  Stack,
+} from '@/components';
 import { PriorityPill, TicketStatusPill } from './TicketPills';
 import { useTicketAge } from './useTicketAge';
 
 const KIND_ICONS = { maintenance: 'construct-outline', upgrade: 'rocket-outline' } as const;
-
-function anyOr<Value extends string>(
-  values: readonly Value[],
-  name: (value: Value | 'any') => string,
-): Choice<Value | null>[] {
-  return [
-    { value: null, label: name('any') },
-    ...values.map((value) => ({ value, label: name(value) })),
-  ];
-}
 
 export function TicketList(): ReactNode {
   const { t } = useTranslation(['tickets', 'common']);
@@ -34,34 +33,34 @@ export function TicketList(): ReactNode {
     <>
       <ChoiceChip
         label={t('common:status')}
-        choices={anyOr(TICKET_STATUSES, (value) => t(`status.${value}`))}
+        choices={anyOr(t('status.any'), TICKET_STATUSES, (value) => t(`status.${value}`))}
         value={status}
         onChange={setStatus}
       />
       <ChoiceChip
         label={t('kind')}
-        choices={anyOr(TICKET_KINDS, (value) => t(`kind.${value}`))}
+        choices={anyOr(t('kind.any'), TICKET_KINDS, (value) => t(`kind.${value}`))}
         value={kind}
         onChange={setKind}
       />
       <ChoiceChip
         label={t('priority')}
-        choices={anyOr(TICKET_PRIORITIES, (value) => t(`priority.${value}`))}
+        choices={anyOr(t('priority.any'), TICKET_PRIORITIES, (value) => t(`priority.${value}`))}
         value={priority}
         onChange={setPriority}
       />
     </>
   );
   const standing = (ticket: Ticket): ReactNode => (
-    <Inline spread>
+    <Stack gap="sm">
+      <AppText variant="caption" ink="quiet">
+        {dotted(ticket.asset ?? t(`kind.${ticket.kind}`), ageOf(ticket))}
+      </AppText>
       <Inline gap="xs">
         <TicketStatusPill status={ticket.status} />
         <PriorityPill priority={ticket.priority} />
       </Inline>
-      <AppText variant="caption" ink="quiet">
-        {ageOf(ticket)}
-      </AppText>
-    </Inline>
+    </Stack>
   );
   return (
     <ListScreen
@@ -86,14 +85,12 @@ export function TicketList(): ReactNode {
         {
           title: t('kind'),
           spare: true,
-          slot: 'subtitle',
           share: 1.1,
           cell: (ticket) => t(`kind.${ticket.kind}`),
         },
         {
           title: t('asset'),
           spare: true,
-          slot: 'subtitle',
           share: 1.2,
           cell: ({ asset }) => asset,
         },
@@ -103,7 +100,7 @@ export function TicketList(): ReactNode {
           share: 1.2,
           cell: (ticket) => <TicketStatusPill status={ticket.status} />,
         },
-        { title: t('age'), slot: 'below', cell: ageOf, phoneCell: standing },
+        { title: t('age'), slot: 'subtitle', cell: ageOf, phoneCell: standing },
       ]}
       href={({ id }) => `/tickets/${id}`}
       create={{ label: t('raise'), onPress: () => router.push('/tickets/new') }}

@@ -5,7 +5,7 @@ export const barcodes: ArabicFor<typeof english> = {
   scan: 'مسح باركود',
   takePhoto: 'التقاط صورة',
   choosePhoto: 'اختيار صورة',
-  reading: 'جارٍ قراءة الباركود…',
+  reading: 'تجري قراءة الباركود…',
   'start.title': 'اعثر على الصنف بالباركود',
   'start.message': 'املأ الصورة بالباركود وثبّت يدك. يعمل القارئ اليدوي في المربع أعلاه.',
   search: 'رمز الصنف أو الاسم أو الباركود',

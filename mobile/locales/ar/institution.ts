@@ -3,12 +3,13 @@ import type { institution as english } from '../en/institution';
 
 export const institution: ArabicFor<typeof english> = {
   'picker.title': 'مؤسساتك',
+  'picker.current': 'الحالية',
   'picker.empty.title': 'لا توجد مؤسسة بعد',
   'picker.empty.message': 'أنشئ مؤسستك، أو اطلب من مسؤولها أن يدعوك.',
   switch: 'تبديل المؤسسة',
   create: 'إنشاء مؤسسة',
   'create.lead': 'تبدأ المؤسسة فارغة. ستتولى إدارتها ويمكنك دعوة الآخرين.',
-  freezeHint: 'تثبت العملة وهذا الشهر عند أول قيد مرحَّل أو بند موازنة.',
+  freezeHint: 'تُثبَّت العملة وهذا الشهر عند أول قيد مرحَّل أو بند موازنة.',
   timeZoneHint: 'تحدد بداية اليوم لجميع الأعضاء.',
   addressHint: 'يُطبع على أوامر الشراء والتقارير.',
   approvalThresholdHint:
@@ -49,7 +50,9 @@ export const institution: ArabicFor<typeof english> = {
   'department.empty.message': 'للأقسام موازناتها، ويوافق مديروها على الطلبات والإجازات.',
   'member.title': 'عضو',
   'member.search': 'الاسم أو البريد',
-  'member.current': 'الحاليون',
+  'member.filter.current': 'الحاليون',
+  'member.filter.invited': 'المدعوون',
+  'member.filter.removed': 'السابقون',
   'member.status.invited': 'مدعو',
   'member.status.expired': 'منتهية',
   'member.status.active': 'نشط',
@@ -58,6 +61,7 @@ export const institution: ArabicFor<typeof english> = {
   'member.empty.message': 'ادعُ زملاءك وحدّد دور كل منهم.',
   'member.invite': 'دعوة عضو',
   'member.emailHint': 'سيصله رابط، ولا يلزم أن يكون لديه حساب.',
+  'member.departmentHint': 'إليه تُرفع طلباته، وفيه يوافق إن كان مديرًا.',
   'member.send': 'إرسال الدعوة',
   'member.invited': 'أُرسلت الدعوة',
   'member.resend': 'إعادة إرسال الدعوة',

@@ -18,7 +18,7 @@ export const performance: ArabicFor<typeof english> = {
   'kpi.target.hint': 'للموظف الواحد في الفترة الواحدة.',
   'kpi.target.kept': 'تحتفظ التقييمات السابقة بمستهدفها.',
   'kpi.target.monthly': 'المستهدف شهريًا {{target}} {{unit}}',
-  'kpi.target.quarterly': 'المستهدف كل ربع {{target}} {{unit}}',
+  'kpi.target.quarterly': 'المستهدف كل ربع سنة {{target}} {{unit}}',
   'kpi.unit': 'الوحدة',
   'kpi.unit.hint': 'مثل درس أو ساعة.',
   'kpi.appliesTo': 'ينطبق على',

@@ -26,7 +26,7 @@ export const identity = {
   'code.sentBySms': 'If {{email}} has a confirmed phone, the code is on its way there.',
   'code.again': 'Get a new code',
   'code.resent': 'A new code is on its way',
-  'confirmEmail.title': 'Confirm your address',
+  'confirmEmail.title': 'Confirm your e-mail address',
   'confirmEmail.message':
     'We sent a code to {{email}}. Enter it to see your invitations and protect your account.',
   'confirmEmail.enter': 'Enter the code',
@@ -45,7 +45,7 @@ export const identity = {
   phone: 'Phone',
   'phone.edit': 'Codes by text message',
   'phone.none': 'Add a number to get sign-in codes by text',
-  'phone.confirmEmailFirst': 'Confirm your address first',
+  'phone.confirmEmailFirst': 'Confirm your e-mail address first',
   'phone.current': 'Codes can go to {{phone}}',
   'phone.number': 'Phone number',
   'phone.hint': 'With its country code, such as +44 7700 900123.',

@@ -36,7 +36,7 @@ export const performance = {
   'score.empty.message': 'A team is scored on the page of each KPI.',
   'team.title': 'Team scores',
   'team.scored': 'Scored',
-  'team.missing': 'Missing',
+  'team.missing': 'Not scored',
   'team.average': 'Average',
   'team.result': 'Result ({{unit}})',
   'team.save': 'Save scores',

@@ -25,7 +25,7 @@ export const stock: ArabicFor<typeof english> = {
   periodBackwards: 'لا يمكن أن يأتي اليوم الأول بعد اليوم الأخير.',
   'notice.low': 'مخزون منخفض: {{name}}',
   'notice.lowDetail': 'بقي {{qty, quantity}} {{unit}}، وحد إعادة الطلب {{level, quantity}}',
-  'notice.manyLow': 'انخفض مخزون أصناف أخرى عددها {{items, quantity}}',
+  'notice.manyLow': 'مخزون منخفض في أصناف عددها {{items, quantity}}',
   'log.itemAdded': 'أضاف الصنف {{name}}',
   'log.itemProposed': 'اقترح الصنف {{name}}',
   'log.itemChanged': 'عدّل الصنف {{name}}',

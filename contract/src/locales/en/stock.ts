@@ -23,7 +23,7 @@ export const stock = {
   periodBackwards: "The first day can't be after the last.",
   'notice.low': 'Low stock: {{name}}',
   'notice.lowDetail': '{{qty, quantity}} {{unit}} left, reorder at {{level, quantity}}',
-  'notice.manyLow': 'Low stock: {{items, quantity}} more items',
+  'notice.manyLow': 'Low stock: {{items, quantity}} items',
   'log.itemAdded': 'Added the item {{name}}',
   'log.itemProposed': 'Proposed the item {{name}}',
   'log.itemChanged': 'Changed the item {{name}}',
