@@ -32,6 +32,7 @@ export * from './form/ChoiceField';
 export * from './form/FieldFrame';
 export * from './form/FormScreen';
 export * from './form/LineGrid';
+export * from './form/LineStack';
 export * from './form/MomentField';
 export * from './form/PickerField';
 export * from './form/TextField';

@@ -1,14 +1,15 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Imported by its other name, MD3LightTheme, the theme brings all of Paper into the bundle.
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { colors, fontFamilies, surfaces, tones } from './theme';
 
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: configureFonts({
     config: { fontFamily: fontFamilies.urbanist.regular, letterSpacing: 0 },
   }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.green,
     onPrimary: colors.white,
     primaryContainer: tones.good.fill,

@@ -34,6 +34,9 @@ export interface InputProps extends Omit<
 // A generous guess at a character's width.
 const CHARACTER_WIDTH = space.sm + 1;
 
+// Paper would animate its floating label after every key, though there is none.
+const STILL = { animation: { scale: 0 } };
+
 /** The bare text box. Forms use it through `TextField` and `NumberField`. */
 export function Input({
   label,
@@ -60,6 +63,7 @@ export function Input({
         {...input}
         ref={ref}
         mode="outlined"
+        theme={STILL}
         aria-label={label}
         aria-invalid={invalid}
         placeholderTextColor={surfaces.card.quiet}

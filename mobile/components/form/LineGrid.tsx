@@ -8,6 +8,7 @@ import { TextButton } from '../controls/TextButton';
 import { Card } from '../layout/Card';
 import { Inline, Stack } from '../layout/Stack';
 import { AppText, TextOrNode } from '../text/AppText';
+import { LineStack } from './LineStack';
 
 export interface GridColumn {
   title: string;
@@ -40,10 +41,12 @@ export function LineGrid({ columns, onAdd, children }: LineGridProps): ReactNode
             ))}
             <View style={styles.remove} />
           </View>
-          <View style={styles.gridBody}>{children}</View>
+          <View style={styles.gridBody}>
+            <LineStack gap="sm">{children}</LineStack>
+          </View>
         </Card>
       ) : (
-        children
+        <LineStack gap="md">{children}</LineStack>
       )}
       {onAdd && (
         <Inline>
@@ -132,7 +135,8 @@ export function GridLine({ columns, index, cells, note, onRemove }: GridLineProp
 
 const styles = StyleSheet.create({
   head: { alignItems: 'center', minHeight: size.target, backgroundColor: colors.gold },
-  gridBody: { gap: space.sm, paddingVertical: space.md },
+  // Without a fill right behind them, Chromium gives each line a layer of its own.
+  gridBody: { backgroundColor: colors.card, paddingVertical: space.md },
   gridRow: {
     flexDirection: 'row',
     alignItems: 'flex-start',

@@ -64,6 +64,8 @@ export function ListScreen<E extends Endpoint>(props: ListScreenProps<E>): React
   const misleading = list.isPlaceholderData && (!online || list.data.items.length === 0);
   const data = misleading || isRefusal(list.error) ? undefined : list.data;
   const isEmpty = data?.items.length === 0 && !filtered && q === '' && typed === '';
+  // Asking for a page during a read would cancel that read, which may be bringing a saved change.
+  const canReadMore = list.hasNextPage && list.fetchStatus === 'idle' && !list.isFetchNextPageError;
 
   const tail = (): ReactNode => {
     if (!data) return <Pending query={list} />;
@@ -117,9 +119,7 @@ export function ListScreen<E extends Endpoint>(props: ListScreenProps<E>): React
         {...{ columns, href, onPress, swipeActions, isStrong }}
         lead={data && lead?.(data.firstPage)}
         tail={tail()}
-        onEndReached={() => {
-          if (list.hasNextPage && !list.isFetchingNextPage) void list.fetchNextPage();
-        }}
+        onEndReached={canReadMore ? () => void list.fetchNextPage() : undefined}
       />
     </Screen>
   );

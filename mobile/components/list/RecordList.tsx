@@ -1,16 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { Activity, use, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { memo, use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '@/constants/theme';
 import { offered, type Command, type Offered } from '../controls/command';
 import { SplitContext } from '../layout/SplitView';
 import { Surface } from '../text/surface';
-import { RecordRow, TableHead, useTableLayout } from './RecordRow';
+import { RecordRow, TableHead, useTableLayout, type Column } from './RecordRow';
 import { openerOf, type RecordsProps } from './RecordTable';
 import { RowDivider } from './Row';
 import { SwipeActions } from './SwipeActions';
-import { usePullToRefresh } from './usePullToRefresh';
+import { VirtualList } from './VirtualList';
 
 export interface RecordListProps<Item> extends RecordsProps<Item> {
   /** Above the rows, scrolling with them. */
@@ -26,67 +24,78 @@ function idOf(item: unknown): string | undefined {
   return (item as { id?: string }).id;
 }
 
-/** Any number of records as one card. It scrolls by itself and mounts only the rows in view. */
-export function RecordList<Item>(props: RecordListProps<Item>): ReactNode {
-  const { items, href, isStrong, lead, tail, swipeActions, onEndReached } = props;
-  const [asTable, measure] = useTableLayout();
-  const refreshControl = usePullToRefresh();
-  // A browser gives a hidden screen's rows no height, so the list would mount every one of them.
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
-  const split = use(SplitContext);
-  const beside = split?.pane === 'list' ? split : null;
-  const columns = offered(props.columns).filter(
-    ({ spare }) => !(spare && asTable && beside?.openId),
-  );
+function keyOf(item: unknown, index: number): string {
+  return idOf(item) ?? String(index);
+}
 
-  const renderItem = ({ item, index }: { item: Item; index: number }): React.JSX.Element => (
+interface SliceProps<Item> extends Pick<
+  RecordListProps<Item>,
+  'href' | 'onPress' | 'isStrong' | 'swipeActions'
+> {
+  item: Item;
+  columns: readonly Column<Item>[];
+  asTable: boolean;
+  first: boolean;
+  last: boolean;
+  selected: boolean;
+  /** Opens a record beside the list, in place of going to its address. */
+  openBeside?: (id: string | undefined) => void;
+}
+
+/** One record's part of the card. */
+function Slice<Item>(props: SliceProps<Item>): ReactNode {
+  const { item, columns, asTable, first, last, selected, href, openBeside } = props;
+  return (
     <Surface value="card">
-      <View
-        style={[
-          styles.slice,
-          index === 0 && styles.first,
-          index === items.length - 1 && styles.last,
-        ]}
-      >
-        {index === 0 && asTable && <TableHead columns={columns} />}
+      <View style={[styles.slice, first && styles.first, last && styles.last]}>
+        {first && asTable && <TableHead columns={columns} />}
         <SwipeActions
-          key={swipeActions && idOf(item)}
-          commands={asTable ? [] : offered(swipeActions?.(item))}
+          key={props.swipeActions && idOf(item)}
+          commands={asTable ? [] : offered(props.swipeActions?.(item))}
         >
           <RecordRow
-            item={item}
-            columns={columns}
-            asTable={asTable}
-            strong={isStrong?.(item)}
-            selected={beside?.openId !== undefined && beside.openId === idOf(item)}
-            onPress={beside && href?.(item) ? () => beside.open(idOf(item)) : openerOf(props, item)}
+            {...{ item, columns, asTable, selected }}
+            strong={props.isStrong?.(item)}
+            onPress={
+              openBeside && href?.(item) ? () => openBeside(idOf(item)) : openerOf(props, item)
+            }
           />
         </SwipeActions>
-        {index < items.length - 1 && <RowDivider />}
+        {!last && <RowDivider />}
       </View>
     </Surface>
   );
+}
+
+// The compiler doesn't memoize what a list draws through a callback.
+const MemoizedSlice = memo(Slice) as typeof Slice;
+
+/** Any number of records as one card. It scrolls by itself and mounts only the rows in view. */
+export function RecordList<Item>(props: RecordListProps<Item>): ReactNode {
+  const { items, href, onPress, isStrong, lead, tail, swipeActions, onEndReached } = props;
+  const [asTable, measure] = useTableLayout();
+  const split = use(SplitContext);
+  const beside = split?.pane === 'list' ? split : null;
+  const openId = beside?.openId;
+  const isNarrowed = asTable && openId !== undefined;
+  const columns = offered(props.columns).filter(({ spare }) => !(spare && isNarrowed));
 
   return (
     <View style={styles.list} onLayout={measure}>
-      <Activity mode={isHidden ? 'hidden' : 'visible'}>
-        <FlashList
-          data={items}
-          renderItem={renderItem}
-          keyExtractor={(item, index) => idOf(item) ?? String(index)}
-          ListHeaderComponent={lead ? <View style={styles.lead}>{lead}</View> : null}
-          ListFooterComponent={
-            <View style={[styles.tail, items.length > 0 && styles.afterRows]}>{tail}</View>
-          }
-          // A record that was just added must come into view at the top.
-          maintainVisibleContentPosition={{ disabled: true }}
-          onEndReached={onEndReached}
-          onEndReachedThreshold={1}
-          refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
-          tabIndex={0}
-        />
-      </Activity>
+      <VirtualList
+        {...{ items, keyOf, onEndReached }}
+        renderRow={(item, index) => (
+          <MemoizedSlice
+            {...{ item, columns, asTable, href, onPress, isStrong, swipeActions }}
+            first={index === 0}
+            last={index === items.length - 1}
+            selected={openId !== undefined && openId === idOf(item)}
+            openBeside={beside?.open}
+          />
+        )}
+        header={lead ? <View style={styles.lead}>{lead}</View> : null}
+        footer={<View style={[styles.tail, items.length > 0 && styles.afterRows]}>{tail}</View>}
+      />
     </View>
   );
 }

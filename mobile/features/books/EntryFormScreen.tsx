@@ -1,7 +1,7 @@
 import { journalApi, type Entry } from '@stewardry/contract/books';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
 import {
@@ -19,21 +19,16 @@ import {
 } from '@/components';
 import { useFormat, useIsDesk, useToday } from '@/hooks';
 import { showToast } from '@/stores/overlays';
-import {
-  BLANK_LINE,
-  lineValues,
-  typedTotals,
-  withoutSpareLines,
-  type EntryValues,
-} from './entry-values';
+import { BLANK_LINE, lineValues, withoutSpareLines, type EntryValues } from './entry-values';
 import { EntryLines } from './EntryLines';
 import { FigureStrip } from './FigureStrip';
 import { usePostingQuestion } from './usePostingQuestion';
+import { useTypedTotals } from './useTypedTotals';
 
 function LiveTotals({ control }: { control: Control<EntryValues> }): ReactNode {
   const { t } = useTranslation('books');
   const format = useFormat();
-  const { debit, credit, missing } = typedTotals(useWatch({ control, name: 'lines' }));
+  const { debit, credit, missing } = useTypedTotals(control);
   return (
     <Card>
       <Inline spread>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -13,7 +13,7 @@ import {
 } from '@/components';
 import { useDepartmentSource } from '@/features/institution/useDepartmentSource';
 import { useIsDesk } from '@/hooks';
-import type { EntryValues, LineValues } from './entry-values';
+import type { EntryValues } from './entry-values';
 import { useAccountSource } from './useAccountSource';
 
 export type LinesForm = Pick<
@@ -25,19 +25,19 @@ interface EntryLineFieldsProps {
   form: LinesForm;
   columns: readonly GridColumn[];
   index: number;
-  initial: LineValues;
   /** The accounts whose budget is divided among departments. */
   dividedAccounts: ReadonlySet<string>;
-  onEnter: () => void;
-  onRemove?: () => void;
+  onEnter: (index: number) => void;
+  onRemove?: (index: number) => void;
 }
 
-export function EntryLineFields(props: EntryLineFieldsProps): ReactNode {
-  const { form, columns, index, initial, dividedAccounts, onEnter, onRemove } = props;
+function LineFields(props: EntryLineFieldsProps): ReactNode {
+  const { form, columns, index, dividedAccounts, onEnter, onRemove } = props;
   const { t } = useTranslation('books');
   const isDesk = useIsDesk();
   const accounts = useAccountSource();
   const departments = useDepartmentSource();
+  const [initial] = useState(() => ({ ...form.getValues(`lines.${index}`) }));
   const [expanded, setExpanded] = useState(Boolean(initial.departmentId) || initial.memo !== '');
   const [accountId, departmentId] = useWatch({
     control: form.control,
@@ -45,7 +45,7 @@ export function EntryLineFields(props: EntryLineFieldsProps): ReactNode {
   });
   const isDivided = accountId !== null && dividedAccounts.has(accountId);
   const showsAll = isDesk || expanded || isDivided;
-  const enterKey = isDesk ? { blurOnSubmit: false, onSubmitEditing: onEnter } : {};
+  const enterKey = isDesk ? { blurOnSubmit: false, onSubmitEditing: () => onEnter(index) } : {};
 
   const amount = (
     labels: CellLabels,
@@ -79,7 +79,8 @@ export function EntryLineFields(props: EntryLineFieldsProps): ReactNode {
 
   return (
     <GridLine
-      {...{ columns, index, onRemove }}
+      {...{ columns, index }}
+      onRemove={onRemove && (() => onRemove(index))}
       cells={[
         (labels) => (
           <PickerField
@@ -105,3 +106,6 @@ export function EntryLineFields(props: EntryLineFieldsProps): ReactNode {
     />
   );
 }
+
+/** Memoized, so that adding a line redraws no other. */
+export const EntryLineFields = memo(LineFields);

@@ -1,5 +1,5 @@
 import { fixed, minorUnitOf } from '@stewardry/contract';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText, Inline, LineGrid, Section, TextButton, type GridColumn } from '@/components';
@@ -7,8 +7,20 @@ import { useDividedAccounts } from '@/features/budget/useDividedAccounts';
 import { useFormat, useIsDesk, useOrg } from '@/hooks';
 import { BLANK_LINE, hasAmount, typedTotals } from './entry-values';
 import { EntryLineFields, type LinesForm } from './EntryLineFields';
+import { useTypedTotals } from './useTypedTotals';
 
 const FEWEST_LINES = 2;
+
+function useColumns(): GridColumn[] {
+  const { t } = useTranslation(['books', 'common']);
+  return [
+    { title: t('account'), share: 2 },
+    { title: t('debit'), half: true },
+    { title: t('credit'), half: true },
+    { title: t('common:department'), share: 1.3 },
+    { title: t('memo'), share: 1.6 },
+  ];
+}
 
 function BalancingOffer({
   control,
@@ -16,7 +28,7 @@ function BalancingOffer({
 }: Pick<LinesForm, 'control'> & { onPress: () => void }): ReactNode {
   const { t } = useTranslation('books');
   const format = useFormat();
-  const { missing } = typedTotals(useWatch({ control, name: 'lines' }));
+  const { missing } = useTypedTotals(control);
   if (!missing) return null;
   const label = t(`line.balance.${missing.side}`, { amount: format.amount(missing.amount) });
   return <TextButton icon="scale-outline" label={label} onPress={onPress} />;
@@ -35,14 +47,11 @@ export function EntryLines({
   const { currency } = useOrg();
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
   const dividedAccounts = useDividedAccounts(useWatch({ control, name: 'date' }));
-  const form = { control, shownFields, getValues, setValue, setFocus };
-  const columns: GridColumn[] = [
-    { title: t('account'), share: 2 },
-    { title: t('debit'), half: true },
-    { title: t('credit'), half: true },
-    { title: t('common:department'), share: 1.3 },
-    { title: t('memo'), share: 1.6 },
-  ];
+  const form = useMemo(
+    () => ({ control, shownFields, getValues, setValue, setFocus }),
+    [control, shownFields, getValues, setValue, setFocus],
+  );
+  const columns = useColumns();
 
   const addLine = (): void =>
     append(BLANK_LINE, { focusName: `lines.${getValues('lines').length}.accountId` });
@@ -69,9 +78,8 @@ export function EntryLines({
           <EntryLineFields
             key={line.id}
             {...{ form, columns, index, dividedAccounts }}
-            initial={line}
-            onEnter={() => enterOn(index)}
-            onRemove={fields.length > FEWEST_LINES ? () => remove(index) : undefined}
+            onEnter={enterOn}
+            onRemove={fields.length > FEWEST_LINES ? remove : undefined}
           />
         ))}
       </LineGrid>

@@ -7,7 +7,7 @@ import {
   type Account,
 } from '@stewardry/contract/books';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
@@ -20,6 +20,7 @@ import {
   FieldRow,
   FormScreen,
   goTo,
+  LineStack,
   Loaded,
   MomentField,
   NumberField,
@@ -54,7 +55,7 @@ function Remainder({
 }): ReactNode {
   const { t } = useTranslation('books');
   const format = useFormat();
-  const balances = useWatch({ control, name: 'balances' });
+  const balances = useDeferredValue(useWatch({ control, name: 'balances' }));
   const rest = sum(
     accounts.map(({ type }, index) => balanceOf(type, typedOrZero(balances[index]?.amount))),
   );
@@ -126,7 +127,11 @@ function OpeningForm(props: { accounts: readonly Account[] }): ReactNode {
       {STEPS.filter((step) => accounts.some(({ type }) => type === step)).map((step) => (
         <Section key={step} title={t(`opening.${step}`)}>
           <Card>
-            {accounts.map((account, index) => account.type === step && amountField(account, index))}
+            <LineStack gap="md">
+              {accounts.map(
+                (account, index) => account.type === step && amountField(account, index),
+              )}
+            </LineStack>
           </Card>
         </Section>
       ))}
