@@ -4,4 +4,5 @@ export * from './useFormat';
 export * from './useIsDesk';
 export * from './useMinute';
 export * from './useOrg';
+export * from './useSay';
 export * from './useWidth';

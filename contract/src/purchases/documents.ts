@@ -1,5 +1,7 @@
 import {
+  documentFacts,
   documentPage,
+  documentSignatures,
   documentTable,
   formatAmount,
   formatDay,
@@ -8,36 +10,49 @@ import {
   html,
   translate,
   type DocumentColumn,
+  type DocumentFact,
   type DocumentFrame,
   type DocumentRow,
   type Html,
   type Language,
+  type MessageKey,
   type Report,
   type Say,
 } from '../core';
-import type { OrderSummary } from './orders';
-import { receiptsApi } from './receipts';
+import type { OrderLine, OrderSummary } from './orders';
+import { receiptsApi, type Receipt } from './receipts';
 import { orderStage } from './rules';
 
 type Buyer = DocumentFrame['institution'] & { currency: string };
 
-interface OrderContent {
+interface Content {
   title: string;
   subtitle: string;
-  facts: { label: string; text: string }[];
+  facts: DocumentFact[];
   columns: DocumentColumn[];
   rows: DocumentRow[];
 }
 
-function orderContent(order: OrderSummary, language: Language, { currency }: Buyer): OrderContent {
-  const say: Say = (key, params) => translate(language, key, { currency, ...params });
-  const fact = (label: string, ...lines: (string | null)[]): OrderContent['facts'][number] => ({
-    label,
-    text: lines.filter(Boolean).join('\n'),
-  });
-  const standing =
-    orderStage(order) === 'cancelled' ? 'cancelled' : order.sentOn ? 'dated' : 'draft';
-  const lines = order.lines.map(({ itemName, sku, qty, unit, unitPrice, value }) => ({
+type Line = Pick<OrderLine, 'itemName' | 'sku' | 'qty' | 'unit' | 'unitPrice' | 'value'>;
+
+/** Each label over its lines. One without any is left out. */
+function factsOf(language: Language, facts: [MessageKey, ...(string | null)[]][]): DocumentFact[] {
+  return facts
+    .map(([key, ...lines]) => ({
+      label: translate(language, key),
+      text: lines.filter(Boolean).join('\n'),
+    }))
+    .filter(({ text }) => text);
+}
+
+function tableOf(
+  lines: readonly Line[],
+  total: string,
+  language: Language,
+  currency: string,
+): Pick<Content, 'columns' | 'rows'> {
+  const say: Say = (key) => translate(language, key, { currency });
+  const rows = lines.map(({ itemName, sku, qty, unit, unitPrice, value }) => ({
     cells: [
       itemName,
       sku,
@@ -46,25 +61,14 @@ function orderContent(order: OrderSummary, language: Language, { currency }: Buy
       formatAmount(value, currency),
     ],
   }));
-  const total = [
+  const totalCells = [
     say('purchases.document.total'),
     null,
     null,
     null,
-    formatAmount(order.total, currency),
+    formatAmount(total, currency),
   ];
   return {
-    title: say('purchases.document.title', { number: order.number }),
-    subtitle: say(`purchases.document.${standing}`, { date: order.sentOn }),
-    facts: [
-      fact(say('purchases.document.supplier'), order.supplierName, order.supplierAddress),
-      fact(say('purchases.document.deliverTo'), order.warehouseName, order.warehouseLocation),
-      fact(
-        say('purchases.document.deliverBy'),
-        order.dueDate && formatDay(order.dueDate, language),
-      ),
-      fact(say('purchases.document.note'), order.note),
-    ].filter(({ text }) => text),
     columns: [
       { title: say('purchases.document.item') },
       { title: say('purchases.document.sku') },
@@ -72,28 +76,32 @@ function orderContent(order: OrderSummary, language: Language, { currency }: Buy
       { title: say('purchases.document.price'), figure: true },
       { title: say('purchases.document.value'), figure: true },
     ],
-    rows: [...lines, { kind: 'total', cells: total }],
+    rows: [...rows, { kind: 'total', cells: totalCells }],
+  };
+}
+
+function orderContent(order: OrderSummary, language: Language, { currency }: Buyer): Content {
+  const standing =
+    orderStage(order) === 'cancelled' ? 'cancelled' : order.sentOn ? 'dated' : 'draft';
+  return {
+    title: translate(language, 'purchases.document.title', { number: order.number }),
+    subtitle: translate(language, `purchases.document.${standing}`, { date: order.sentOn }),
+    facts: factsOf(language, [
+      ['purchases.document.supplier', order.supplierName, order.supplierAddress],
+      ['purchases.document.deliverTo', order.warehouseName, order.warehouseLocation],
+      ['purchases.document.deliverBy', order.dueDate && formatDay(order.dueDate, language)],
+      ['purchases.document.note', order.note],
+    ]),
+    ...tableOf(order.lines, order.total, language, currency),
   };
 }
 
 /** An order as it is mailed, printed and saved as a PDF. */
 export function orderDocument(order: OrderSummary, language: Language, institution: Buyer): Html {
   const { title, subtitle, facts, columns, rows } = orderContent(order, language, institution);
-  const blocks = facts.map(
-    ({ label, text }) =>
-      html`<td style="vertical-align:top;padding:0 6px">
-        <strong>${label}</strong>
-        <div style="white-space:pre-line">${text}</div>
-      </td>`,
-  );
   return documentPage(
     { language, institution, title, subtitle },
-    html`<table style="width:100%;table-layout:fixed;border-collapse:collapse;margin-bottom:16px">
-        <tr>
-          ${blocks}
-        </tr>
-      </table>
-      ${documentTable(columns, rows)}
+    html`${documentFacts(facts)} ${documentTable(columns, rows)}
       <p>${translate(language, 'purchases.document.terms', { number: order.number })}</p>`,
   );
 }
@@ -108,6 +116,29 @@ export function orderText(order: OrderSummary, language: Language, institution: 
     table.map((cells) => cells.filter(Boolean).join(' | ')).join('\n'),
     translate(language, 'purchases.document.terms', { number: order.number }),
   ].join('\n\n');
+}
+
+/** A delivery or a return on paper, for both sides to sign. */
+export function receiptDocument(receipt: Receipt, language: Language, institution: Buyer): Html {
+  const { kind, number } = receipt;
+  const { columns, rows } = tableOf(receipt.lines, receipt.value, language, institution.currency);
+  const facts = factsOf(language, [
+    ['purchases.document.supplier', receipt.supplierName],
+    ['purchases.report.order', receipt.trail.find(({ type }) => type === 'order')?.number ?? null],
+    ['purchases.document.warehouse', receipt.warehouseName],
+    ['purchases.document.deliveryNote', receipt.deliveryNote],
+    ['purchases.document.reason', receipt.reason],
+  ]);
+  const signers = [receipt.recordedByName, translate(language, 'purchases.document.forSupplier')];
+  return documentPage(
+    {
+      language,
+      institution,
+      title: translate(language, `purchases.document.${kind}`, { number }),
+      subtitle: formatDay(receipt.date, language),
+    },
+    html`${documentFacts(facts)} ${documentTable(columns, rows)} ${documentSignatures(signers)}`,
+  );
 }
 
 export const unpostedReceiptsReport: Report<typeof receiptsApi.unposted> = {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 import { radius, size, tones, type Tone } from '@/constants/theme';
-import { chartTheme, shortFigure } from './chart-theme';
+import { chartTheme, shortFigure, shortLabel } from './chart-theme';
 import { ChartCard, type Series } from './ChartCard';
 
 export interface BarGroup {
@@ -44,7 +44,9 @@ export function BarChartCard({ title, series, groups, children }: BarChartCardPr
       barGapRatio={0.04}
       labelStrategy={width / groups.length >= size.raisedTab ? 'show' : 'auto'}
       accessibilityLabel={title}
-      formatXLabel={(position) => groups[Number(position)]?.label ?? ''}
+      formatXLabel={(position) =>
+        shortLabel(groups[Number(position)]?.label ?? '', width / groups.length)
+      }
       formatYLabel={shortFigure}
       renderBar={({ bar, fill }) => {
         const tone = groups[bar.dataIndex]?.bars[bar.seriesIndex]?.tone;

@@ -27,3 +27,14 @@ export function shortFigure(value: number): string {
   );
   return `${Number((value / 1000 ** thousands).toPrecision(3))}${SUFFIXES[thousands]}`;
 }
+
+const LETTER_WIDTH = 7.5;
+const FEWEST_LETTERS = 9;
+
+/** As many of a label's words as fit this width. */
+export function shortLabel(label: string, width: number): string {
+  const most = Math.max(Math.floor(width / LETTER_WIDTH), FEWEST_LETTERS);
+  if (label.length <= most) return label;
+  const wordsEnd = label.lastIndexOf(' ', most - 1);
+  return `${label.slice(0, wordsEnd > most / 2 ? wordsEnd : most - 1)}…`;
+}

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction, useApiQuery } from '@/api';
-import { dotted, goBack, Loaded, Screen, Sheet, StatusPill } from '@/components';
+import { dotted, editCommand, goBack, LoadedScreen, Sheet, StatusPill } from '@/components';
 import { useCan } from '@/hooks';
 import { askToConfirm } from '@/stores/overlays';
 import { AccountForm } from './AccountForm';
@@ -47,14 +47,7 @@ function AccountLedger({ account }: { account: ListedAccount }): ReactNode {
           ),
           status: archived && <StatusPill tone="neutral" label={t('common:archived')} />,
         }}
-        actions={[
-          keepsBooks && {
-            icon: 'create-outline',
-            label: t('account.edit'),
-            writes: true,
-            onPress: () => setEditing(true),
-          },
-        ]}
+        actions={[keepsBooks && editCommand(t('account.edit'), () => setEditing(true))]}
         menu={[
           keepsBooks && {
             icon: 'archive-outline',
@@ -87,15 +80,8 @@ export function AccountScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const read = useApiQuery(accountsApi.get, { params: { id } });
   return (
-    <Loaded
-      query={read}
-      frame={(waiting) => (
-        <Screen title={t('ledger')} width="widePage">
-          {waiting}
-        </Screen>
-      )}
-    >
+    <LoadedScreen query={read} title={t('ledger')} width="widePage">
       {(account) => <AccountLedger account={account} />}
-    </Loaded>
+    </LoadedScreen>
   );
 }

@@ -4,14 +4,13 @@ import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, EmptyState, Icon, RecordList, StatusPill, Touchable } from '@/components';
+import { AppText, Icon, NoMatches, RecordList, StatusPill, Touchable } from '@/components';
 import { radius, size, space } from '@/constants/theme';
-import { useFormat, useOrg } from '@/hooks';
+import { useFormat, useOrg, useSay } from '@/hooks';
 import { ledgerAddress, typeLedgerAddress } from './addresses';
 import type { ChartRow } from './chart-rows';
 import { FigureLink } from './FigureLink';
 import { indentFor } from './FigureTable';
-import { useSay } from './useSay';
 
 interface AccountTreeProps {
   rows: readonly ChartRow[];
@@ -56,7 +55,7 @@ function Branch({
 
 /** An account opens its ledger. On a parent the name folds, and the balance opens the ledger. */
 export function AccountTree({ rows, period, onToggle, lead }: AccountTreeProps): ReactNode {
-  const { t } = useTranslation(['books', 'common']);
+  const { t } = useTranslation('books');
   const say = useSay();
   const format = useFormat();
   const { currency } = useOrg();
@@ -96,15 +95,7 @@ export function AccountTree({ rows, period, onToggle, lead }: AccountTreeProps):
       ]}
       href={(row) => row.open === undefined && addressOf(row)}
       isStrong={({ account }) => !account}
-      tail={
-        rows.length === 0 && (
-          <EmptyState
-            icon="search-outline"
-            title={t('common:noMatches.title')}
-            message={t('common:noMatches.message')}
-          />
-        )
-      }
+      tail={rows.length === 0 && <NoMatches />}
     />
   );
 }
@@ -118,5 +109,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderRadius: radius.bar,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

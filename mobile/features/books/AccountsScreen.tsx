@@ -107,7 +107,13 @@ export function AccountsScreen(): ReactNode {
       scroll={isEmpty}
       create={!isEmpty && create}
       accessory={
-        !isEmpty && <SpreadsheetActions endpoint={accountsApi.chart} query={{ fiscalYear }} />
+        !isEmpty && (
+          <SpreadsheetActions
+            endpoint={accountsApi.chart}
+            query={{ fiscalYear }}
+            screenFilters={{ q: search }}
+          />
+        )
       }
       menu={[keepsBooks && !isEmpty && opening]}
     >

@@ -14,12 +14,11 @@ import {
   Section,
   useCurrentFiscalYear,
 } from '@/components';
-import { useFormat, useToday } from '@/hooks';
+import { useFormat, useSay, useToday } from '@/hooks';
 import { incomeStatementAddress, typeLedgerAddress, usePeriodInAddress } from './addresses';
 import { FigureTable, type FigureRow } from './FigureTable';
 import { NothingPosted } from './NothingPosted';
 import { ResultCard } from './ResultCard';
-import { useSay } from './useSay';
 
 const MONTHS_IN_YEAR = 12;
 

@@ -11,9 +11,8 @@ import {
   FormScreen,
   Inline,
   LeadCard,
-  Loaded,
+  LoadedScreen,
   MomentField,
-  Screen,
   Sheet,
   SheetForm,
   StatusPill,
@@ -135,11 +134,8 @@ export function ClosingScreen(): ReactNode {
   const { t } = useTranslation('books');
   const read = useApiQuery(booksApi.settings);
   return (
-    <Loaded
-      query={read}
-      frame={(waiting) => <Screen title={t('reports.closing')}>{waiting}</Screen>}
-    >
+    <LoadedScreen query={read} title={t('reports.closing')}>
       {(settings) => <Closing settings={settings} />}
-    </Loaded>
+    </LoadedScreen>
   );
 }

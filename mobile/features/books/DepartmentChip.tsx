@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, RecordChip } from '@/components';
 import { useDepartmentSource } from '@/features/institution/useDepartmentSource';
-import { useSay } from './useSay';
+import { useSay } from '@/hooks';
 
 export function useDepartmentInAddress(): string | undefined {
   return useLocalSearchParams<{ departmentId?: string }>().departmentId || undefined;
@@ -32,7 +32,7 @@ export function DepartmentChip(): ReactNode {
   return (
     <RecordChip
       label={t('department')}
-      source={{ ...departments, add: undefined }}
+      source={departments}
       value={departmentId ?? null}
       onChange={choose}
     />

@@ -14,23 +14,28 @@ import {
   Banner,
   Button,
   dotted,
+  editCommand,
   Facts,
   Inline,
   LeadCard,
-  Loaded,
+  LoadedScreen,
   RecordTable,
   Screen,
   Section,
   useLeaveScreen,
 } from '@/components';
 import { EntryTrail } from '@/features/purchases/PaperTrail';
-import { useFormat, useOrg } from '@/hooks';
+import { useFormat, useOrg, useSay } from '@/hooks';
 import { askToConfirm } from '@/stores/overlays';
 import { EntryStatusPill } from './EntryStatusPill';
 import { ReverseSheet } from './ReverseSheet';
 import { usePostingQuestion } from './usePostingQuestion';
-import { useSay } from './useSay';
 import { useSideColumns } from './useSideColumns';
+
+/** A copy of an order's entry would read like a delivery or a payment that the order never had. */
+export function mayCopy({ sourceType }: Pick<Entry, 'sourceType'>): boolean {
+  return sourceType === 'manual';
+}
 
 function EntryContent({ entry }: { entry: Entry }): ReactNode {
   const { t } = useTranslation('books');
@@ -127,11 +132,9 @@ function EntryPage({ entry }: { entry: Entry }): ReactNode {
     }
   }
 
-  // A copy of an order's entry would read like a delivery or a payment that the order never had.
-  const mayCopy = entry.sourceType === 'manual';
-  const footer = (mayCopy || entryAllows(entry, 'reverse')) && (
+  const footer = (mayCopy(entry) || entryAllows(entry, 'reverse')) && (
     <Inline>
-      {mayCopy && (
+      {mayCopy(entry) && (
         <Button
           secondary
           grow
@@ -167,12 +170,8 @@ function EntryPage({ entry }: { entry: Entry }): ReactNode {
       title={t('entry.title')}
       footer={footer}
       actions={[
-        entryAllows(entry, 'edit') && {
-          icon: 'create-outline',
-          label: t('common:edit'),
-          writes: true,
-          onPress: () => router.push(`/journal/${id}/edit`),
-        },
+        entryAllows(entry, 'edit') &&
+          editCommand(t('common:edit'), () => router.push(`/journal/${id}/edit`)),
         entryAllows(entry, 'remove') && {
           icon: 'trash-outline',
           label: t('entry.delete'),
@@ -197,8 +196,8 @@ export function EntryDetail({ id }: { id: string }): ReactNode {
   const { t } = useTranslation('books');
   const read = useApiQuery(journalApi.get, { params: { id } });
   return (
-    <Loaded query={read} frame={(waiting) => <Screen title={t('entry.title')}>{waiting}</Screen>}>
+    <LoadedScreen query={read} title={t('entry.title')}>
       {(entry) => <EntryPage entry={entry} />}
-    </Loaded>
+    </LoadedScreen>
   );
 }

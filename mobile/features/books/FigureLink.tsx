@@ -14,18 +14,27 @@ export interface Figure {
 interface FigureLinkProps extends Figure {
   /** What the figure is, for screen readers. */
   name: string;
-  /** Shown above a lesser figure, which is set smaller. */
+  /** Names a lesser figure, which is set smaller. */
   caption?: string;
+  /** Sets the caption before the figure, and not above it. */
+  oneLine?: boolean;
   strong?: boolean;
 }
 
-export function FigureLink({ amount, href, name, caption, strong }: FigureLinkProps): ReactNode {
+export function FigureLink({
+  amount,
+  href,
+  name,
+  caption,
+  oneLine,
+  strong,
+}: FigureLinkProps): ReactNode {
   const text = useFormat().amount(amount);
   return (
     <Touchable
       aria-label={`${name}: ${text}`}
       onPress={typeof href === 'function' ? href : () => router.push(href)}
-      style={[styles.target, caption === undefined && styles.withinLine]}
+      style={[styles.target, caption === undefined && styles.bare, oneLine && styles.oneLine]}
     >
       <TextOrNode variant="caption" ink="quiet" style={styles.text}>
         {caption}
@@ -50,7 +59,16 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     borderRadius: radius.bar,
   },
-  // The target reaches into the row's padding, and makes the row no taller.
-  withinLine: { alignItems: 'flex-end', marginVertical: -space.md },
+  // These two reach into the row's padding, and make the row no taller.
+  bare: { alignItems: 'flex-end', marginVertical: -space.md, paddingVertical: space.md },
+  oneLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
+    columnGap: space.sm,
+    marginVertical: -space.md,
+    paddingVertical: space.md,
+  },
   text: { maxWidth: '100%' },
 });

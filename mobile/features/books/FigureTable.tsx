@@ -9,6 +9,7 @@ import { FigureLink, type Figure } from './FigureLink';
 
 const LABEL_SHARE = 2;
 const MOST_INDENTS = 5;
+const LESSER_IN_A_LINE = 3;
 const ROWS_AT_A_TIME = 100;
 
 export interface FigureRow {
@@ -38,13 +39,19 @@ export function FigureTable({ heading, titles, main = 0, rows }: FigureTableProp
   const shown = rows.filter(({ kind }, index) => index < mostShown || kind === 'total');
   const [width, measure] = useWidth(useIsDesk() ? size.page : 0);
   const columnsFit = width >= Math.max(size.table, (titles.length + LABEL_SHARE) * size.textArea);
+  const lesser = [...titles.keys()].filter((index) => index !== main);
 
   const link = (row: FigureRow, index: number, caption?: string): ReactNode => {
     const figure = row.figures[index];
     if (!figure || (index !== main && decimal(figure.amount).eq(0))) return null;
     const name = `${row.label}, ${titles[index]}`;
     return (
-      <FigureLink key={index} {...figure} {...{ name, caption }} strong={row.kind !== undefined} />
+      <FigureLink
+        {...figure}
+        {...{ name, caption }}
+        oneLine={caption !== undefined && lesser.length === 1}
+        strong={row.kind !== undefined}
+      />
     );
   };
   const figureColumn = (index: number): Column<FigureRow> => ({
@@ -62,14 +69,26 @@ export function FigureTable({ heading, titles, main = 0, rows }: FigureTableProp
       </View>
     ),
   };
+  // Each keeps its place in every row, unless there are more than one line holds.
+  const lesserPlaces = (row: FigureRow): ReactNode[] => {
+    const links = lesser.map((index) => link(row, index, titles[index]));
+    return lesser.length > LESSER_IN_A_LINE ? links.filter(Boolean) : links;
+  };
   const lesserFigures: Column<FigureRow> = {
     title: '',
-    slot: 'below',
+    slot: lesser.length === 1 ? 'subtitle' : 'below',
     share: LABEL_SHARE * 2,
     cell(row) {
-      const links = titles.map((title, index) => index !== main && link(row, index, title));
+      const places = lesserPlaces(row);
+      if (!places.some(Boolean)) return null;
       return (
-        links.some(Boolean) && <View style={[styles.lesser, indentFor(row.depth)]}>{links}</View>
+        <View style={[styles.lesser, indentFor(row.depth)]}>
+          {places.map((figure, place) => (
+            <View key={place} style={styles.place}>
+              {figure}
+            </View>
+          ))}
+        </View>
       );
     },
   };
@@ -95,10 +114,6 @@ export function FigureTable({ heading, titles, main = 0, rows }: FigureTableProp
 }
 
 const styles = StyleSheet.create({
-  lesser: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.xl,
-    marginVertical: -space.xs,
-  },
+  lesser: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  place: { minWidth: '31%', maxWidth: '100%' },
 });

@@ -7,13 +7,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, PeriodChip, ReportScreen, Section, useCurrentFiscalYear } from '@/components';
+import { useSay } from '@/hooks';
 import { incomeStatementAddress, usePeriodInAddress } from './addresses';
 import { DepartmentChip, useDepartmentInAddress } from './DepartmentChip';
 import { FigureTable } from './FigureTable';
 import { NothingPosted } from './NothingPosted';
 import { ResultCard } from './ResultCard';
 import { linked, sectionRows } from './statement-rows';
-import { useSay } from './useSay';
 
 function Statement({ statement }: { statement: IncomeStatement }): ReactNode {
   const say = useSay();

@@ -2,10 +2,10 @@ import { ENTRY_STATUSES, journalApi, SOURCE_TYPES } from '@stewardry/contract/bo
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChip, ListScreen, PeriodChip, RecordChip, SplitView } from '@/components';
+import { anyOr, ChoiceChip, ListScreen, PeriodChip, RecordChip, SplitView } from '@/components';
 import { useFormat, useOrg } from '@/hooks';
 import { usePeriodInAddress } from './addresses';
-import { EntryDetail } from './EntryDetail';
+import { EntryDetail, mayCopy } from './EntryDetail';
 import { EntryStatusPill } from './EntryStatusPill';
 import { useAccountSource } from './useAccountSource';
 
@@ -29,21 +29,15 @@ function EntryList(): ReactNode {
       <PeriodChip offerAllTime value={period} onChange={setPeriod} />
       <ChoiceChip
         label={t('common:status')}
-        choices={[undefined, ...ENTRY_STATUSES].map((value) => ({
-          value,
-          label: t(`status.${value ?? 'any'}`),
-        }))}
-        value={status}
-        onChange={(chosen) => router.setParams({ status: chosen })}
+        choices={anyOr(t('status.any'), ENTRY_STATUSES, (value) => t(`status.${value}`))}
+        value={status ?? null}
+        onChange={(chosen) => router.setParams({ status: chosen ?? undefined })}
       />
       <ChoiceChip
         label={t('source')}
-        choices={[undefined, ...SOURCE_TYPES].map((value) => ({
-          value,
-          label: t(`source.${value ?? 'any'}`),
-        }))}
-        value={sourceType}
-        onChange={(chosen) => router.setParams({ sourceType: chosen })}
+        choices={anyOr(t('source.any'), SOURCE_TYPES, (value) => t(`source.${value}`))}
+        value={sourceType ?? null}
+        onChange={(chosen) => router.setParams({ sourceType: chosen ?? undefined })}
       />
       <RecordChip
         label={t('account')}
@@ -63,9 +57,16 @@ function EntryList(): ReactNode {
       filters={filters}
       filtered={[period, status, sourceType, accountId].some(Boolean)}
       columns={[
-        { title: t('entry'), slot: 'subtitle', share: 1.15, cell: ({ number }) => number },
+        { title: t('entry'), slot: 'subtitle', share: 1.2, cell: ({ number }) => number },
         { title: t('common:date'), slot: 'subtitle', cell: ({ date }) => format.shortDay(date) },
-        { title: t('reference'), slot: 'title', share: 2, cell: ({ reference }) => reference },
+        { title: t('reference'), slot: 'title', share: 2.3, cell: ({ reference }) => reference },
+        {
+          title: t('source'),
+          slot: 'subtitle',
+          spare: true,
+          cell: (entry) => t(`source.${entry.sourceType}`),
+          phoneCell: (entry) => entry.sourceType === 'reversal' && t('source.reversal'),
+        },
         {
           title: t('common:status'),
           slot: 'badge',
@@ -78,12 +79,12 @@ function EntryList(): ReactNode {
         },
       ]}
       href={({ id }) => `/journal/${id}`}
-      swipeActions={({ id }) => [
-        {
+      swipeActions={(entry) => [
+        mayCopy(entry) && {
           icon: 'copy-outline',
           label: t('common:copy'),
           writes: true,
-          onPress: () => router.push(`/journal/new?copy=${id}`),
+          onPress: () => router.push(`/journal/new?copy=${entry.id}`),
         },
       ]}
       create={{ label: t('entry.new'), onPress: () => router.push('/journal/new') }}

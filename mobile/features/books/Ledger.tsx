@@ -45,15 +45,16 @@ function LedgerLead({
       {...card}
       figure={format.money(overPeriod ? decimal(closing).minus(opening) : closing)}
       unit={t(overPeriod ? 'ledger.inPeriod' : 'ledger.atEnd')}
-    >
-      <FigureStrip
-        figures={[
-          [t('ledger.opening'), opening],
-          [t('debit'), debit],
-          [t('credit'), credit],
-        ]}
-      />
-    </LeadCard>
+      action={
+        <FigureStrip
+          figures={[
+            [t('ledger.opening'), opening],
+            [t('debit'), debit],
+            [t('credit'), credit],
+          ]}
+        />
+      }
+    />
   );
 }
 
@@ -99,7 +100,7 @@ export function Ledger({ accountId, type, card, ...header }: LedgerProps): React
           cell: ({ date }) => format.day(date),
         },
         { title: t('entry'), slot: 'subtitle', cell: ({ number }) => number },
-        { title: t('reference'), slot: 'title', share: 1.8, cell: ({ reference }) => reference },
+        { title: t('reference'), slot: 'title', share: 2.1, cell: ({ reference }) => reference },
         {
           title: t('ledger.details'),
           slot: 'below',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, RowCard, Screen, Section } from '@/components';
+import { Columns, Row, RowCard, Screen, Section } from '@/components';
 
 const SHELVES = [
   {
@@ -13,13 +13,6 @@ const SHELVES = [
     ],
   },
   {
-    name: 'yearEnd',
-    reports: [
-      { name: 'closing', icon: 'lock-closed-outline', href: '/reports/closing' },
-      { name: 'check', icon: 'shield-checkmark-outline', href: '/reports/check' },
-    ],
-  },
-  {
     name: 'goods',
     reports: [
       { name: 'payables', icon: 'wallet-outline', href: '/payables' },
@@ -28,27 +21,36 @@ const SHELVES = [
       { name: 'stockUse', icon: 'exit-outline', href: '/reports/stock-use' },
     ],
   },
+  {
+    name: 'yearEnd',
+    reports: [
+      { name: 'closing', icon: 'lock-closed-outline', href: '/reports/closing' },
+      { name: 'check', icon: 'shield-checkmark-outline', href: '/reports/check' },
+    ],
+  },
 ] as const;
 
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation('books');
   return (
     <Screen destination="reports" width="widePage">
-      {SHELVES.map((shelf) => (
-        <Section key={shelf.name} title={t(`reports.${shelf.name}`)}>
-          <RowCard>
-            {shelf.reports.map(({ name, icon, href }) => (
-              <Row
-                key={name}
-                icon={icon}
-                href={href}
-                title={t(`reports.${name}`)}
-                subtitle={t(`reports.${name}.about`)}
-              />
-            ))}
-          </RowCard>
-        </Section>
-      ))}
+      <Columns>
+        {SHELVES.map((shelf) => (
+          <Section key={shelf.name} title={t(`reports.${shelf.name}`)}>
+            <RowCard>
+              {shelf.reports.map(({ name, icon, href }) => (
+                <Row
+                  key={name}
+                  icon={icon}
+                  href={href}
+                  title={t(`reports.${name}`)}
+                  subtitle={t(`reports.${name}.about`)}
+                />
+              ))}
+            </RowCard>
+          </Section>
+        ))}
+      </Columns>
     </Screen>
   );
 }

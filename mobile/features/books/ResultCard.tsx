@@ -3,9 +3,8 @@ import { periodText, type BalanceSummary } from '@stewardry/contract/books';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LeadCard } from '@/components';
-import { useFormat } from '@/hooks';
+import { useFormat, useSay } from '@/hooks';
 import { FigureStrip } from './FigureStrip';
-import { useSay } from './useSay';
 
 type Result = Partial<Pick<BalanceSummary, 'from' | 'to' | 'income' | 'spending' | 'surplus'>>;
 
@@ -24,13 +23,14 @@ export function ResultCard({
       title={t(decimal(surplus).lt(0) ? 'deficit' : 'surplus')}
       subtitle={periodText({ from, to }, say)}
       figure={format.money(decimal(surplus).abs())}
-    >
-      <FigureStrip
-        figures={[
-          [say('books.section.income'), income],
-          [say('books.column.spending'), spending],
-        ]}
-      />
-    </LeadCard>
+      action={
+        <FigureStrip
+          figures={[
+            [say('books.section.income'), income],
+            [say('books.column.spending'), spending],
+          ]}
+        />
+      }
+    />
   );
 }

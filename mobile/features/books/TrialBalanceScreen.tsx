@@ -8,10 +8,10 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, PeriodChip, ReportScreen, useCurrentFiscalYear } from '@/components';
+import { useSay } from '@/hooks';
 import { ledgerAddress, openJournal, usePeriodInAddress, yearEnding } from './addresses';
 import { FigureTable, type FigureRow } from './FigureTable';
 import { NothingPosted } from './NothingPosted';
-import { useSay } from './useSay';
 
 const COLUMNS = ['opening', 'debit', 'credit', 'closing'] as const;
 

@@ -2,8 +2,8 @@ import { ACCOUNT_TYPES } from '@stewardry/contract/books';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSay } from '@/hooks';
 import { Ledger } from './Ledger';
-import { useSay } from './useSay';
 
 export function TypeLedgerScreen(): ReactNode {
   const { t } = useTranslation('books');

@@ -1,9 +1,9 @@
-import { sum, toLatinDigits } from '@stewardry/contract';
+import { sum } from '@stewardry/contract';
 import {
   ACCOUNT_TYPES,
-  accountLabel,
   inTreeOrder,
   lineageIn,
+  searchChart,
   type Account,
   type AccountType,
 } from '@stewardry/contract/books';
@@ -30,16 +30,10 @@ export function chartRows(
   accounts: readonly Account[],
   { search, withArchived, foldedIds }: ChartView,
 ): ChartRow[] {
-  const plain = (text: string): string => toLatinDigits(text).toLowerCase();
-  const words = plain(search).split(/\s+/).filter(Boolean);
   const lineageOf = lineageIn(accounts);
-  const wanted = new Set(
-    accounts
-      .filter((account) => withArchived || !account.archived)
-      .filter((account) => words.every((word) => plain(accountLabel(account)).includes(word)))
-      .flatMap(({ id }) => lineageOf(id)),
-  );
-  const folded = new Set(words.length > 0 ? [] : foldedIds);
+  const candidates = accounts.filter(({ archived }) => withArchived || !archived);
+  const wanted = searchChart(accounts, search, candidates);
+  const folded = new Set(search.trim() === '' ? foldedIds : []);
   const isOpen = (id: string): boolean => !folded.has(id);
 
   return ACCOUNT_TYPES.flatMap((type): ChartRow[] => {

@@ -7,8 +7,6 @@ import { size } from '@/constants/theme';
 import { useWidth } from '@/hooks';
 import { LEVEL_LOOKS } from './UsedPill';
 
-const LABEL_LENGTH = 9;
-
 function pressure({ usedPercent, level }: BudgetLine): number {
   return usedPercent === null && level === 'over' ? Number.MAX_VALUE : Number(usedPercent);
 }
@@ -47,12 +45,8 @@ export function BudgetChart({ lines }: { lines: readonly BudgetLine[] }): ReactN
     const sharesAccount = costs.some(
       (other) => other !== line && other.accountId === line.accountId,
     );
-    const [firstWord = ''] = ((sharesAccount && line.departmentName) || line.accountName).split(
-      ' ',
-    );
     return {
-      label:
-        firstWord.length > LABEL_LENGTH ? `${firstWord.slice(0, LABEL_LENGTH - 2)}…` : firstWord,
+      label: (sharesAccount && line.departmentName) || line.accountName,
       bars: [
         { value: Number(line.amount) },
         { value: Number(line.used), tone: LEVEL_LOOKS[line.level].tone },

@@ -6,6 +6,7 @@ import { useAction, useApiQuery } from '@/api';
 import {
   BarChartCard,
   Button,
+  Card,
   dotted,
   LeadCard,
   Loaded,
@@ -44,7 +45,8 @@ function LineStory({ line }: { line: BudgetLineDetail }): ReactNode {
           level !== 'ok' && t(`level.${level}`),
         )}
         figure={format.money(line.amount)}
-      >
+      />
+      <Card>
         <Breakdown
           whole={line.amount}
           parts={
@@ -57,7 +59,7 @@ function LineStory({ line }: { line: BudgetLineDetail }): ReactNode {
             amount: beyondPlan ? '0' : line.available,
           }}
         />
-      </LeadCard>
+      </Card>
       <BarChartCard
         title={t('byMonth')}
         series={[

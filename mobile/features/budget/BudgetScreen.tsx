@@ -5,11 +5,14 @@ import { useApiQuery } from '@/api';
 import {
   Button,
   EmptyState,
+  FilterBar,
   FiscalYearChip,
   Loaded,
   Screen,
   SplitView,
   useCurrentFiscalYear,
+  useRoom,
+  useSearchText,
   type Command,
 } from '@/components';
 import { ImportButtons, SpreadsheetActions } from '@/components/list/SpreadsheetActions';
@@ -23,6 +26,9 @@ function BudgetOfYear(): ReactNode {
   const mayWrite = useCan('budget.write');
   const [fiscalYear, setFiscalYear] = useState(useCurrentFiscalYear().year);
   const [sheet, setSheet] = useState<'add' | 'copy'>();
+  const [typed, setTyped] = useSearchText(true);
+  const [atRisk, setAtRisk] = useState(false);
+  const { narrow } = useRoom();
   const year = useApiQuery(budgetApi.year, { query: { fiscalYear } });
   const add: Command = {
     writes: true,
@@ -38,6 +44,7 @@ function BudgetOfYear(): ReactNode {
   };
   const close = (): void => setSheet(undefined);
 
+  const yearChip = <FiscalYearChip value={fiscalYear} onChange={setFiscalYear} />;
   const empty = (
     <EmptyState
       icon="pie-chart-outline"
@@ -56,15 +63,30 @@ function BudgetOfYear(): ReactNode {
       scroll={false}
       accessory={
         <>
-          <FiscalYearChip value={fiscalYear} onChange={setFiscalYear} />
-          <SpreadsheetActions endpoint={budgetApi.list} query={{ fiscalYear }} />
+          {!narrow && yearChip}
+          <SpreadsheetActions
+            endpoint={budgetApi.list}
+            query={{ fiscalYear, q: typed.trim() || undefined }}
+            screenFilters={{ atRisk }}
+          />
         </>
       }
       menu={[mayWrite && copy]}
       create={mayWrite && Boolean(year.data?.lines.length) && add}
     >
+      <FilterBar filters={narrow && yearChip} />
       <Loaded query={year}>
-        {(loaded) => <BudgetLines key={fiscalYear} year={loaded} empty={empty} />}
+        {(loaded) => (
+          <BudgetLines
+            key={fiscalYear}
+            year={loaded}
+            typed={typed}
+            onTyped={setTyped}
+            onlyAtRisk={atRisk}
+            onToggleAtRisk={() => setAtRisk(!atRisk)}
+            empty={empty}
+          />
+        )}
       </Loaded>
       {sheet === 'add' && <BudgetLineSheet fiscalYear={fiscalYear} onClose={close} />}
       {sheet === 'copy' && <CopyYearSheet fiscalYear={fiscalYear} onClose={close} />}

@@ -4,6 +4,7 @@ import {
   type BudgetLine,
   type PurchaseSubject,
 } from '@stewardry/contract/budget';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
@@ -18,7 +19,7 @@ import {
   Stack,
   StatusPill,
 } from '@/components';
-import { useFormat } from '@/hooks';
+import { useCan, useFormat } from '@/hooks';
 import { Breakdown } from './Breakdown';
 
 function LineAfterPurchase({
@@ -70,8 +71,11 @@ function LineAfterPurchase({
 export function CanWeAffordIt(subject: PurchaseSubject): ReactNode {
   const { t } = useTranslation('budget');
   const check = useApiQuery(affordabilityApi.check, { query: subject });
+  const lineId = check.data?.line?.id;
+  const openLine = { label: t('lineTitle'), onPress: () => router.push(`/budget/${lineId}`) };
+  const opensLine = useCan('budget.readAll') && lineId !== undefined;
   return (
-    <Section title={t('afford.title')}>
+    <Section title={t('afford.title')} action={opensLine && openLine}>
       <Loaded query={check}>
         {({ verdict, line, cost }) => {
           if (line)

@@ -1,60 +1,29 @@
-import { decimal, translate } from '@stewardry/contract';
+import { decimal } from '@stewardry/contract';
 import {
   agedPayablesReport,
   AGES,
+  overdueOf,
   type AgedBalance,
   type AgedPayables,
 } from '@stewardry/contract/payables';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   AppText,
   EmptyState,
   goTo,
-  Icon,
-  Inline,
   LeadCard,
-  LegendEntry,
   LongTable,
   ReportScreen,
   Row,
   RowCard,
   Section,
-  Touchable,
 } from '@/components';
-import { size } from '@/constants/theme';
-import { useFormat } from '@/hooks';
-import { useLanguage } from '@/stores/preferences';
-import { AGE_TONES, AgeMeter, OverduePill, useAgeName } from './ages';
+import { useFormat, useSay } from '@/hooks';
+import { AgeBreakdown } from './AgeBreakdown';
+import { OverduePill, useAgeName } from './ages';
 
 type SupplierRow = AgedBalance & { supplierId?: string; supplierName: string };
-
-/** Each age opens the orders behind it. */
-function AgeFigures({ aged }: { aged: AgedBalance }): ReactNode {
-  const format = useFormat();
-  const nameOf = useAgeName();
-  return (
-    <Inline>
-      {AGES.filter((age) => !decimal(aged[age]).eq(0)).map((age) => (
-        <Touchable
-          key={age}
-          style={styles.age}
-          onPress={() => router.setParams({ view: 'due', age, supplierId: undefined })}
-        >
-          <LegendEntry label={nameOf(age)} tone={AGE_TONES[age]} />
-          <Inline gap="xxs">
-            <AppText variant="strong" ink="link" figure>
-              {format.amount(aged[age])}
-            </AppText>
-            <Icon name="chevron-forward" size={size.smallIcon} ink="link" />
-          </Inline>
-        </Touchable>
-      ))}
-    </Inline>
-  );
-}
 
 function SupplierBalances({ report }: { report: AgedPayables }): ReactNode {
   const { t } = useTranslation(['payables', 'suppliers']);
@@ -76,7 +45,17 @@ function SupplierBalances({ report }: { report: AgedPayables }): ReactNode {
           cell: (row: SupplierRow) => !decimal(row[age]).eq(0) && format.amount(row[age]),
         })),
         { title: t('balance'), slot: 'value', cell: (row) => format.amount(row.balance) },
-        { title: '', slot: 'badge', share: 0, cell: (row) => <OverduePill aged={row} /> },
+        {
+          title: '',
+          slot: 'subtitle',
+          share: 0,
+          cell: (row) =>
+            overdueOf(row).gt(0) && (
+              <AppText variant="caption" ink="error">
+                {t('overdue', { amount: format.amount(overdueOf(row)) })}
+              </AppText>
+            ),
+        },
       ]}
       href={({ supplierId }) => supplierId !== undefined && `/suppliers/${supplierId}`}
       isStrong={({ supplierId }) => supplierId === undefined}
@@ -86,7 +65,7 @@ function SupplierBalances({ report }: { report: AgedPayables }): ReactNode {
 
 function AgedReport({ report }: { report: AgedPayables }): ReactNode {
   const { t } = useTranslation(['payables', 'common']);
-  const language = useLanguage();
+  const say = useSay();
   const format = useFormat();
   const hasUnassigned = !decimal(report.unassigned).eq(0);
   if (report.rows.length === 0 && !hasUnassigned) {
@@ -102,19 +81,17 @@ function AgedReport({ report }: { report: AgedPayables }): ReactNode {
   return (
     <>
       <LeadCard
-        title={translate(language, 'payables.aged.total')}
-        subtitle={translate(language, 'payables.aged.asOf', { asOf: report.asOf })}
+        title={say('payables.aged.total')}
+        subtitle={say('payables.aged.asOf', { asOf: report.asOf })}
         figure={format.money(report.accountBalance)}
         action={<OverduePill aged={report.totals} />}
-      >
-        <AgeMeter aged={report.totals} />
-        <AgeFigures aged={report.totals} />
-      </LeadCard>
+      />
+      <AgeBreakdown aged={report.totals} />
       {hasUnassigned && (
         <RowCard>
           <Row
             icon="help-outline"
-            title={translate(language, 'payables.aged.unassigned')}
+            title={say('payables.aged.unassigned')}
             subtitle={t('unassigned.detail')}
             value={format.amount(report.unassigned)}
             href={`/accounts/${report.accountId}`}
@@ -143,7 +120,3 @@ export function AgedPayablesView({ views }: { views: ReactNode }): ReactNode {
     </ReportScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  age: { flexBasis: size.field, minHeight: size.target, flexGrow: 1 },
-});

@@ -2,7 +2,7 @@ import { AGES, payablesApi, type Age } from '@stewardry/contract/payables';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChip, ListScreen, RecordChip } from '@/components';
+import { anyOr, ChoiceChip, dotted, ListScreen, RecordChip } from '@/components';
 import { useSupplierSource } from '@/features/suppliers/useSupplierSource';
 import { useFormat } from '@/hooks';
 import { AgePill, useAgeName } from './ages';
@@ -19,16 +19,13 @@ export function BillList({ views }: { views: ReactNode }): ReactNode {
       {views}
       <ChoiceChip
         label={t('age')}
-        choices={[
-          { value: null, label: t('age.any') },
-          ...AGES.map((value) => ({ value, label: nameOf(value) })),
-        ]}
+        choices={anyOr(t('age.any'), AGES, nameOf)}
         value={age ?? null}
         onChange={(chosen) => router.setParams({ age: chosen ?? undefined })}
       />
       <RecordChip
         label={t('suppliers:supplier')}
-        source={{ ...suppliers, add: undefined }}
+        source={suppliers}
         value={supplierId ?? null}
         onChange={(supplier) => router.setParams({ supplierId: supplier?.id })}
       />
@@ -54,9 +51,10 @@ export function BillList({ views }: { views: ReactNode }): ReactNode {
           slot: 'subtitle',
           cell: ({ number }) => number,
           phoneCell: (bill) =>
-            bill.age === 'credit'
-              ? bill.number
-              : `${bill.number}\n${t('invoice.due', { day: format.shortDay(bill.dueDate) })}`,
+            dotted(
+              bill.number,
+              bill.age !== 'credit' && t('invoice.due', { day: format.shortDay(bill.dueDate) }),
+            ),
         },
         { title: t('invoice'), cell: (bill) => bill.invoiceNumber ?? t('notInvoiced') },
         {

@@ -1,26 +1,26 @@
-import { translate, type DayRange } from '@stewardry/contract';
 import {
   statementLineTitle,
   supplierStatementReport,
   type SupplierStatement,
 } from '@stewardry/contract/payables';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
-  Facts,
+  LeadCard,
   LongTable,
   PeriodChip,
   ReportScreen,
   useCurrentFiscalYear,
 } from '@/components';
-import { useFormat } from '@/hooks';
-import { useLanguage } from '@/stores/preferences';
+import { usePeriodInAddress } from '@/features/books/addresses';
+import { FigureStrip } from '@/features/books/FigureStrip';
+import { useFormat, useSay } from '@/hooks';
 
 function StatementLines({ lines }: Pick<SupplierStatement, 'lines'>): ReactNode {
-  const { t } = useTranslation(['payables', 'common']);
-  const language = useLanguage();
+  const { t } = useTranslation(['payables', 'books', 'common']);
+  const say = useSay();
   const format = useFormat();
   if (lines.length === 0) {
     return (
@@ -37,10 +37,10 @@ function StatementLines({ lines }: Pick<SupplierStatement, 'lines'>): ReactNode 
       columns={[
         { title: t('common:date'), slot: 'subtitle', cell: ({ date }) => format.day(date) },
         {
-          title: translate(language, 'payables.column.details'),
+          title: say('payables.column.details'),
           slot: 'title',
           share: 1.4,
-          cell: (line) => translate(language, statementLineTitle(line)),
+          cell: (line) => say(statementLineTitle(line)),
         },
         { title: t('order'), slot: 'subtitle', cell: (line) => line.orderNumber },
         { title: t('invoice'), cell: (line) => line.invoiceNumber },
@@ -51,6 +51,8 @@ function StatementLines({ lines }: Pick<SupplierStatement, 'lines'>): ReactNode 
           slot: 'badge',
           figure: true,
           cell: ({ balance }) => format.amount(balance),
+          phoneCell: ({ balance }) =>
+            t('books:ledger.balanceAfter', { amount: format.amount(balance) }),
         },
       ]}
       href={({ orderId }) => `/orders/${orderId}`}
@@ -59,12 +61,10 @@ function StatementLines({ lines }: Pick<SupplierStatement, 'lines'>): ReactNode 
 }
 
 export function StatementScreen(): ReactNode {
-  const { t } = useTranslation('suppliers');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const language = useLanguage();
+  const say = useSay();
   const format = useFormat();
-  const { from, to } = useCurrentFiscalYear();
-  const [period, setPeriod] = useState<DayRange | null>({ from, to });
+  const [period, setPeriod] = usePeriodInAddress(useCurrentFiscalYear());
   return (
     <ReportScreen
       report={supplierStatementReport}
@@ -74,21 +74,11 @@ export function StatementScreen(): ReactNode {
     >
       {({ supplierName, opening, closing, lines }) => (
         <>
-          <Facts
-            facts={[
-              { label: t('supplier'), value: supplierName, href: `/suppliers/${id}` },
-              {
-                label: translate(language, 'payables.statement.opening'),
-                value: format.money(opening),
-                figure: true,
-              },
-              {
-                label: translate(language, 'payables.statement.closing'),
-                value: format.money(closing),
-                figure: true,
-                strong: true,
-              },
-            ]}
+          <LeadCard
+            title={supplierName}
+            subtitle={say('payables.statement.closing')}
+            figure={format.money(closing)}
+            action={<FigureStrip figures={[[say('payables.statement.opening'), opening]]} />}
           />
           <StatementLines lines={lines} />
         </>

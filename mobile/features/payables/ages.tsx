@@ -1,11 +1,10 @@
-import { decimal, sum, translate } from '@stewardry/contract';
+import { decimal, sum } from '@stewardry/contract';
 import { AGES, overdueOf, type Age, type AgedBalance } from '@stewardry/contract/payables';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Meter, StatusPill } from '@/components';
 import type { Tone } from '@/constants/theme';
-import { useFormat } from '@/hooks';
-import { useLanguage } from '@/stores/preferences';
+import { useFormat, useSay } from '@/hooks';
 
 export const AGE_TONES: Record<Age, Tone> = {
   notDue: 'good',
@@ -17,8 +16,8 @@ export const AGE_TONES: Record<Age, Tone> = {
 };
 
 export function useAgeName(): (age: Age) => string {
-  const language = useLanguage();
-  return (age) => translate(language, `payables.age.${age}`);
+  const say = useSay();
+  return (age) => say(`payables.age.${age}`);
 }
 
 export function AgePill({ age }: { age: Age }): ReactNode {

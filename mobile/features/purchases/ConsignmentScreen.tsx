@@ -165,7 +165,7 @@ function ConsignmentForm({ kind, order }: ConsignmentProps): ReactNode {
 export function ReceiveScreen(): ReactNode {
   const { t } = useTranslation('purchases');
   return (
-    <CurrentOrder title={t('receive')}>
+    <CurrentOrder action="receive" title={t('receive')}>
       {(order) => <ConsignmentForm kind="receipt" order={order} />}
     </CurrentOrder>
   );
@@ -174,7 +174,7 @@ export function ReceiveScreen(): ReactNode {
 export function ReturnScreen(): ReactNode {
   const { t } = useTranslation('purchases');
   return (
-    <CurrentOrder title={t('return')}>
+    <CurrentOrder action="return" title={t('return')}>
       {(order) => <ConsignmentForm kind="return" order={order} />}
     </CurrentOrder>
   );

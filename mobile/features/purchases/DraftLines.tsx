@@ -15,7 +15,7 @@ import {
   type GridColumn,
 } from '@/components';
 import { useItemSource } from '@/features/stock/useItemSource';
-import { useFormat, useOrg } from '@/hooks';
+import { useFormat, useIsDesk, useOrg } from '@/hooks';
 import { blankLine, type DraftLine, type DraftValues, type PriceField } from './draft-values';
 import { useLineText } from './useLineText';
 
@@ -53,12 +53,23 @@ interface LineProps extends DraftProps {
   columns: readonly GridColumn[];
   index: number;
   itemName: string | undefined;
+  onEnter: () => void;
   onRemove: (() => void) | undefined;
 }
 
-function Line({ form, priceField, columns, index, itemName, onRemove }: LineProps): ReactNode {
+function Line({
+  form,
+  priceField,
+  columns,
+  index,
+  itemName,
+  onEnter,
+  onRemove,
+}: LineProps): ReactNode {
   const itemSource = useItemSource();
   const line = `lines.${index}` as const;
+  const hasItem = Boolean(useWatch({ control: form.control, name: `${line}.itemId` }));
+  const enterKey = useIsDesk() ? { blurOnSubmit: false, onSubmitEditing: onEnter } : {};
   const fillFrom = (item: Item | null): void => {
     if (!item) return;
     const { name, unit, service, onHand, lastPrice } = item;
@@ -68,7 +79,7 @@ function Line({ form, priceField, columns, index, itemName, onRemove }: LineProp
   return (
     <GridLine
       {...{ columns, index, onRemove }}
-      note={<LineNote {...{ form, priceField, index }} />}
+      note={hasItem && <LineNote {...{ form, priceField, index }} />}
       cells={[
         (labels) => (
           <PickerField
@@ -80,8 +91,10 @@ function Line({ form, priceField, columns, index, itemName, onRemove }: LineProp
             onPicked={fillFrom}
           />
         ),
-        (labels) => <NumberField {...labels} form={form} name={`${line}.qty`} />,
-        (labels) => <NumberField {...labels} form={form} name={`${line}.${priceField}`} />,
+        (labels) => <NumberField {...labels} {...enterKey} form={form} name={`${line}.qty`} />,
+        (labels) => (
+          <NumberField {...labels} {...enterKey} form={form} name={`${line}.${priceField}`} />
+        ),
       ]}
     />
   );
@@ -96,13 +109,19 @@ export function DraftLines({ form, priceField }: DraftProps): ReactNode {
     { title: t('line.qty'), half: true },
     { title: t(`line.${priceField}`), half: true },
   ];
+  const goToLine = (index: number): void => {
+    const focusName = `lines.${index}.itemId` as const;
+    if (index < fields.length) form.setFocus(focusName);
+    else append(blankLine(priceField), { focusName });
+  };
   return (
-    <LineGrid columns={columns} onAdd={() => append(blankLine(priceField))}>
+    <LineGrid columns={columns} onAdd={() => goToLine(fields.length)}>
       {fields.map(({ id, item }, index) => (
         <Line
           key={id}
           {...{ form, priceField, columns, index }}
           itemName={item?.name}
+          onEnter={() => goToLine(index + 1)}
           onRemove={fields.length > 1 ? () => remove(index) : undefined}
         />
       ))}

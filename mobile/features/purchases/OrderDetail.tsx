@@ -1,8 +1,8 @@
-import { ordersApi, type Order } from '@stewardry/contract/purchases';
+import { orderAllows, ordersApi, type Order } from '@stewardry/contract/purchases';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
-import { dotted, Facts, LeadCard, Loaded, Screen, Section } from '@/components';
+import { dotted, Facts, LeadCard, LoadedScreen, Screen, Section } from '@/components';
 import { CanWeAffordIt } from '@/features/budget/CanWeAffordIt';
 import { OrderPayments } from '@/features/payables/OrderPayments';
 import { useCan, useFormat } from '@/hooks';
@@ -54,6 +54,7 @@ function OrderPage({ order }: { order: Order }): ReactNode {
   const buys = useCan('orders.write');
   const { sheet, ...commands } = useOrderCommands(order);
   const { id, dueDate, waitingFor } = order;
+  const isOpen = orderAllows(order, 'cancel');
   // Reads the order again until its mail has gone or failed.
   useApiQuery(ordersApi.get, {
     params: { id },
@@ -68,7 +69,7 @@ function OrderPage({ order }: { order: Order }): ReactNode {
         title={order.supplierName}
         subtitle={dotted(
           t('order.to', { warehouse: order.warehouseName }),
-          dueDate && t('order.dueOn', { day: format.shortDay(dueDate) }),
+          isOpen && dueDate && t('order.dueOn', { day: format.shortDay(dueDate) }),
         )}
         figure={format.money(order.total)}
       >
@@ -95,8 +96,8 @@ export function OrderDetail({ id }: { id: string }): ReactNode {
   const { t } = useTranslation('purchases');
   const order = useApiQuery(ordersApi.get, { params: { id } });
   return (
-    <Loaded query={order} frame={(waiting) => <Screen title={t('order')}>{waiting}</Screen>}>
+    <LoadedScreen query={order} title={t('order')}>
       {(loaded) => <OrderPage order={loaded} />}
-    </Loaded>
+    </LoadedScreen>
   );
 }

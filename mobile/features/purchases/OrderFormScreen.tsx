@@ -1,36 +1,16 @@
-import {
-  orderFields,
-  ordersApi,
-  requestsApi,
-  type Order,
-  type PurchaseRequest,
-} from '@stewardry/contract/purchases';
+import { requestsApi, type Order, type PurchaseRequest } from '@stewardry/contract/purchases';
 import { warehousesApi } from '@stewardry/contract/stock';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList, useApiQuery } from '@/api';
-import {
-  Banner,
-  FieldRow,
-  FormScreen,
-  goBack,
-  Loaded,
-  MomentField,
-  PickerField,
-  Screen,
-  Section,
-  TextField,
-  useApiForm,
-} from '@/components';
-import { useAccountSource } from '@/features/books/useAccountSource';
-import { useDepartmentSource } from '@/features/institution/useDepartmentSource';
+import { Banner, FieldRow, LoadedScreen, MomentField, PickerField, TextField } from '@/components';
 import { useWarehouseSource } from '@/features/stock/useWarehouseSource';
 import { useSupplierSource } from '@/features/suppliers/useSupplierSource';
 import { useFormat } from '@/hooks';
 import { CurrentOrder } from './CurrentOrder';
-import { blankLine, draftBody, draftLine, type DraftValues } from './draft-values';
-import { DraftLines, DraftTotal } from './DraftLines';
+import { draftLines } from './draft-values';
+import { DraftForm, useDraftForm } from './DraftForm';
 
 interface OrderFormProps {
   /** The draft being edited. */
@@ -42,36 +22,28 @@ interface OrderFormProps {
 }
 
 function OrderForm({ order, request, supplierId, warehouseId }: OrderFormProps): ReactNode {
-  const { t } = useTranslation(['purchases', 'common']);
+  const { t } = useTranslation('purchases');
   const format = useFormat();
   const supplierSource = useSupplierSource();
   const warehouseSource = useWarehouseSource();
-  const accountSource = useAccountSource({ type: 'expense' });
-  const departmentSource = useDepartmentSource();
   const start = order ?? request;
-  const defaults: DraftValues = {
+  const form = useDraftForm('order', order, {
     ...(request && { requestId: request.id }),
     supplierId: order?.supplierId ?? supplierId ?? null,
     warehouseId: order?.warehouseId ?? warehouseId ?? null,
     dueDate: order?.dueDate ?? request?.neededBy ?? null,
     expenseAccountId: start?.expenseAccountId ?? null,
     departmentId: start?.departmentId ?? null,
-    lines: start?.lines.map((line) => draftLine(line, 'unitPrice')) ?? [blankLine('unitPrice')],
+    lines: draftLines(start?.lines, 'unitPrice'),
     note: order?.note ?? '',
-  };
-  const form = useApiForm(order ? ordersApi.update : ordersApi.create, {
-    params: { id: order?.id },
-    version: order?.version,
-    schema: orderFields,
-    defaults,
-    toBody: draftBody,
-    onSaved: ({ id }) => (order ? goBack(`/orders/${id}`) : router.replace(`/orders/${id}`)),
   });
   return (
-    <FormScreen
+    <DraftForm
+      kind="order"
+      names={start}
       form={form}
       title={t(order ? 'order.edit' : 'order.new')}
-      footer={<DraftTotal form={form} priceField="unitPrice" label={t('order.totalWithTax')} />}
+      lastField={<TextField form={form} name="note" label={t('order.note')} multiline />}
       submit={{ label: t('order.save') }}
     >
       {request && (
@@ -103,28 +75,7 @@ function OrderForm({ order, request, supplierId, warehouseId }: OrderFormProps):
         />
         <MomentField form={form} name="dueDate" label={t('order.due')} clearable />
       </FieldRow>
-      <FieldRow>
-        <PickerField
-          form={form}
-          name="expenseAccountId"
-          label={t('expenseAccount')}
-          source={accountSource}
-          initialLabel={start?.expenseAccountName}
-        />
-        <PickerField
-          form={form}
-          name="departmentId"
-          label={t('common:department')}
-          source={departmentSource}
-          initialLabel={start?.departmentName}
-          clearable
-        />
-      </FieldRow>
-      <Section title={t('lines')}>
-        <DraftLines form={form} priceField="unitPrice" />
-      </Section>
-      <TextField form={form} name="note" label={t('order.note')} multiline />
-    </FormScreen>
+    </DraftForm>
   );
 }
 
@@ -139,12 +90,9 @@ export function NewOrderScreen(): ReactNode {
     enabled: requestId !== '',
   });
   const warehouses = useApiList(warehousesApi.list, { query: { limit: 2 } });
-  const frame = (waiting: ReactNode): ReactNode => (
-    <Screen title={t('order.new')}>{waiting}</Screen>
-  );
   // An institution's only warehouse needs no choosing.
   const formFor = (loaded?: PurchaseRequest): ReactNode => (
-    <Loaded fresh query={warehouses} frame={frame}>
+    <LoadedScreen fresh query={warehouses} title={t('order.new')}>
       {({ items: [first, second] }) => (
         <OrderForm
           request={loaded}
@@ -152,19 +100,21 @@ export function NewOrderScreen(): ReactNode {
           warehouseId={second ? undefined : first?.id}
         />
       )}
-    </Loaded>
+    </LoadedScreen>
   );
   if (requestId === '') return formFor();
   return (
-    <Loaded fresh query={request} frame={frame}>
+    <LoadedScreen fresh query={request} title={t('order.new')}>
       {formFor}
-    </Loaded>
+    </LoadedScreen>
   );
 }
 
 export function EditOrderScreen(): ReactNode {
   const { t } = useTranslation('purchases');
   return (
-    <CurrentOrder title={t('order.edit')}>{(order) => <OrderForm order={order} />}</CurrentOrder>
+    <CurrentOrder action="edit" title={t('order.edit')}>
+      {(order) => <OrderForm order={order} />}
+    </CurrentOrder>
   );
 }

@@ -28,7 +28,7 @@ export function OrderStages({ order }: { order: OrderSummary }): ReactNode {
       {stages.map(({ label, share }) => (
         <View key={label} style={styles.stage}>
           <Meter parts={[{ share, tone: 'good' }]} />
-          <AppText variant="tab" ink="quiet" numberOfLines={1}>
+          <AppText variant="tab" ink="quiet" numberOfLines={1} maxFontSizeMultiplier={1.2}>
             {label}
           </AppText>
         </View>
@@ -58,7 +58,7 @@ export function OrderLines({ order }: { order: OrderSummary }): ReactNode {
   const { times } = useLineText();
   const readsStock = useCan('stock.read');
   return (
-    <Section title={t('lines')}>
+    <Section title={t('items')}>
       <RowCard>
         {order.lines.map((line) => (
           <Row

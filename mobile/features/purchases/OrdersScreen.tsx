@@ -2,7 +2,7 @@ import { ORDER_FILTERS, orderAllows, ordersApi } from '@stewardry/contract/purch
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips, ListScreen, RecordChip, SplitView } from '@/components';
+import { anyOr, Chips, ListScreen, RecordChip, SplitView } from '@/components';
 import { useSupplierSource } from '@/features/suppliers/useSupplierSource';
 import { useCan, useFormat, useOrg } from '@/hooks';
 import { OrderDetail } from './OrderDetail';
@@ -32,12 +32,9 @@ function OrderList(): ReactNode {
       ) : null}
       <Chips
         label={t('order.filter')}
-        choices={[
-          { value: undefined, label: t('common:all') },
-          ...ORDER_FILTERS.map((value) => ({ value, label: t(`order.filter.${value}`) })),
-        ]}
-        value={filter}
-        onChange={(chosen) => router.setParams({ filter: chosen })}
+        choices={anyOr(t('common:all'), ORDER_FILTERS, (value) => t(`order.filter.${value}`))}
+        value={filter ?? null}
+        onChange={(chosen) => router.setParams({ filter: chosen ?? undefined })}
       />
     </>
   );

@@ -1,9 +1,8 @@
 import { ordersApi, type Order } from '@stewardry/contract/purchases';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, PickerField, Sheet, SheetForm, useApiForm } from '@/components';
-import { useAccountSource } from '@/features/books/useAccountSource';
-import { useDepartmentSource } from '@/features/institution/useDepartmentSource';
+import { AppText, Sheet, SheetForm, useApiForm } from '@/components';
+import { ChargeFields } from './ChargeFields';
 
 export function PostAgainSheet({
   order,
@@ -12,9 +11,7 @@ export function PostAgainSheet({
   order: Order;
   onClose: () => void;
 }): ReactNode {
-  const { t } = useTranslation(['purchases', 'common']);
-  const accountSource = useAccountSource({ type: 'expense' });
-  const departmentSource = useDepartmentSource();
+  const { t } = useTranslation('purchases');
   const { id, number, expenseAccountId, departmentId } = order;
   const form = useApiForm(ordersApi.postAgain, {
     params: { id },
@@ -26,23 +23,7 @@ export function PostAgainSheet({
     <Sheet title={t('postAgain.title', { number })} onClose={onClose}>
       <SheetForm form={form} submit={{ label: t('postAgain') }}>
         <AppText>{t('postAgain.message')}</AppText>
-        <PickerField
-          form={form}
-          name="expenseAccountId"
-          label={t('expenseAccount')}
-          source={accountSource}
-          initialLabel={order.expenseAccountName}
-          disabled={receiptStands}
-        />
-        <PickerField
-          form={form}
-          name="departmentId"
-          label={t('common:department')}
-          source={departmentSource}
-          initialLabel={order.departmentName}
-          disabled={receiptStands}
-          clearable
-        />
+        <ChargeFields form={form} names={order} disabled={receiptStands} />
       </SheetForm>
     </Sheet>
   );

@@ -1,10 +1,12 @@
-import { receiptsApi, type Receipt } from '@stewardry/contract/purchases';
+import { receiptDocument, receiptsApi, type Receipt } from '@stewardry/contract/purchases';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
 import { dotted, Facts, LeadCard, Loaded, Row, RowCard, Screen, Section } from '@/components';
-import { useCan, useFormat } from '@/hooks';
+import { printDocument } from '@/device/print';
+import { useCan, useFormat, useOrg } from '@/hooks';
+import { useLanguage } from '@/stores/preferences';
 import { MovementsRow, PaperTrail } from './PaperTrail';
 import { useLineText } from './useLineText';
 
@@ -23,7 +25,7 @@ function ReceiptContent({ receipt }: { receipt: Receipt }): ReactNode {
         subtitle={dotted(format.day(receipt.date), warehouseName)}
         figure={format.money(receipt.value)}
       />
-      <Section title={t('lines')}>
+      <Section title={t('items')}>
         <RowCard>
           {lines.map((line) => (
             <Row
@@ -65,11 +67,23 @@ function ReceiptContent({ receipt }: { receipt: Receipt }): ReactNode {
 }
 
 export function ReceiptScreen(): ReactNode {
-  const { t } = useTranslation('purchases');
+  const { t } = useTranslation(['purchases', 'common']);
   const { id } = useLocalSearchParams<{ id: string }>();
   const receipt = useApiQuery(receiptsApi.get, { params: { id } });
+  const org = useOrg();
+  const language = useLanguage();
+  const { data } = receipt;
   return (
-    <Screen title={t(`${receipt.data?.kind ?? 'receipt'}.title`)}>
+    <Screen
+      title={t(`${data?.kind ?? 'receipt'}.title`)}
+      actions={[
+        data && {
+          icon: 'print-outline',
+          label: t('common:print'),
+          onPress: () => printDocument(receiptDocument(data, language, org)),
+        },
+      ]}
+    >
       <Loaded query={receipt}>{(loaded) => <ReceiptContent receipt={loaded} />}</Loaded>
     </Screen>
   );

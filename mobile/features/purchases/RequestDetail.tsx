@@ -14,7 +14,7 @@ import {
   Facts,
   Inline,
   LeadCard,
-  Loaded,
+  LoadedScreen,
   RecordChip,
   Row,
   RowCard,
@@ -125,8 +125,8 @@ export function RequestDetail({ id }: { id: string }): ReactNode {
   const { t } = useTranslation('purchases');
   const request = useApiQuery(requestsApi.get, { params: { id } });
   return (
-    <Loaded query={request} frame={(waiting) => <Screen title={t('request')}>{waiting}</Screen>}>
+    <LoadedScreen query={request} title={t('request')}>
       {(loaded) => <RequestPage request={loaded} />}
-    </Loaded>
+    </LoadedScreen>
   );
 }

@@ -3,7 +3,7 @@ import { REQUEST_STATUSES, requestsApi, requestTitle } from '@stewardry/contract
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, Chips, ListScreen, SplitView } from '@/components';
+import { anyOr, Chip, Chips, ListScreen, SplitView } from '@/components';
 import { useFormat, useOrg } from '@/hooks';
 import { RequestDetail } from './RequestDetail';
 import { RequestPill } from './statuses';
@@ -20,12 +20,9 @@ function RequestList(): ReactNode {
     <>
       <Chips
         label={t('common:status')}
-        choices={[
-          { value: undefined, label: t('common:all') },
-          ...REQUEST_STATUSES.map((value) => ({ value, label: t(`status.${value}`) })),
-        ]}
-        value={status}
-        onChange={(chosen) => router.setParams({ status: chosen })}
+        choices={anyOr(t('common:all'), REQUEST_STATUSES, (value) => t(`status.${value}`))}
+        value={status ?? null}
+        onChange={(chosen) => router.setParams({ status: chosen ?? undefined })}
       />
       {seesOthers && (
         <Chip

@@ -1,17 +1,9 @@
-import { check, field } from '@stewardry/contract';
 import { unpostedReceiptsReport, type UnpostedReceipts } from '@stewardry/contract/purchases';
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  EmptyState,
-  FieldFrame,
-  LeadCard,
-  MomentInput,
-  RecordTable,
-  ReportScreen,
-} from '@/components';
-import { useFormat, useToday } from '@/hooks';
+import { EmptyState, LeadCard, LongTable, ReportScreen } from '@/components';
+import { DayChip, useDayInAddress } from '@/features/books/DayChip';
+import { useFormat } from '@/hooks';
 import { StandingPill } from './statuses';
 
 function Unposted({ to, rows, total }: UnpostedReceipts): ReactNode {
@@ -34,7 +26,7 @@ function Unposted({ to, rows, total }: UnpostedReceipts): ReactNode {
         subtitle={t('unposted.why')}
         figure={format.money(total)}
       />
-      <RecordTable
+      <LongTable
         items={rows}
         href={({ orderId }) => `/orders/${orderId}`}
         columns={[
@@ -60,6 +52,7 @@ function Unposted({ to, rows, total }: UnpostedReceipts): ReactNode {
             slot: 'badge',
             cell: ({ postingReversed }) => (
               <StandingPill
+                plain
                 standing={postingReversed ? 'posting_reversed' : 'partially_received'}
               />
             ),
@@ -73,19 +66,13 @@ function Unposted({ to, rows, total }: UnpostedReceipts): ReactNode {
 
 export function UnpostedReceiptsScreen(): ReactNode {
   const { t } = useTranslation('purchases');
-  const today = useToday();
-  const address = useLocalSearchParams<{ to?: string }>();
-  const [day, setDay] = useState<string | null>(address.to ?? today);
-  const asOf = (
-    <FieldFrame label={t('unposted.asOf')}>
-      <MomentInput mode="date" label={t('unposted.asOf')} value={day} onChange={setDay} />
-    </FieldFrame>
-  );
+  const to = useDayInAddress();
   return (
     <ReportScreen
+      title={t('unposted')}
       report={unpostedReceiptsReport}
-      query={{ to: check(field.day, day).ok ? day : today }}
-      filters={asOf}
+      query={{ to }}
+      filters={<DayChip />}
     >
       {(reply) => <Unposted {...reply} />}
     </ReportScreen>

@@ -1,8 +1,10 @@
 import { ordersApi, requestsApi } from '@stewardry/contract/purchases';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useAction } from '@/api';
 import { Button, IconButton } from '@/components';
+import { space } from '@/constants/theme';
 import { useOverBudgetQuestion } from '@/features/budget/useOverBudgetQuestion';
 import { NoteSheet } from './NoteSheet';
 
@@ -58,7 +60,7 @@ export function ApproveButtons({
     if (await confirm()) approve.run({ params: { id }, body: { expenseAccountId, version } });
   };
   return (
-    <>
+    <View style={styles.together}>
       <Button writes grow label={t('approve')} pending={approve.pending} onPress={approveAtOnce} />
       <IconButton
         writes
@@ -78,6 +80,10 @@ export function ApproveButtons({
           onClose={() => setOpen(false)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  together: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+});

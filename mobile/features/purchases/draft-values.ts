@@ -29,7 +29,7 @@ export function blankLine(priceField: PriceField): DraftLine {
   return { itemId: null, qty: null, [priceField]: null, item: null };
 }
 
-export function draftLine(line: RequestLine | OrderLine, priceField: PriceField): DraftLine {
+function draftLine(line: RequestLine | OrderLine, priceField: PriceField): DraftLine {
   const { itemId, qty, itemName, unit, service } = line;
   const [price, onHand] =
     'unitPrice' in line ? [line.unitPrice, null] : [line.estUnitCost, line.onHand];
@@ -41,6 +41,17 @@ export function draftLine(line: RequestLine | OrderLine, priceField: PriceField)
   };
 }
 
+/** The lines that a form starts with: these, or one blank line. */
+export function draftLines(
+  lines: readonly (RequestLine | OrderLine)[] | undefined,
+  priceField: PriceField,
+): DraftLine[] {
+  return lines?.map((line) => draftLine(line, priceField)) ?? [blankLine(priceField)];
+}
+
+/** Untouched lines at the end aren't sent. The others keep their places, and so their errors. */
 export function draftBody({ lines, ...values }: DraftValues): object {
-  return { ...values, lines: lines.map(({ item, ...line }) => line) };
+  const lastTouched = lines.map((line) => Object.values(line).some(Boolean)).lastIndexOf(true);
+  const sent = lines.slice(0, Math.max(lastTouched, 0) + 1);
+  return { ...values, lines: sent.map(({ item, ...line }) => line) };
 }

@@ -11,7 +11,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
-import { Button, Inline, offered, type Command, type ScreenProps } from '@/components';
+import { Button, editCommand, Inline, offered, type Command, type ScreenProps } from '@/components';
 import { printDocument } from '@/device/print';
 import { useOrg } from '@/hooks';
 import { useLanguage } from '@/stores/preferences';
@@ -64,19 +64,15 @@ export function useOrderCommands(order: Order): OrderCommands {
 
   return {
     actions: [
-      may('edit', 'orders.write') && {
-        icon: 'create-outline',
-        label: t('common:edit'),
-        writes: true,
-        onPress: () => router.push(`/orders/${id}/edit`),
-      },
-    ],
-    menu: [
+      may('edit', 'orders.write') &&
+        editCommand(t('common:edit'), () => router.push(`/orders/${id}/edit`)),
       {
         label: t('common:print'),
         icon: 'print-outline',
         onPress: () => printDocument(orderDocument(order, language, org)),
       },
+    ],
+    menu: [
       may('mail', 'orders.write') &&
         order.supplierEmail !== null && {
           label: t(order.mail ? 'mail.again' : 'mail.first'),

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
 import {
   Button,
+  editCommand,
   Inline,
   offered,
   useLeaveScreen,
@@ -84,12 +85,7 @@ export function useRequestCommands(
 
   return {
     actions: [
-      asOwner('edit') && {
-        icon: 'create-outline',
-        label: t('common:edit'),
-        writes: true,
-        onPress: () => router.push(`/requests/${id}/edit`),
-      },
+      asOwner('edit') && editCommand(t('common:edit'), () => router.push(`/requests/${id}/edit`)),
     ],
     menu: [
       mayDecide && withdrawing,

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
 import {
-  dotted,
+  LeadCard,
   ListScreen,
   Loaded,
   RecordTable,
@@ -85,7 +85,8 @@ export function PricesPaidScreen(): ReactNode {
   const rows = usePriceRows();
   return (
     <ListScreen
-      title={dotted(t('prices'), supplier.data?.name)}
+      title={t('prices')}
+      lead={() => supplier.data && <LeadCard title={supplier.data.name} />}
       endpoint={payablesApi.prices}
       params={{ id }}
       searchHint={t('prices.search')}

@@ -12,6 +12,7 @@ import { Linking } from 'react-native';
 import { useAction, useApiQuery } from '@/api';
 import {
   Button,
+  editCommand,
   Facts,
   goTo,
   Inline,
@@ -118,14 +119,7 @@ export function SupplierDetail({ id }: { id: string }): ReactNode {
   return (
     <Screen
       title={t('supplier')}
-      actions={[
-        editable && {
-          icon: 'create-outline',
-          label: t('edit'),
-          writes: true,
-          onPress: () => router.push(`/suppliers/${id}/edit`),
-        },
-      ]}
+      actions={[editable && editCommand(t('edit'), () => router.push(`/suppliers/${id}/edit`))]}
       menu={[
         editable && {
           icon: 'archive-outline',

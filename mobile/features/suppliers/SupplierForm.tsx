@@ -5,7 +5,7 @@ import {
 } from '@stewardry/contract/suppliers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NumberField, TextField, useApiForm, type ApiForm } from '@/components';
+import { FieldRow, NumberField, TextField, useApiForm, type ApiForm } from '@/components';
 
 type SupplierValues = Record<
   'name' | 'contactName' | 'email' | 'phone' | 'address' | 'taxNumber',
@@ -55,13 +55,15 @@ export function SupplierFields({ form }: { form: ApiForm<SupplierValues> }): Rea
       />
       <TextField form={form} name="phone" kind="phone" autoComplete="off" label={t('phone')} />
       <TextField form={form} name="address" label={t('address')} multiline />
-      <TextField form={form} name="taxNumber" kind="code" label={t('taxNumber')} />
-      <NumberField
-        form={form}
-        name="paymentTermsDays"
-        label={t('terms')}
-        hint={t('terms.hint', { days: USUAL_PAYMENT_TERMS_DAYS })}
-      />
+      <FieldRow>
+        <TextField form={form} name="taxNumber" kind="code" label={t('taxNumber')} />
+        <NumberField
+          form={form}
+          name="paymentTermsDays"
+          label={t('terms')}
+          hint={t('terms.hint', { days: USUAL_PAYMENT_TERMS_DAYS })}
+        />
+      </FieldRow>
     </>
   );
 }

@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
-import { FormScreen, goBack, Loaded, Screen } from '@/components';
+import { FormScreen, goBack, LoadedScreen } from '@/components';
 import { SupplierFields, useSupplierForm } from './SupplierForm';
 
 export function SupplierFormScreen({ supplier }: { supplier?: Supplier }): ReactNode {
@@ -25,8 +25,8 @@ export function EditSupplierScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const read = useApiQuery(suppliersApi.get, { params: { id } });
   return (
-    <Loaded fresh query={read} frame={(waiting) => <Screen title={t('edit')}>{waiting}</Screen>}>
+    <LoadedScreen fresh query={read} title={t('edit')}>
       {(supplier) => <SupplierFormScreen supplier={supplier} />}
-    </Loaded>
+    </LoadedScreen>
   );
 }

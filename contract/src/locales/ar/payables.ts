@@ -27,7 +27,7 @@ export const payables: ArabicFor<typeof english> = {
   'age.upTo30': 'متأخر 1–30 يومًا',
   'age.upTo60': 'متأخر 31–60 يومًا',
   'age.upTo90': 'متأخر 61–90 يومًا',
-  'age.over90': 'متأخر فوق 90 يومًا',
+  'age.over90': 'متأخر أكثر من 90 يومًا',
   'age.credit': 'رصيد لنا',
   'aged.title': 'المستحق للمورّدين',
   'aged.asOf': 'في {{asOf, day}}',

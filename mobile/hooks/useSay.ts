@@ -1,7 +1,7 @@
 import { translate, type Say } from '@stewardry/contract';
 import { useLanguage } from '@/stores/preferences';
 
-/** The texts that a report shares with its printed form. */
+/** The contract's texts, which screens share with the server and with printed documents. */
 export function useSay(): Say {
   const language = useLanguage();
   return (key, params) => translate(language, key, params);
