@@ -24,19 +24,19 @@ export const TEXT_ENCODINGS = [
 ] as const;
 
 export const importOptions = z.object({
-  dryRun: field.optional(field.flag),
+  dryRun: field.flag.optional(),
   /** Corrections to the match, by column letter: `sku:B,name:A`. `unit:` leaves a field out. */
   columns: field.optional(
     field.text(500).regex(/^\w+:[A-Z]{0,3}(,\w+:[A-Z]{0,3})*$/, 'imports.badColumns'),
   ),
   /** The row that names the columns, or 0 where none does. */
-  headerRow: field.optional(field.integer(0, 1000)),
+  headerRow: field.integer(0, 1000).optional(),
   sheet: field.optional(field.exactText(200)),
-  encoding: field.optional(z.enum(TEXT_ENCODINGS)),
-  dateOrder: field.optional(z.enum(DATE_ORDERS)),
-  decimalMark: field.optional(z.enum(DECIMAL_MARKS)),
+  encoding: z.enum(TEXT_ENCODINGS).optional(),
+  dateOrder: z.enum(DATE_ORDERS).optional(),
+  decimalMark: z.enum(DECIMAL_MARKS).optional(),
   /** Confirms a journal or stock file that was imported before. */
-  again: field.optional(field.flag),
+  again: field.flag.optional(),
   // For the rows that give no value of their own.
   unit: field.optional(field.text()),
   warehouse: field.optional(field.text()),

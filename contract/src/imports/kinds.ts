@@ -14,7 +14,7 @@ export type ImportKind = (typeof IMPORT_KINDS)[number];
 const KINDS = {
   accounts: {
     permission: 'books.keep',
-    fields: ['code', 'name', 'type', 'parent', 'heading'],
+    fields: ['code', 'name', 'type', 'parent', 'heading', 'archived'],
     required: ['code', 'name', 'type'],
   },
   journal: {

@@ -71,7 +71,7 @@ export type ListName = keyof typeof EXPORTED_LISTS;
 /** Filters that a screen applies by itself, to a list that it has read whole. */
 export const SCREEN_FILTERS = {
   accounts: { q: listQuery.shape.q },
-  budget: { atRisk: field.optional(field.flag) },
+  budget: { atRisk: field.flag.optional() },
 } satisfies Partial<Record<ListName, z.ZodRawShape>>;
 
 export type ScreenFilters<Name> = Name extends keyof typeof SCREEN_FILTERS

@@ -3,6 +3,7 @@ import { unzipSync } from 'fflate';
 import { beforeAll, expect, test } from 'vitest';
 import { createInstitution } from '../../support/institution';
 import { testServer } from '../../support/server';
+import { setUpPayer } from '../payables/payer';
 import { csvRows, imported, sendFile, trialBalance, withChart, workbookRows } from './support';
 
 const server = testServer();
@@ -34,6 +35,8 @@ beforeAll(async () => {
     'sku,name,unit,barcode\n007,@home kit,each,0015839000060\nPAD,"Pad_x0041_, ""A4""",box,',
   );
   await imported(admin, 'stock', 'sku,warehouse,qty\n007,Main,1.125\n007,Annex,3\nPAD,Main,2500');
+  const [utilities] = (await admin.get('/accounts?q=5400')).items;
+  await admin.patch(`/accounts/${utilities.id}`, { archived: true });
   await imported(admin, 'suppliers', 'name,phone\nمكتبة النور,+965 2222');
   await imported(
     admin,
@@ -68,6 +71,28 @@ test.each([
     }
   },
 );
+
+test("an imported journal keeps its suppliers' names, and what is owed stays whole", async () => {
+  const payer = await setUpPayer(await createInstitution(server));
+  const order = await payer.postedOrder();
+  await payer.pay(order, '40');
+  const copy = (await createInstitution(server)).admin;
+  for (const kind of ['accounts', 'suppliers', 'journal']) {
+    await imported(copy, kind, await payer.admin.get(`/exports/${kind}/xlsx`));
+  }
+  const owedLines = csvRows(await copy.get('/exports/journal/csv')).filter(({ Memo }) =>
+    Memo.includes(order.supplierName),
+  );
+  expect(owedLines).toMatchObject([{ Credit: '100.00' }, { Debit: '40.00' }]);
+
+  const [payables] = (await copy.get(`/accounts?q=${owedLines[0]['Account code']}`)).items;
+  await copy.patch('/books', { payablesAccountId: payables.id });
+  expect(await copy.get('/reports/payables')).toMatchObject({
+    rows: [],
+    unassigned: '60.00',
+    accountBalance: '60.00',
+  });
+});
 
 test('in a workbook numbers and dates are typed, and codes and formulas are text', async () => {
   const [, line] = workbookRows(await admin.get('/exports/journal/xlsx'));

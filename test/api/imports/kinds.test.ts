@@ -80,6 +80,30 @@ test('journal rows pass the rules of typed entries, the period lock included', a
   expect((await admin.get('/journal')).items).toEqual([]);
 });
 
+test('only an account that came archived takes history, and only from a file', async () => {
+  const { admin } = await withChart(server);
+  await imported(admin, 'accounts', 'code,name,type,archived\n5400,,,yes\n5900,Old,expense,yes');
+  const { problems } = (await sendFile(admin, 'journal', JOURNAL)).body;
+  expect(places(problems)).toEqual([
+    [2, 'account'],
+    [4, 'account'],
+  ]);
+
+  await imported(admin, 'journal', JOURNAL.replaceAll('5400', '5900'));
+  const entry = await admin.get(`/journal/${(await admin.get('/journal')).items[0].id}`);
+  const { date, reference, lines } = entry;
+  expect((await admin.try.post('/journal', { date, reference, lines })).body.code).toBe(
+    'common.archivedRecord',
+  );
+});
+
+test('a file archives an account only with its sub-accounts', async () => {
+  const { admin } = await withChart(server);
+  const { problems } = (await sendFile(admin, 'accounts', 'code,archived\n4000,yes')).body;
+  expect(places(problems)).toEqual([[2, 'archived']]);
+  expect((await imported(admin, 'accounts', 'code,archived\n4000,yes\n4010,yes')).updated).toBe(2);
+});
+
 test('equal entries are all kept, with or without entry numbers', async () => {
   const { admin } = await withChart(server);
   expect((await imported(admin, 'journal', JOURNAL)).created).toBe(2);

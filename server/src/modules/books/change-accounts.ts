@@ -15,7 +15,12 @@ import {
   type OrgContext,
 } from '#platform';
 import { allAccounts, getAccount } from './accounts';
-import { chartProblems, withInheritedTypes, type ChartAccount } from './chart-rules';
+import {
+  archivingObstacle,
+  chartProblems,
+  withInheritedTypes,
+  type ChartAccount,
+} from './chart-rules';
 import { refuseProblems } from './row-problems';
 import { holdBooksAlone } from './settings';
 
@@ -35,16 +40,18 @@ async function reviseChart(
   refuseProblems(chartProblems(stored, revised));
   const accounts = withInheritedTypes(stored, revised);
   await sql`
-    insert into accounts as a (org_id, id, code, name, type, parent_id, archived)
-    select ${ctx.org.id}, * from unnest(
+    insert into accounts as a (org_id, id, code, name, type, parent_id, archived, came_archived)
+    select ${ctx.org.id}, *, archived from unnest(
       ${accounts.map(({ id }) => id)}::uuid[],
       ${accounts.map(({ code }) => code)}::text[],
       ${accounts.map(({ name }) => name)}::text[],
       ${accounts.map(({ type }) => type)}::account_type[],
       ${accounts.map(({ parentId }) => parentId)}::uuid[],
-      ${accounts.map(({ archived }) => archived)}::boolean[])
+      ${accounts.map(({ archived }) => archived)}::boolean[]
+    ) as given (id, code, name, type, parent_id, archived)
     on conflict (org_id, id) do update set (code, name, type, parent_id, archived, version) =
-      (excluded.code, excluded.name, excluded.type, excluded.parent_id, excluded.archived, a.version + 1)`
+      (excluded.code, excluded.name, excluded.type, excluded.parent_id, excluded.archived, a.version + 1),
+      came_archived = a.came_archived and excluded.archived`
     .execute(ctx.db)
     .catch(explainRefusal);
 }
@@ -70,10 +77,8 @@ export async function updateAccount(
   const { payablesAccountId } = await holdBooksAlone(ctx);
   const [before, stored] = await Promise.all([getAccount(ctx, id), allAccounts(ctx)]);
   nextVersion(before, changes.version);
-  if (changes.archived && id === payablesAccountId) throw conflict('books.isPayablesAccount');
-  if (changes.archived && stored.some(({ parentId, archived }) => parentId === id && !archived)) {
-    throw conflict('books.archiveChildrenFirst');
-  }
+  const obstacle = changes.archived && archivingObstacle(stored, payablesAccountId)(id);
+  if (obstacle) throw conflict(obstacle);
   await reviseChart(ctx, stored, [{ ...before, ...changes }]);
   const after = await getAccount(ctx, id);
   const details = { params: { name: accountLabel(after) }, link: `/accounts/${id}`, before, after };
@@ -98,6 +103,7 @@ export async function deleteAccount(ctx: OrgContext, id: string): Promise<void> 
 export interface AccountByCode extends Omit<AccountInput, 'parentId'> {
   /** Null puts the account at the top; left out, an existing account stays where it is. */
   parentCode?: string | null;
+  archived?: boolean;
 }
 
 /**
@@ -108,7 +114,7 @@ export async function saveAccountsByCode(
   ctx: OrgContext,
   rows: readonly AccountByCode[],
 ): Promise<{ created: number; updated: number }> {
-  await holdBooksAlone(ctx);
+  const { payablesAccountId } = await holdBooksAlone(ctx);
   const stored = await allAccounts(ctx);
   const existing = new Map(stored.map((account) => [account.code.toLowerCase(), account]));
   const ids = new Map([...existing].map(([code, { id }]) => [code, id]));
@@ -117,11 +123,25 @@ export async function saveAccountsByCode(
     ids.set(code.toLowerCase(), id);
     return id;
   }
-  const revised = rows.map(({ parentCode, code, name, type }): ChartAccount => {
+  const revised = rows.map(({ parentCode, code, name, type, archived }): ChartAccount => {
     const current = existing.get(code.toLowerCase()) ?? { ...UNTOUCHED, parentId: null };
     const parentId = parentCode === undefined ? current.parentId : parentCode && idFor(parentCode);
-    return { ...current, id: idFor(code), code, name, type, parentId };
+    return {
+      ...current,
+      id: idFor(code),
+      code,
+      name,
+      type,
+      parentId,
+      archived: archived ?? current.archived,
+    };
   });
+  const obstacleTo = archivingObstacle([...stored, ...revised], payablesAccountId);
+  const unarchivable = revised.flatMap(({ id, archived }, index) => {
+    const key = archived && obstacleTo(id);
+    return key ? { index, field: 'archived', key, params: {} } : [];
+  });
+  if (unarchivable.length > 0) refuseProblems([...chartProblems(stored, revised), ...unarchivable]);
   await reviseChart(ctx, stored, revised);
   const updated = rows.filter(({ code }) => existing.has(code.toLowerCase())).length;
   return { created: rows.length - updated, updated };

@@ -76,6 +76,19 @@ function keepsUsedTypes(stored: readonly ChartAccount[], chart: Chart): Rule {
   };
 }
 
+/** Gives the reason, if there is one, why an account of this chart must stay in use. */
+export function archivingObstacle(
+  accounts: readonly ChartAccount[],
+  payablesAccountId: string | null,
+): (id: string) => MessageKey | undefined {
+  const inUse = [...byId(accounts).values()].filter(({ archived }) => !archived);
+  const neededParents = new Set(inUse.map(({ parentId }) => parentId));
+  return (id) => {
+    if (id === payablesAccountId) return 'books.isPayablesAccount';
+    return neededParents.has(id) ? 'books.archiveChildrenFirst' : undefined;
+  };
+}
+
 /** What is wrong with the chart once the `revised` accounts are added to it or replace their own. */
 export function chartProblems(
   stored: readonly ChartAccount[],

@@ -11,6 +11,7 @@ export interface PostingAccount {
   type: AccountType;
   used: boolean;
   archived: boolean;
+  cameArchived: boolean;
   hasChildren: boolean;
 }
 
@@ -20,7 +21,7 @@ export async function findAccounts(
 ): Promise<Map<string, PostingAccount>> {
   const accounts = await db
     .selectFrom('accounts as a')
-    .select(['a.id', 'a.code', 'a.name', 'a.type', 'a.used', 'a.archived'])
+    .select(['a.id', 'a.code', 'a.name', 'a.type', 'a.used', 'a.archived', 'a.cameArchived'])
     .select(HAS_CHILDREN.as('hasChildren'))
     .where('a.orgId', '=', org.id)
     .where(isOneOf('a.id', [...new Set(ids)]))
@@ -42,9 +43,10 @@ export function referenceProblem(
 export function accountProblem(
   field: string,
   account: PostingAccount | undefined,
-  options: { evenArchived?: boolean } = {},
+  options: { evenArchived?: boolean; imported?: boolean } = {},
 ): FieldProblem | undefined {
-  if (!account?.hasChildren) return referenceProblem(field, account, options);
+  const evenArchived = options.evenArchived || (options.imported && account?.cameArchived);
+  if (!account?.hasChildren) return referenceProblem(field, account, { evenArchived });
   return { field, key: 'books.isParent', params: { name: accountLabel(account) } };
 }
 
@@ -70,7 +72,9 @@ export async function markUsed(
 }
 
 /** For a document that names accounts: refuses one that can't be posted to, and marks them used. */
-export async function claimAccounts<Claim extends { field: string; id: string }>(
+export async function claimAccounts<
+  Claim extends { field: string; id: string; imported?: boolean },
+>(
   ctx: OrgContext,
   claims: readonly Claim[],
   types: readonly AccountType[] = [],
@@ -80,7 +84,7 @@ export async function claimAccounts<Claim extends { field: string; id: string }>
   const claimed = claims.map((claim) => {
     const account = accounts.get(claim.id);
     if (!account) throw invalid(claim.field, 'common.unknownRecord');
-    const problem = accountProblem(claim.field, account);
+    const problem = accountProblem(claim.field, account, { imported: claim.imported });
     if (problem) throw invalid(claim.field, problem.key, problem.params);
     if (types[0] && !types.includes(account.type)) {
       const params = { name: accountLabel(account), section: `books.section.${types[0]}` };

@@ -1,5 +1,4 @@
-import { fiscalYearOf, fiscalYearRange } from '@stewardry/contract';
-import { takeNumbers } from '#modules/institution';
+import { takeNumber } from '#modules/institution';
 import { newId, type OrgContext, type Posting } from '#platform';
 import { markUsed } from './claim-accounts';
 import { vetEntries } from './vet-entries';
@@ -7,23 +6,7 @@ import { writePosted, type NewEntry, type PostedEntry } from './write-entries';
 
 export const ENTRY_PREFIX = 'JE';
 
-async function numbered(ctx: OrgContext, entries: readonly NewEntry[]): Promise<PostedEntry[]> {
-  const { fiscalStartMonth } = ctx.org;
-  const yearOf = ({ date }: NewEntry): number => fiscalYearOf(date, fiscalStartMonth);
-  const numbersLeft = new Map<number, string[]>();
-  for (const year of [...new Set(entries.map(yearOf))].sort()) {
-    const count = entries.filter((entry) => yearOf(entry) === year).length;
-    const { from } = fiscalYearRange(year, fiscalStartMonth);
-    numbersLeft.set(year, (await takeNumbers(ctx, ENTRY_PREFIX, from, count)).reverse());
-  }
-  return entries.map((entry) => {
-    const number = numbersLeft.get(yearOf(entry))?.pop();
-    if (!number) throw new Error('The counter gave too few numbers');
-    return { ...entry, id: entry.id ?? newId(), number };
-  });
-}
-
-function asPosting({ id, date, sourceType, sourceId = null, lines }: PostedEntry): Posting {
+export function asPosting({ id, date, sourceType, sourceId = null, lines }: PostedEntry): Posting {
   return {
     entryId: id,
     date,
@@ -32,42 +15,23 @@ function asPosting({ id, date, sourceType, sourceId = null, lines }: PostedEntry
   };
 }
 
-async function admit(ctx: OrgContext, entries: readonly NewEntry[]): Promise<PostedEntry[]> {
-  await markUsed(ctx, await vetEntries(ctx, entries, 'posted'));
-  return numbered(ctx, entries);
-}
-
-// The counter is locked by now, so the hook's first statement travels behind the writes.
-function enter(ctx: OrgContext, posted: readonly PostedEntry[]): Promise<unknown> {
-  return Promise.all([
-    writePosted(ctx, posted),
-    ctx.services.hooks.afterPosting(ctx, posted.map(asPosting)),
-  ]);
-}
-
 /**
- * The one way into the books: posts all of the entries, or throws `RowsRefused` with every
- * problem. The caller writes the activity log, in its own words.
+ * Posts the entry, or throws `RowsRefused` with every problem. The caller writes the activity log.
+ * Other postings wait for this one's number, so the hook and `next` travel in the writes' round trip.
  */
-export async function postEntries(
-  ctx: OrgContext,
-  entries: readonly NewEntry[],
-): Promise<PostedEntry[]> {
-  if (entries.length === 0) return [];
-  const posted = await admit(ctx, entries);
-  await enter(ctx, posted);
-  return posted;
-}
-
-/** Other postings wait for this one's number, so `next` travels in the writes' own round trip. */
 export async function postEntryThen<Result>(
   ctx: OrgContext,
   entry: NewEntry,
   next: (posted: PostedEntry) => Result | Promise<Result>,
 ): Promise<Result> {
-  const [posted] = await admit(ctx, [entry]);
-  if (!posted) throw new Error('An entry was neither posted nor refused');
-  const [, result] = await Promise.all([enter(ctx, [posted]), next(posted)]);
+  await markUsed(ctx, await vetEntries(ctx, [entry], 'posted'));
+  const number = await takeNumber(ctx, ENTRY_PREFIX, entry.date);
+  const posted = { ...entry, id: entry.id ?? newId(), number };
+  const [, , result] = await Promise.all([
+    writePosted(ctx, [posted]),
+    ctx.services.hooks.afterPosting(ctx, [asPosting(posted)]),
+    next(posted),
+  ]);
   return result;
 }
 

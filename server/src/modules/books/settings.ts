@@ -1,5 +1,5 @@
 import type { BooksSettings } from '@stewardry/contract/books';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { conflict, type OrgContext } from '#platform';
 
 export async function getBooksSettings({ db, org }: OrgContext): Promise<BooksSettings> {
@@ -42,7 +42,17 @@ export function shareBooks(ctx: OrgContext): Promise<BooksSettings> {
   return settingsUnder(ctx, 'pg_advisory_xact_lock_shared');
 }
 
+function longPostingKey({ org }: OrgContext): RawBuilder<unknown> {
+  return sql`hashtextextended(${`long posting ${org.id}`}, 0)`;
+}
+
+/** Before `shareBooks`, for a long posting: changes wait here, where no posting queues behind them. */
+export async function holdOffChartChanges(ctx: OrgContext): Promise<void> {
+  await sql`select pg_advisory_xact_lock(${longPostingKey(ctx)})`.execute(ctx.db);
+}
+
 /** For changing the chart or the settings: waits for postings under way, and holds off new ones. */
-export function holdBooksAlone(ctx: OrgContext): Promise<BooksSettings> {
+export async function holdBooksAlone(ctx: OrgContext): Promise<BooksSettings> {
+  await sql`select pg_advisory_xact_lock_shared(${longPostingKey(ctx)})`.execute(ctx.db);
   return settingsUnder(ctx, 'pg_advisory_xact_lock');
 }

@@ -41,9 +41,9 @@ export async function vetEntries(
     findDepartments(ctx, departmentIds),
   ]);
 
-  function problemsOf({ date, lines, sourceType = 'manual' }: NewEntry): FieldProblem[] {
+  function problemsOf({ date, lines, imported, sourceType = 'manual' }: NewEntry): FieldProblem[] {
     // A reversal or a return follows an earlier posting, whatever has been archived since.
-    const options = { evenArchived: sourceType !== 'manual' };
+    const options = { evenArchived: sourceType !== 'manual', imported };
     return [
       ...lines.flatMap(({ accountId, departmentId }, line) => [
         accountProblem(`lines.${line}.accountId`, accounts.get(accountId), options),

@@ -20,11 +20,21 @@ export interface NewEntry {
   sourceKind?: SourceKind | null;
   sourceId?: string | null;
   sourceNumber?: string | null;
+  /** From a file, and so may name an account that was itself imported as archived. */
+  imported?: boolean;
+}
+
+export interface MonthSum extends Record<'accountId' | 'month' | 'debit' | 'credit', string> {
+  departmentId: string | null;
 }
 
 export type PostedEntry = NewEntry & { id: string; number: string };
 type DraftEntry = NewEntry & { id: string; number: null };
 type StoredEntry = PostedEntry | DraftEntry;
+
+const SUMS_OF_ADDED = sql`
+  select account_id, month, department_id, sum(debit) as debit, sum(credit) as credit
+  from added group by 1, 2, 3`;
 
 function searchText(
   { number, reference, sourceNumber, lines }: StoredEntry,
@@ -91,24 +101,55 @@ function givenLines(entries: readonly StoredEntry[]): RawBuilder<unknown> {
   ) as given (entry_id, line_no, date, account_id, department_id, supplier_id, debit, credit, memo)`;
 }
 
+/** Adds the lines, for a statement that goes on to read their `sums`. */
+function addingLines({ org }: OrgContext, entries: readonly PostedEntry[]): RawBuilder<unknown> {
+  return sql`
+    with added as (
+      insert into journal_lines (org_id, entry_id, line_no, date, account_id, department_id,
+        supplier_id, debit, credit, memo)
+      select ${org.id}, given.* from ${givenLines(entries)}
+      returning account_id, date_trunc('month', date::timestamp)::date as month,
+        department_id, debit, credit
+    ), sums as (${SUMS_OF_ADDED})`;
+}
+
+function addingSums({ org }: OrgContext): RawBuilder<unknown> {
+  return sql`
+    insert into account_totals as kept (org_id, account_id, month, department_id, debit, credit)
+    select ${org.id}, * from sums order by account_id, month, department_id
+    on conflict (org_id, account_id, month, department_id) do update
+    set debit = kept.debit + excluded.debit, credit = kept.credit + excluded.credit`;
+}
+
 export async function writePosted(ctx: OrgContext, entries: readonly PostedEntry[]): Promise<void> {
   await Promise.all([
     writeHeaders(ctx, entries, 'posted'),
-    sql`
-      with added as (
-        insert into journal_lines (org_id, entry_id, line_no, date, account_id, department_id,
-          supplier_id, debit, credit, memo)
-        select ${ctx.org.id}, given.* from ${givenLines(entries)}
-        returning org_id, account_id, date_trunc('month', date::timestamp)::date as month,
-          department_id, debit, credit
-      )
-      insert into account_totals as kept (org_id, account_id, month, department_id, debit, credit)
-      select org_id, account_id, month, department_id, sum(debit), sum(credit)
-      from added group by 1, 2, 3, 4 order by 1, 2, 3, 4
-      on conflict (org_id, account_id, month, department_id) do update
-      set debit = kept.debit + excluded.debit, credit = kept.credit + excluded.credit
-    `.execute(ctx.db),
+    sql`${addingLines(ctx, entries)} ${addingSums(ctx)}`.execute(ctx.db),
   ]);
+}
+
+/** Locks no total. The caller hands the sums to `addToTotals` before it commits. */
+export async function writeWithoutTotals(
+  ctx: OrgContext,
+  entries: readonly PostedEntry[],
+): Promise<MonthSum[]> {
+  const [, { rows }] = await Promise.all([
+    writeHeaders(ctx, entries, 'posted'),
+    sql<MonthSum>`${addingLines(ctx, entries)} select * from sums`.execute(ctx.db),
+  ]);
+  return rows;
+}
+
+export async function addToTotals(ctx: OrgContext, sums: readonly MonthSum[]): Promise<void> {
+  await sql`
+    with added (account_id, month, department_id, debit, credit) as (
+      select * from unnest(
+        ${sums.map(({ accountId }) => accountId)}::uuid[],
+        ${sums.map(({ month }) => month)}::date[],
+        ${sums.map(({ departmentId }) => departmentId)}::uuid[],
+        ${sums.map(({ debit }) => debit)}::numeric[],
+        ${sums.map(({ credit }) => credit)}::numeric[])
+    ), sums as (${SUMS_OF_ADDED}) ${addingSums(ctx)}`.execute(ctx.db);
 }
 
 export async function clearDraftLines({ db, org }: OrgContext, entryId: string): Promise<void> {

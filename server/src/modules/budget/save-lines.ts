@@ -29,13 +29,13 @@ export async function rearmAlerts(
 export async function saveBudgetLines(
   ctx: OrgContext,
   inputs: readonly BudgetLineInput[],
-  { revise = false } = {},
+  { revise = false, imported = false } = {},
 ): Promise<{ id: string; version: number }[]> {
   const { db, org, member, now } = ctx;
   const accountIds = inputs.map(({ accountId }) => accountId);
   await claimAccounts(
     ctx,
-    accountIds.map((id) => ({ field: 'accountId', id })),
+    accountIds.map((id) => ({ field: 'accountId', id, imported })),
   );
   for (const departmentId of new Set(inputs.map((input) => input.departmentId)))
     await requireDepartments(ctx, { departmentId });

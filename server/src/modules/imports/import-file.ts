@@ -36,7 +36,9 @@ export async function importFile(
   const say = sayFor(ctx);
   const table = findTable(file, kind, options);
   const findings = new Findings(say, columnTitles(table, kind), table.headerRow || 1);
-  const advance = (rowCount: number): void => void (progress.done += rowCount);
+  const advance = (rowCount: number): void => {
+    progress.done = Math.min(progress.done + rowCount, progress.total);
+  };
   const run: ImportRun = { ctx, kind, options, say, findings, advance };
   checkTable(run, table);
   if (findings.problemCount > 0) throw refuseFile(findings, layoutOf(table));

@@ -89,11 +89,3 @@ export async function saveInBatches<Input>(
     rowCount = 0;
   }
 }
-
-/** For a command that takes one record at a time. */
-export async function oneByOne<Input>(
-  inputs: Iterable<Input>,
-  save: (input: Input) => Promise<unknown>,
-): Promise<void> {
-  for (const input of inputs) await save(input);
-}

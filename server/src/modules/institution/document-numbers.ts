@@ -2,6 +2,13 @@ import { fiscalYearOf, type Day } from '@stewardry/contract';
 import { sql } from 'kysely';
 import type { OrgContext } from '#platform';
 
+function numbersAfter(last: number, series: string, count: number): string[] {
+  return Array.from(
+    { length: count },
+    (_unused, index) => `${series}-${String(last + index + 1).padStart(4, '0')}`,
+  );
+}
+
 /**
  * The next numbers in the fiscal year of `date`, such as `PO-2027-0042`. The counter stays locked
  * until the transaction ends, so a rollback leaves no gap: take numbers as late as you can.
@@ -20,10 +27,24 @@ export async function takeNumbers(
     do update set last_number = c.last_number + excluded.last_number
     returning last_number`.execute(db);
   return rows.flatMap(({ lastNumber }) =>
-    Array.from({ length: count }, (_unused, index) => {
-      return `${prefix}-${year}-${String(lastNumber - count + index + 1).padStart(4, '0')}`;
-    }),
+    numbersAfter(lastNumber - count, `${prefix}-${year}`, count),
   );
+}
+
+/** What `takeNumbers` would give now. It locks nothing, so others may take them first. */
+export async function comingNumbers(
+  { db, org }: OrgContext,
+  prefix: string,
+  date: Day,
+  count: number,
+): Promise<string[]> {
+  const fiscalYear = fiscalYearOf(date, org.fiscalStartMonth);
+  const counter = await db
+    .selectFrom('documentCounters')
+    .select('lastNumber')
+    .where((eb) => eb.and({ orgId: org.id, prefix, fiscalYear }))
+    .executeTakeFirst();
+  return numbersAfter(counter?.lastNumber ?? 0, `${prefix}-${fiscalYear}`, count);
 }
 
 export async function takeNumber(

@@ -13,8 +13,9 @@ async function insertItems(
 ): Promise<void> {
   await sql`
     insert into items
-      (org_id, id, sku, barcode, barcode_key, name, unit, reorder_level, last_price, service)
-    select ${org.id}, id, sku, barcode, barcode_key, name, unit, reorder_level, last_price, service
+      (org_id, id, sku, barcode, barcode_key, name, unit, reorder_level, last_price, service, archived)
+    select ${org.id}, id, sku, barcode, barcode_key, name, unit, reorder_level, last_price, service,
+      archived
     from ${givenItems(items)}`
     .execute(db)
     .catch(explainItemViolation);
@@ -39,7 +40,7 @@ export async function createItem(ctx: OrgContext, input: ItemInput): Promise<Ite
 /** Gives the new ids, in the order of the inputs. */
 export async function createItems(
   ctx: OrgContext,
-  inputs: readonly ItemInput[],
+  inputs: readonly (ItemInput & { archived?: boolean })[],
 ): Promise<string[]> {
   if (inputs.length === 0) return [];
   const items = inputs.map((input) => ({ ...input, id: newId() }));

@@ -32,9 +32,14 @@ async function writeRows({ db, org }: OrgContext, rows: readonly SupplierRow[]):
 /** Adds any number in one statement, and gives their ids in the same order. */
 export async function createSuppliers(
   ctx: OrgContext,
-  inputs: readonly SupplierInput[],
+  inputs: readonly (SupplierInput & { archived?: boolean })[],
 ): Promise<string[]> {
-  const rows = inputs.map((input) => ({ ...input, id: newId(), archived: false, version: 1 }));
+  const rows = inputs.map((input) => ({
+    ...input,
+    id: newId(),
+    archived: input.archived ?? false,
+    version: 1,
+  }));
   await writeRows(ctx, rows);
   return rows.map(({ id }) => id);
 }

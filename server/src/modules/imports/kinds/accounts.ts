@@ -1,14 +1,25 @@
 import { field } from '@stewardry/contract';
 import { accountInput } from '@stewardry/contract/books';
+import * as z from 'zod';
 import { readChart, saveAccountsByCode } from '#modules/books';
 import { quoted } from '../findings';
 import type { ImportRun, Row } from '../run';
 import { saveInBatches } from '../save-in-batches';
-import { indexBy, keyFor, planChanges, wholeRecords, withoutRepeats } from './matched-records';
+import {
+  flagIn,
+  indexBy,
+  keyFor,
+  planChanges,
+  wholeRecords,
+  withoutRepeats,
+} from './matched-records';
 
 const accountByCode = accountInput
   .omit({ parentId: true })
-  .extend({ parentCode: field.optional(accountInput.shape.code) });
+  .extend({
+    parentCode: field.optional(accountInput.shape.code),
+    archived: z.boolean().optional(),
+  });
 
 /** A heading that is nobody's parent would become an account that takes postings. */
 function withoutHeadings({ findings }: ImportRun, rows: readonly Row[]): Row[] {
@@ -31,7 +42,10 @@ export async function importAccounts(run: ImportRun, given: readonly Row[]): Pro
     schema: accountByCode,
     titleFields: ['code', 'name'],
     find: ({ code }) => stored.get(keyFor(code)),
-    convert: ({ parent }) => ({ parentCode: stored.get(keyFor(parent))?.code ?? parent }),
+    convert: ({ parent, archived }) => ({
+      parentCode: stored.get(keyFor(parent))?.code ?? parent,
+      archived: flagIn(archived),
+    }),
   });
 
   const accounts = wholeRecords(plan);

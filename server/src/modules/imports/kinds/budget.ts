@@ -40,6 +40,6 @@ export async function importBudget(run: ImportRun, given: readonly Row[]): Promi
     }),
   });
   await saveInBatches(run, wholeRecords(plan), (inputs) =>
-    saveBudgetLines(ctx, inputs, { revise: true }),
+    saveBudgetLines(ctx, inputs, { revise: true, imported: true }),
   );
 }

@@ -5,14 +5,7 @@ import type { OrgContext } from '#platform';
 import { quoted } from '../findings';
 import { paced } from '../pacing';
 import type { ImportRun, Row } from '../run';
-import {
-  archivings,
-  flagIn,
-  indexBy,
-  keyFor,
-  saveMatched,
-  withoutRepeats,
-} from './matched-records';
+import { flagIn, indexBy, keyFor, saveMatched, withoutRepeats } from './matched-records';
 
 const itemRow = itemInput.extend({ archived: z.boolean().optional() });
 
@@ -70,7 +63,7 @@ export async function importItems(run: ImportRun, given: readonly Row[]): Promis
     find: ({ sku }) => stored.get(keyFor(sku)),
     convert: ({ service, archived }) => ({ service: flagIn(service), archived: flagIn(archived) }),
     interdependent: movesABarcode(given, stored),
-    create: async (inputs) => updateItems(ctx, archivings(inputs, await createItems(ctx, inputs))),
+    create: (inputs) => createItems(ctx, inputs),
     update: (edits) => updateItems(ctx, edits),
   });
 }

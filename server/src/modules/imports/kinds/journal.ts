@@ -1,11 +1,13 @@
 import { check, formatDay, formatMoney } from '@stewardry/contract';
 import { entryInput, postingProblems, totalsOf, type EntryInput } from '@stewardry/contract/books';
-import { postEntries, saveEntry } from '#modules/books';
+import { holdOffChartChanges, postManyEntries, saveEntry, vetEntries } from '#modules/books';
 import { paced } from '../pacing';
 import type { ImportRun, Row } from '../run';
-import { oneByOne, reportOn, saveInBatches, type FromRows } from '../save-in-batches';
+import { reportOn, saveInBatches, type FromRows } from '../save-in-batches';
 import { groupIntoEntries, type EntryRows } from './journal-entries';
 import { accountReference, departmentReference } from './references';
+
+type ImportedEntry = EntryInput & { imported: boolean };
 
 /** An entry needs a reference, and many files have only memos. */
 function referenceOf({ say }: ImportRun, lines: EntryRows): string {
@@ -27,11 +29,36 @@ function memoOf({ supplier, memo }: Row): string | undefined {
   return entryInput.shape.lines.element.shape.memo.safeParse(both).data ?? memo;
 }
 
+/** Nothing is written until every entry has passed, and nothing at all in a preview. */
+async function saveEntries(
+  run: ImportRun,
+  entries: readonly FromRows<ImportedEntry>[],
+): Promise<void> {
+  const { ctx, options, findings, advance } = run;
+  const withStatus = (status: EntryInput['status']): FromRows<ImportedEntry>[] =>
+    entries.filter(({ input }) => input.status === status);
+  const trial = options.dryRun
+    ? run
+    : { ...run, options: { dryRun: true }, advance: () => undefined };
+  for (const status of ['posted', 'draft'] as const) {
+    await saveInBatches(trial, withStatus(status), (inputs) => vetEntries(ctx, inputs, status));
+  }
+  if (options.dryRun || findings.problemCount > 0) return;
+
+  await holdOffChartChanges(ctx);
+  for (const { input, rows } of withStatus('draft')) {
+    await saveEntry(ctx, input);
+    advance(rows.length);
+  }
+  const posted = withStatus('posted').map(({ input }) => input);
+  await postManyEntries(ctx, posted, advance);
+}
+
 export async function importJournal(run: ImportRun, given: readonly Row[]): Promise<void> {
   const { ctx, findings, say } = run;
   const accountOf = await accountReference(run);
   const departmentOf = await departmentReference(run, given);
-  const entries: FromRows<EntryInput>[] = [];
+  const entries: FromRows<ImportedEntry>[] = [];
   if (given.some(({ supplier }) => supplier))
     findings.note({ field: 'supplier' }, 'imports.supplierInMemo');
 
@@ -58,7 +85,7 @@ export async function importJournal(run: ImportRun, given: readonly Row[]): Prom
     if (!checked.ok) for (const problem of checked.problems) reportOn(run, rows, problem);
     if (!checked.ok || isFaulty()) continue;
 
-    const input = checked.value;
+    const input = { ...checked.value, imported: true };
     entries.push({ rows, input });
     findings.change('created', lines[0].row, () => ({
       title: input.reference,
@@ -69,15 +96,5 @@ export async function importJournal(run: ImportRun, given: readonly Row[]): Prom
       ].join(' · '),
     }));
   }
-
-  // Entries are numbered as they are posted, and numbers should rise with the dates.
-  entries.sort(
-    (one, other) =>
-      Number(one.input.date > other.input.date) - Number(one.input.date < other.input.date),
-  );
-  const [posted = [], drafts = []] = ['posted', 'draft'].map((status) =>
-    entries.filter(({ input }) => input.status === status),
-  );
-  await saveInBatches(run, posted, (inputs) => postEntries(ctx, inputs));
-  await saveInBatches(run, drafts, (inputs) => oneByOne(inputs, (draft) => saveEntry(ctx, draft)));
+  await saveEntries(run, entries);
 }

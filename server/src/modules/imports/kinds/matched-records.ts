@@ -32,14 +32,6 @@ export function flagIn(cell: string | undefined): boolean | undefined {
   return cell === undefined ? undefined : cell === 'yes';
 }
 
-/** Records are always created in use. Gives the edits that archive those which came archived. */
-export function archivings(
-  inputs: readonly { archived?: boolean }[],
-  ids: readonly string[],
-): { id: string; archived: true }[] {
-  return ids.flatMap((id, index) => (inputs[index]?.archived ? { id, archived: true } : []));
-}
-
 /** Codes, SKUs, numbers and names match without regard to case. */
 export function keyFor(text: string | null | undefined): string {
   return text?.normalize().toLowerCase() ?? '';

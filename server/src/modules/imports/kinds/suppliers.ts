@@ -1,16 +1,9 @@
-import { supplierInput, type Supplier, type SupplierChanges } from '@stewardry/contract/suppliers';
+import { supplierInput, type Supplier } from '@stewardry/contract/suppliers';
 import * as z from 'zod';
 import { createSuppliers, listSuppliers, updateSuppliers } from '#modules/suppliers';
 import { allOf, archivedToo } from '../every-page';
 import type { ImportRun, Row } from '../run';
-import {
-  archivings,
-  flagIn,
-  indexBy,
-  keyFor,
-  saveMatched,
-  withoutRepeats,
-} from './matched-records';
+import { flagIn, indexBy, keyFor, saveMatched, withoutRepeats } from './matched-records';
 
 const supplierRow = supplierInput.extend({ archived: z.boolean().optional() });
 
@@ -36,15 +29,13 @@ export async function importSuppliers(run: ImportRun, given: readonly Row[]): Pr
     );
   }
 
-  const update = (edits: (SupplierChanges & { id: string })[]): Promise<unknown> =>
-    updateSuppliers(ctx, new Map(edits.map((edit) => [edit.id, edit])));
   const rows = await withoutRepeats(run, given, 'name', (row) => find(row)?.id ?? identityOf(row));
   await saveMatched(run, rows, {
     schema: supplierRow,
     titleFields: ['name'],
     find,
     convert: ({ archived }) => ({ archived: flagIn(archived) }),
-    create: async (inputs) => update(archivings(inputs, await createSuppliers(ctx, inputs))),
-    update,
+    create: (inputs) => createSuppliers(ctx, inputs),
+    update: (edits) => updateSuppliers(ctx, new Map(edits.map((edit) => [edit.id, edit]))),
   });
 }

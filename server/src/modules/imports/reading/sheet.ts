@@ -10,7 +10,7 @@ const INVISIBLE_AT_ENDS =
 
 export interface ReadingTask {
   bytes: Uint8Array;
-  encoding: string | null | undefined;
+  encoding: string | undefined;
   vocabulary: Vocabulary;
   /** Filled rows in a sheet, its header included. */
   maxRows: number;

@@ -21,6 +21,7 @@ const COLUMN_NAMES: { [Kind in ImportKind]: Record<ImportField<Kind>, string> } 
     parent:
       'parent|parent account|parent account code|parent account number|parent number|parent id|sub-account of|الحساب الأب|الحساب الرئيسي',
     heading: 'is header|header|is heading|is group|placeholder|رئيسي',
+    archived: ARCHIVED,
   },
   journal: {
     entry:
@@ -101,6 +102,7 @@ const CHOICES: { [Kind in ImportKind]?: Partial<Record<ImportField, Choices>> } 
         'expenses|expenditure|cost|costs|cost of goods sold|direct costs|overhead|other expense|مصروفات|مصاريف|نفقات',
     },
     heading: YES_OR_NO,
+    archived: YES_OR_NO,
   },
   journal: { status: { posted: 'approved|cleared', reversed: 'معكوسة', draft: 'unposted' } },
   items: { service: YES_OR_NO, archived: YES_OR_NO },
