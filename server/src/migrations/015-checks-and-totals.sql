@@ -33,7 +33,7 @@ select org_id, date_trunc('month', at at time zone 'UTC'), warehouse_id, departm
 from movements where kind = 'issue' and ref_type is null group by 1, 2, 3, 4;
 
 -- Valuing stock costs more per row than the planner expects.
-alter table stock_levels set (parallel_workers = 2);
+alter table stock_levels set (parallel_workers = 3);
 
 create extension if not exists pg_trgm;
 

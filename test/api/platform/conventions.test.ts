@@ -77,6 +77,42 @@ describe('a list', () => {
   });
 });
 
+test('in a long list, two letters find the start of a word, and three any part', async () => {
+  const { admin } = await createInstitution(server);
+  await admin.post('/accounts', { code: '7100', name: 'Zebra feed علف', type: 'expense' });
+  const found = async (q) => (await admin.get(`/activity?q=${encodeURIComponent(q)}`)).items.length;
+  expect(await Promise.all(['ZE', 'fe', 'عل', 'ebr', '10', 'eb', 'name'].map(found))).toEqual([
+    1, 1, 1, 1, 1, 0, 0,
+  ]);
+});
+
+test('a write that starts on what its caller last was is undone if that has changed', async () => {
+  const { admin, addMember } = await createInstitution(server);
+  const changes = [
+    [403, ({ memberId }) => admin.patch(`/members/${memberId}`, { role: 'employee' })],
+    [403, ({ memberId }) => admin.delete(`/members/${memberId}`)],
+    [
+      401,
+      ({ email }) =>
+        server.sql('delete from access_tokens using users u where u.id = user_id and email = $1', [
+          email,
+        ]),
+    ],
+  ];
+  for (const [status, change] of changes) {
+    const keeper = await addMember('storekeeper');
+    await keeper.get('/warehouses');
+    await change(keeper);
+    expect((await keeper.try.post('/warehouses', { name: 'Annex' })).status).toBe(status);
+  }
+  expect((await admin.get('/warehouses')).items).toEqual([]);
+
+  const promoted = await addMember('employee');
+  await promoted.get('/warehouses');
+  await admin.patch(`/members/${promoted.memberId}`, { role: 'storekeeper' });
+  expect((await promoted.try.post('/warehouses', { name: 'Annex' })).status).toBe(201);
+});
+
 test('a blank query parameter is an absent one', async () => {
   const { admin } = await createInstitution(server);
   expect(await admin.get('/members?limit=&status=&q=')).toEqual(await admin.get('/members'));

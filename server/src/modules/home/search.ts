@@ -89,14 +89,8 @@ const SEARCHES: Record<SearchedKind, Lister<Match>> = {
 export async function searchEverything(ctx: OrgContext, q: string): Promise<SearchResults> {
   const groups = await Promise.all(
     SEARCHED_KINDS.map(async (kind) => {
-      // Asked for a few entries, the planner hopes to meet them soon, and may walk the whole journal.
-      const limit = kind === 'journal' ? undefined : MATCHES_OF_A_KIND + 1;
-      const { items } = await SEARCHES[kind](ctx, { q, limit });
-      return {
-        kind,
-        matches: items.slice(0, MATCHES_OF_A_KIND),
-        more: items.length > MATCHES_OF_A_KIND,
-      };
+      const { items, nextCursor } = await SEARCHES[kind](ctx, { q, limit: MATCHES_OF_A_KIND });
+      return { kind, matches: items, more: nextCursor !== null };
     }),
   );
   return { groups: groups.filter(({ matches }) => matches.length > 0) };

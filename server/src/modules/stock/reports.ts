@@ -24,6 +24,8 @@ export async function getStockValue(
 ): Promise<StockValue> {
   const chosen = (column: string): RawBuilder<unknown> =>
     warehouseId ? sql`${sql.ref(column)} = ${warehouseId}` : sql.lit(true);
+  // Every level is valued, on as many processors as its table asks for.
+  await sql`set local max_parallel_workers_per_gather = 3`.execute(db);
   const { rows } = await sql<StockValue['rows'][number]>`
     select w.id as warehouse_id, w.name as warehouse_name, coalesce(held.items, 0) as items,
       coalesce(held.unpriced, 0) as unpriced, coalesce(held.value, 0) as value

@@ -5,14 +5,14 @@ import {
   sql,
   type Compilable,
   type CompiledQuery,
-  type PostgresPoolClient,
 } from 'kysely';
 import pg from 'pg';
 import { createPool } from './pool';
 import { statementName } from './prepared-statements';
+import { queryBuilderOver, type Db, type Send } from './query-builder';
 import type { DB } from './tables';
 
-export type Db = Kysely<DB>;
+export type { Db };
 
 /** A `read` sees one snapshot throughout, so that the parts of a report agree. */
 export type Mode = 'read' | 'write';
@@ -41,10 +41,7 @@ const LOST_CONNECTION = /^(08|57P)/;
 const MAX_TRIES = 3;
 const IDLE_TIMEOUT_MS = 300_000;
 
-const plugins = [new CamelCasePlugin()];
 const lastWrites = new WeakMap<Db, CompiledQuery[]>();
-
-type Send = (text: string, values: unknown[]) => Promise<pg.QueryResult>;
 
 function reportFailure(error: unknown): never {
   if (error instanceof pg.DatabaseError && !LOST_CONNECTION.test(error.code ?? '')) throw error;
@@ -63,15 +60,9 @@ function senderOn(client: pg.PoolClient, isOpen: () => boolean): Send {
     if (!isOpen()) throw new Error('A query was sent after its transaction ended');
     const name = statementName(text, values.length);
     return client
-      .query({ name, text, values })
+      .query({ name, text, values, rowMode: 'array' })
       .catch((error: unknown) => reportFailure((firstFailure ??= error)));
   };
-}
-
-function queryBuilderOver(query: Send): Db {
-  const connection = { query, release: () => undefined } as unknown as PostgresPoolClient;
-  const pool = { connect: () => Promise.resolve(connection), end: () => Promise.resolve() };
-  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins });
 }
 
 async function transactOnce<Result>(
@@ -117,7 +108,10 @@ export function openDatabase(url: string, poolSize = 10): Database {
       client.query('set role pg_database_owner; set jit = off; set datestyle = iso'),
   });
   return {
-    owner: new Kysely<DB>({ dialect: new PostgresDialect({ pool: ownerPool }), plugins }),
+    owner: new Kysely<DB>({
+      dialect: new PostgresDialect({ pool: ownerPool }),
+      plugins: [new CamelCasePlugin()],
+    }),
     ownerPool,
     async transact(mode, orgId, work) {
       for (let tries = 1; ; tries += 1) {

@@ -14,8 +14,10 @@ function ignoreLostConnection(): void {}
 
 /** Sends the statements of one tick in one write, which wakes the database once. */
 class BatchingSocket extends Socket {
-  override uncork(): void {
-    process.nextTick(() => super.uncork());
+  override write(...chunk: [Uint8Array]): boolean {
+    this.cork();
+    process.nextTick(() => this.uncork());
+    return super.write(...chunk);
   }
 }
 

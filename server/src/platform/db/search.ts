@@ -7,9 +7,12 @@ type Searchable = {
   [Name in keyof DB]: `${Name}Searched` extends keyof DB ? Name : never;
 }[keyof DB];
 
-function patternsOf(q: Words): RawBuilder<string>[] {
-  const words = q ? q.split(/\s+/) : [];
-  return words.map((word) => sql`lower(${`%${word.replace(/[\\%_]/g, '\\$&')}%`})`);
+const ONE_OR_TWO_LETTERS = /^[\p{Script=Latin}\p{Script=Arabic}]{1,2}$/u;
+// The activity log's values stand in quotation marks.
+const WORD_STARTS = ['', '% ', '%"'];
+
+function wordsOf(q: Words): string[] {
+  return q ? q.split(/\s+/).map((word) => word.replace(/[\\%_]/g, '\\$&')) : [];
 }
 
 function allOf(tests: readonly RawBuilder<unknown>[]): RawBuilder<SqlBool> {
@@ -19,8 +22,11 @@ function allOf(tests: readonly RawBuilder<unknown>[]): RawBuilder<SqlBool> {
 /** True where lower-case `text` holds every word of `q`, and for every row when `q` is blank. */
 export function matches(text: string | Expression<unknown>, q: Words): RawBuilder<SqlBool> {
   const column = typeof text === 'string' ? sql.ref(text) : text;
-  // The subquery lowers the pattern once, and not again for each row.
-  return allOf(patternsOf(q).map((pattern) => sql`${column} like (select ${pattern})`));
+  // The subquery lowers the pattern once, and not again for each row. Without `coalesce` the
+  // planner would expect few matches, and join and sort them all before it takes a page.
+  return allOf(
+    wordsOf(q).map((word) => sql`coalesce(${column} like (select lower(${`%${word}%`})), false)`),
+  );
 }
 
 /** A long table, as a source in which `matchesByIndex` can use the index on its `search` column. */
@@ -28,10 +34,22 @@ export function searchable<Name extends Searchable>(table: Name, q: Words): RawB
   return sql`${sql.table(q ? `${table}Searched` : table)}`;
 }
 
-/** As `matches`. The planner sees the words, and looks a rare one up instead of reading in order. */
+/**
+ * As `matches`, but the planner sees the words, and looks a rare one up instead of reading in order.
+ * One or two letters find the words that begin with them, which is all that the index knows.
+ */
 export function matchesByIndex(column: string, q: Words): RawBuilder<SqlBool> {
+  const isLike = (pattern: string): RawBuilder<SqlBool> =>
+    sql`${sql.ref(column)} like lower(${pattern}) ${PLANNED_EACH_TIME}`;
+  const beginsAWord = (letters: string): RawBuilder<SqlBool> =>
+    sql`(${sql.join(
+      WORD_STARTS.map((start) => isLike(`${start}${letters}%`)),
+      sql` or `,
+    )})`;
   return allOf(
-    patternsOf(q).map((pattern) => sql`${sql.ref(column)} like ${pattern} ${PLANNED_EACH_TIME}`),
+    wordsOf(q).map((word) =>
+      ONE_OR_TWO_LETTERS.test(word) ? beginsAWord(word) : isLike(`%${word}%`),
+    ),
   );
 }
 

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { OrgContext, PublicContext, UserContext } from '../context';
 import { forbidden, Refusal } from '../refusal';
 import { sha256 } from '../secrets';
+import type { Caller } from './recent-callers';
 
 type CallerRow = Omit<OrgContext['org'], 'id' | 'minorUnit'> & {
   userId: string;
@@ -45,6 +46,10 @@ export async function identifyUser(
   return { ...ctx, user: userOf(await findCaller(ctx, authorization, null)) };
 }
 
+export function asMember(ctx: PublicContext, caller: Caller): OrgContext {
+  return { ...ctx, ...caller, today: dayIn(caller.org.timeZone, ctx.now) };
+}
+
 export async function identifyMember(
   ctx: PublicContext,
   authorization: string | undefined,
@@ -55,11 +60,9 @@ export async function identifyMember(
   if (orgId === null || memberId === null) throw forbidden('common.notAMember');
   const { name, address, currency, fiscalStartMonth, timeZone, approvalThreshold } = caller;
   const settings = { name, address, currency, fiscalStartMonth, timeZone, approvalThreshold };
-  return {
-    ...ctx,
+  return asMember(ctx, {
     user: userOf(caller),
     org: { id: orgId, minorUnit: minorUnitOf(currency), ...settings },
     member: { id: memberId, role, departmentId, employeeId },
-    today: dayIn(timeZone, ctx.now),
-  };
+  });
 }

@@ -11,8 +11,9 @@ import type * as z from 'zod';
 import type { OrgContext, PublicContext, Services, UserContext } from '../context';
 import type { Mode } from '../db/database';
 import { forbidden } from '../refusal';
-import { identifyMember, identifyUser } from './caller';
+import { asMember, identifyMember, identifyUser } from './caller';
 import { readInput } from './input';
+import { recentCaller } from './recent-callers';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -27,6 +28,13 @@ export type ContextFor<E extends Endpoint> = E['access'] extends 'public'
     ? UserContext
     : OrgContext;
 
+type Work<E extends Endpoint, Result> = (
+  ctx: ContextFor<E>,
+  input: InputOf<E>,
+) => Result | Promise<Result>;
+
+class CallerChanged extends Error {}
+
 /** One request to an endpoint, and the steps from which its answer is made. */
 export class Exchange<E extends Endpoint> {
   constructor(
@@ -37,16 +45,34 @@ export class Exchange<E extends Endpoint> {
   ) {}
 
   /** Opens a transaction, checks the caller's token, membership and role, then the input. */
-  transact<Result>(
-    mode: Mode,
-    work: (ctx: ContextFor<E>, input: InputOf<E>) => Result | Promise<Result>,
-  ): Promise<Result> {
-    const { services, request, endpoint } = this;
-    const orgId = field.id.safeParse((request.params as { orgId?: string }).orgId).data ?? null;
-    const language = pickLanguage(request.headers['accept-language']);
-    return services.db.transact(mode, orgId, async (db) => {
-      const ctx = await this.admit({ db, services, language, now: services.clock.now() }, orgId);
-      return work(ctx as ContextFor<E>, readInput(endpoint, request, request.org?.minorUnit));
+  transact<Result>(mode: Mode, work: Work<E, Result>): Promise<Result> {
+    return this.open(mode, async (ctx) => this.run(await this.identify(ctx), work));
+  }
+
+  /**
+   * As `transact`, a round trip sooner, for work that has no effect outside its transaction. It
+   * starts as the member that the token last stood for, while the database checks that again. If
+   * anything has changed, the work and its outcome are discarded, and it starts afresh.
+   */
+  async transactAhead<Result>(mode: Mode, work: Work<E, Result>): Promise<Result> {
+    const { access } = this.endpoint;
+    if (access === 'public' || access === 'user') return this.transact(mode, work);
+    const { authorization } = this.request.headers;
+    const { expected, confirm } = recentCaller(authorization, this.orgId);
+    const ahead = this.open(mode, async (ctx) => {
+      const checking = identifyMember(ctx, authorization, this.orgId);
+      const start = async (): Promise<Result> =>
+        this.run(expected ? asMember(ctx, expected) : await checking, work);
+      const working = start();
+      const [checked] = await Promise.allSettled([checking, working]);
+      const holds = confirm(checked.status === 'fulfilled' ? checked.value : undefined);
+      if (expected && !holds) throw new CallerChanged();
+      return working;
+    });
+    return ahead.catch((error: unknown) => {
+      if (!(error instanceof CallerChanged)) throw error;
+      this.request.org = null;
+      return this.transact(mode, work);
     });
   }
 
@@ -63,14 +89,33 @@ export class Exchange<E extends Endpoint> {
       .send(json);
   }
 
-  private async admit(ctx: PublicContext, orgId: string | null): Promise<PublicContext> {
+  private get orgId(): string | null {
+    return field.id.safeParse((this.request.params as { orgId?: string }).orgId).data ?? null;
+  }
+
+  private open<Result>(mode: Mode, work: (ctx: PublicContext) => Promise<Result>): Promise<Result> {
+    const { services, request } = this;
+    const language = pickLanguage(request.headers['accept-language']);
+    return services.db.transact(mode, this.orgId, (db) =>
+      work({ db, services, language, now: services.clock.now() }),
+    );
+  }
+
+  private identify(ctx: PublicContext): PublicContext | Promise<PublicContext> {
     const { access } = this.endpoint;
     const { authorization } = this.request.headers;
     if (access === 'public') return ctx;
     if (access === 'user') return identifyUser(ctx, authorization);
-    const admitted = await identifyMember(ctx, authorization, orgId);
-    if (!can(admitted.member.role, access)) throw forbidden();
-    this.request.org = admitted.org;
-    return admitted;
+    return identifyMember(ctx, authorization, this.orgId);
+  }
+
+  private run<Result>(ctx: PublicContext, work: Work<E, Result>): Result | Promise<Result> {
+    const { endpoint, request } = this;
+    if (endpoint.access !== 'public' && endpoint.access !== 'user') {
+      const { member, org } = ctx as OrgContext;
+      if (!can(member.role, endpoint.access)) throw forbidden();
+      request.org = org;
+    }
+    return work(ctx as ContextFor<E>, readInput(endpoint, request, request.org?.minorUnit));
   }
 }

@@ -29,7 +29,7 @@ export function route<E extends Endpoint>(
 ): Route {
   const mode = endpoint.method === 'GET' ? 'read' : 'write';
   return rawRoute(endpoint, async (exchange) => {
-    const json = await exchange.transact(mode, (ctx, input) => {
+    const json = await exchange.transactAhead(mode, (ctx, input) => {
       const answer = async (): Promise<string> => exchange.serialize(await handler(ctx, input));
       if (mode === 'read' || !isSignedIn(ctx)) return answer();
       return writeOnce(ctx, exchange.request, input.body, answer);
