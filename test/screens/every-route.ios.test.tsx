@@ -18,7 +18,6 @@ const REFUSAL = { code: 'common.forbidden', message: 'Not for your role' };
 
 // These are of use at once, and what they read only adds to them.
 const NEEDING_NO_REPLY = [
-  '/',
   '/employees/new',
   '/forgot-password',
   '/institutions/new',
@@ -28,7 +27,7 @@ const NEEDING_NO_REPLY = [
   '/sign-in-code',
 ];
 
-const NEVER_STORED = ['/invite', '/reports/check'];
+const NEVER_STORED = ['/invite'];
 
 // The membership, a bare call, and the unread count are read for all screens alike.
 const isOwnRead = (call) => 'query' in call && call.query?.read !== false;
@@ -50,8 +49,8 @@ async function loadThroughFailures(api, pattern) {
   await endHeldWith(api, new ApiError('timeout'));
   expect(texts()).toContain(TOO_SLOW);
   await press('Retry');
-  // A refused invitation is gone for good.
-  if (needsReply && pattern !== '/invite') {
+  // A refused invitation is gone for good, and no member is refused Home.
+  if (needsReply && !['/invite', '/'].includes(pattern)) {
     await endHeldWith(api, new ApiError('refused', 403, REFUSAL));
     expect(texts()).toContain(REFUSAL.message);
     await press('Retry');
@@ -100,12 +99,20 @@ test.each(ROUTES)(
 
 // Filler is always in a record's first state, and later ones offer other buttons.
 test.each([
-  ['journal', { status: 'posted' }],
-  ['leave', { actions: ['approve', 'correct'] }],
-  ['orders', { status: 'received' }],
-  ['orders', { mayDecide: true }],
-  ['requests', { status: 'submitted', mayDecide: true }],
-])('the writes of /%s/[id] with %j fail safely', async (list, state) => {
-  const path = `/${list}/${ID}`;
-  await tryEveryWrite(await openApp(path, { [path]: (filler) => ({ ...filler, ...state }) }));
+  ['/counts', { openCountId: null }],
+  ['/forgot-password?sentBy=email', {}],
+  ['/journal/[id]', { status: 'posted' }],
+  ['/leave/[id]', { actions: ['approve', 'correct'] }],
+  ['/orders/[id]', { postingReversed: true, voidedOn: null }],
+  ['/orders/[id]', { status: 'received', mail: null, invoiced: null }],
+  ['/performance/[id]', { mayScore: true }],
+  ['/requests/[id]', { status: 'submitted', mayDecide: true }],
+  ['/requests/new', { role: 'employee' }],
+  ['/settings', { emailConfirmed: true }],
+  ['/sign-in-code?sentBy=email', {}],
+])('the writes of %s with %j fail safely', async (pattern, fields) => {
+  const { signedIn } = ROUTES.find((route) => route.pattern === pattern.split('?')[0]);
+  const api = await openApp(pattern.replace('[id]', ID), {}, { fields, signedIn });
+  await tryEveryWrite(api);
+  expect(api.calls.map(({ method }) => method)).toContain('POST');
 });

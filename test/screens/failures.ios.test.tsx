@@ -98,12 +98,12 @@ test('"Last synced" is when the list in view was read, whatever was read since',
 
 test('the device stores no salary, and drops a record that is refused later', async () => {
   const path = `/employees/${ID}`;
-  const employee = (filler) => ({ ...filler, fullName: 'Ada Byron', monthlySalary: '4321.00' });
+  const fields = { fullName: 'Ada Byron', monthlySalary: '4321.00' };
   const stored = async () => {
     await wait(2000);
     return AsyncStorage.getItem('stewardry.cache');
   };
-  const api = await openApp(path, { [path]: employee });
+  const api = await openApp(path, {}, { fields });
   expect(texts()).toContain('$4,321.00');
   expect(await stored()).toContain('Ada Byron');
   expect(await stored()).not.toContain('4321.00');

@@ -26,10 +26,13 @@ export function cutOffSideways(page) {
 
     const found = [];
     const words = new Range();
-    const walk = document.createTreeWalker(document.body);
+    const walk = document.createTreeWalker(
+      document.body,
+      NodeFilter.SHOW_ELEMENT | NodeFilter.SHOW_TEXT,
+    );
     for (let node; (node = walk.nextNode());) {
       const isText = node instanceof Text;
-      if (!isText && !node.matches('input, textarea, button')) continue;
+      if (isText ? node.data.trim() === '' : !node.matches('input, textarea, button')) continue;
       words.selectNode(node);
       const box = (isText ? words : node).getBoundingClientRect();
       if (isCutOff(box, node.parentElement))

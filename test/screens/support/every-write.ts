@@ -31,6 +31,11 @@ async function setOnline(online) {
   await settle();
 }
 
+function typeEverywhere() {
+  const untyped = textFields().filter(({ props }) => props.value !== TYPED);
+  act(() => untyped.forEach(({ props }) => props.onChangeText(TYPED)));
+}
+
 async function pressAndConfirm(name) {
   await press(name);
   for (let asked; (asked = useOverlays.getState().question);) await press(asked.confirmLabel);
@@ -94,7 +99,7 @@ async function explore(api, open = async () => {}) {
     if (sheets().length < place.length) await open();
   };
 
-  act(() => textFields().forEach((field) => field.props.onChangeText(TYPED)));
+  typeEverywhere();
   await setOnline(false);
   expect(texts()).toContain(OFFLINE);
   const enabledOffline = enabledButtons().map(nameOf);
@@ -107,6 +112,7 @@ async function explore(api, open = async () => {}) {
   for (const kind of new Set(enabledButtons().map(nameOf).map(kindOf))) {
     if (kind === 'Close' || kind === 'Back') continue;
     await comeBack();
+    typeEverywhere();
     const name = nameFor(kind);
     if (!name) continue;
     const isPicker = place.length > 0 && withRole('searchbox').length > 0;

@@ -8,12 +8,15 @@ const TEXTS = {
   decimal: () => '12.5',
 };
 
-function fill(schema, name = '') {
+function fill(schema, name = '', within = '') {
   if (name === 'nextCursor') return null;
   // No device stores it, and a screen is to look the same from the stored copy.
   if (name === 'monthlySalary') return undefined;
   if (schema.anyOf) return fill(schema.anyOf[0], name);
-  if (schema.enum) return schema.enum[0];
+  // Each section of a statement has the type that it is named for.
+  const ownType =
+    name === 'type' && schema.enum?.find((type) => within.startsWith(type.slice(0, 5)));
+  if (schema.enum) return ownType || schema.enum[0];
   const [type] = [schema.type].flat();
   if (type === 'array') return [fill(schema.items, name)];
   if (type === 'string')
@@ -22,7 +25,10 @@ function fill(schema, name = '') {
   if (type === 'integer' || type === 'number') return name.endsWith('ear') ? 2027 : 1;
   const keys = schema.propertyNames?.enum ?? Object.keys(schema.properties ?? {});
   return Object.fromEntries(
-    keys.map((key) => [key, fill(schema.properties?.[key] ?? schema.additionalProperties, key)]),
+    keys.map((key) => [
+      key,
+      fill(schema.properties?.[key] ?? schema.additionalProperties, key, name),
+    ]),
   );
 }
 

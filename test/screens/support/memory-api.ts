@@ -26,9 +26,9 @@ export const ORG = {
 /**
  * The API client over an in-memory store. It keeps rows and knows no rule of the business.
  * `given` maps a path, without `/orgs/<id>`, to an array (a collection) or to any other reply.
- * Whatever isn't stored is answered with filler, which a stored function may change.
+ * Whatever isn't stored is answered with filler. `fields` sets each field of a name in any reply.
  */
-export function memoryApi(given = {}) {
+export function memoryApi(given = {}, fields = {}) {
   const stored = { '/': ORG, '/notifications': [], ...given };
   const held = [];
   let isToHold = null;
@@ -42,7 +42,6 @@ export function memoryApi(given = {}) {
     if (Array.isArray(exact) && method === 'GET') return { items: exact, nextCursor: null };
     if (Array.isArray(exact))
       return exact[exact.push({ id: randomUUID(), version: 1, ...body }) - 1];
-    if (typeof exact === 'function') return exact(fillerFor(endpoint));
     if (exact) return exact;
     const [, collection, id] = /^(.*)\/([^/]*)$/.exec(path) ?? [];
     const rows = Array.isArray(stored[collection]) ? stored[collection] : [];
@@ -61,7 +60,8 @@ export function memoryApi(given = {}) {
       await new Promise((resolve, reject) => held.push({ resolve, reject }));
     const planned = plans.findIndex(({ only }) => !only || only === `${method} ${path}`);
     if (planned >= 0) await plans.splice(planned, 1)[0].happen();
-    return JSON.parse(JSON.stringify(answer(endpoint, path, request.body)));
+    const withFields = (name, value) => (name in fields ? fields[name] : value);
+    return JSON.parse(JSON.stringify(answer(endpoint, path, request.body), withFields));
   }
 
   // `only`, such as 'POST /departments', makes a plan wait for that call.

@@ -56,8 +56,8 @@ export async function openOver(api, initialUrl, { signedIn = true, language = 'e
   await start(api, initialUrl);
 }
 
-export async function openApp(initialUrl, stored = {}, user = {}) {
-  const api = memoryApi(stored);
+export async function openApp(initialUrl, stored = {}, { fields, ...user } = {}) {
+  const api = memoryApi(stored, fields);
   await openOver(api, initialUrl, user);
   return api;
 }
