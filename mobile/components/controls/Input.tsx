@@ -11,6 +11,7 @@ import { TextInput } from 'react-native-paper';
 import { colors, radius, size, space, surfaces } from '@/constants/theme';
 import { useWidth } from '@/hooks';
 import { useRightToLeft } from '@/stores/preferences';
+import { useRoom } from '../layout/useRoom';
 import { AppText, useLettering } from '../text/AppText';
 import { Surface } from '../text/surface';
 import { useInputFrame } from './input-frame';
@@ -31,8 +32,10 @@ export interface InputProps extends Omit<
   ref?: Ref<NativeInput>;
 }
 
-// A generous guess at a character's width.
-const CHARACTER_WIDTH = space.sm + 1;
+// Generous guesses, since a text box doesn't tell how wide its text is.
+const LETTER_WIDTH = 7;
+const DIGIT_WIDTH = 10;
+const AROUND_INSET = space.md + space.lg;
 
 // Paper would animate its floating label after every key, though there is none.
 const STILL = { animation: { scale: 0 } };
@@ -52,11 +55,14 @@ export function Input({
   const frame = useInputFrame({ invalid, focused });
   const holdsFigure = figure === true && Boolean(input.value);
   const { fontFamily } = useLettering({ figure: holdsFigure });
+  const rightToLeft = useRightToLeft();
+  const { fontScale } = useRoom();
   // Figures stand at the end. Unlike text, a text box isn't mirrored by the phone.
-  const textAlign = useRightToLeft() === holdsFigure ? 'left' : 'right';
+  const textAlign = rightToLeft === holdsFigure ? 'left' : 'right';
   const [width, measure] = useWidth();
-  const showsInset =
-    holdsFigure && `${insetLabel}   ${input.value}`.length * CHARACTER_WIDTH < width;
+  const needed =
+    (insetLabel?.length ?? 0) * LETTER_WIDTH + (input.value?.length ?? 0) * DIGIT_WIDTH;
+  const showsInset = holdsFigure && needed * fontScale + AROUND_INSET < width;
   return (
     <View onLayout={insetLabel ? measure : undefined}>
       <TextInput
@@ -66,6 +72,10 @@ export function Input({
         theme={STILL}
         aria-label={label}
         aria-invalid={invalid}
+        // An empty box runs from the left, which would misplace an Arabic hint's punctuation.
+        placeholder={
+          rightToLeft && input.placeholder ? `\u2067${input.placeholder}\u2069` : input.placeholder
+        }
         placeholderTextColor={surfaces.card.quiet}
         onFocus={(event: FocusEvent) => {
           setFocused(true);

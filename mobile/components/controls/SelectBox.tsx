@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     minHeight: size.input,
     paddingStart: space.lg - size.outline,
     paddingEnd: space.md,
+    paddingVertical: space.xs,
   },
   disabled: { backgroundColor: colors.disabled },
   text: { flex: 1 },

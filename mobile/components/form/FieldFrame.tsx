@@ -1,7 +1,8 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/theme';
 import { Stack } from '../layout/Stack';
+import { useRoom } from '../layout/useRoom';
 import { AppText, TextOrNode } from '../text/AppText';
 
 interface FieldFrameProps {
@@ -43,7 +44,7 @@ export function FieldFrame({
 
 /** Fields side by side in equal widths, and under one another where that is too tight. */
 export function FieldRow({ children }: { children: ReactNode }): ReactNode {
-  const flexBasis = (size.field + space.md) * useWindowDimensions().fontScale;
+  const flexBasis = (size.field + space.md) * useRoom().fontScale;
   return (
     <View style={styles.row}>
       {Children.map(children, (child) =>

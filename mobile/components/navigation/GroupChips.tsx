@@ -1,3 +1,4 @@
+import type { Org } from '@stewardry/contract/institution';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -14,13 +15,18 @@ import { goTo } from './navigate';
 
 const THIRDS = ['start', 'middle', 'end'] as const;
 
+function withoutOwnTab(org: Org, group: GroupName): DestinationName[] {
+  return destinationsIn(org, group).filter((name) => !TABS_BY_ROLE[org.role].includes(name));
+}
+
 /** The group under which a phone shows a destination: none if it has a tab of its own. */
 export function useGroupOf(name: DestinationName | undefined): GroupName | undefined {
   const org = use(OrgContext);
   const isDesk = useIsDesk();
   const group = name && DESTINATIONS[name].group;
-  if (!group || !org || isDesk || TABS_BY_ROLE[org.role].includes(name)) return undefined;
-  return destinationsIn(org, group).length > 1 ? group : undefined;
+  if (!group || !org || isDesk) return undefined;
+  const names = withoutOwnTab(org, group);
+  return names.length > 1 && names.includes(name) ? group : undefined;
 }
 
 export function GroupChips({
@@ -31,7 +37,7 @@ export function GroupChips({
   current: DestinationName;
 }): ReactNode {
   const { t } = useTranslation();
-  const names = destinationsIn(useOrg(), group);
+  const names = withoutOwnTab(useOrg(), group);
   const third = Math.round((names.indexOf(current) / (names.length - 1)) * (THIRDS.length - 1));
   return (
     <ChipRow prominent reveal={THIRDS[third]}>

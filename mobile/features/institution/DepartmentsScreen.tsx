@@ -2,11 +2,13 @@ import { departmentsApi, type Department } from '@stewardry/contract/institution
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconBadge, ListScreen, Sheet, useArchivedFilter } from '@/components';
+import { useCan } from '@/hooks';
 import { DepartmentForm } from './DepartmentForm';
 
 export function DepartmentsScreen(): ReactNode {
   const { t } = useTranslation(['institution', 'common']);
   const archivedFilter = useArchivedFilter();
+  const administers = useCan('administer');
   const [editing, setEditing] = useState<{ department?: Department }>();
   const close = (): void => setEditing(undefined);
   return (
@@ -25,8 +27,8 @@ export function DepartmentsScreen(): ReactNode {
             cell: ({ managerName }) => managerName ?? t('department.noManager'),
           },
         ]}
-        onPress={(department) => setEditing({ department })}
-        create={{ label: t('department.add'), onPress: () => setEditing({}) }}
+        onPress={administers ? (department) => setEditing({ department }) : undefined}
+        create={administers && { label: t('department.add'), onPress: () => setEditing({}) }}
         empty={{
           icon: 'grid-outline',
           title: t('department.empty.title'),

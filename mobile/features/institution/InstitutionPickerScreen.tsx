@@ -4,7 +4,7 @@ import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/api';
-import { AppText, Avatar, Inline, ListScreen, Stack, StatusPill, TextButton } from '@/components';
+import { AppText, Avatar, ListScreen, Stack, StatusPill, TextButton } from '@/components';
 import { ConfirmEmailBanner } from '@/features/identity/ConfirmEmailBanner';
 import { NoPasswordBanner } from '@/features/identity/NoPasswordBanner';
 import { useSignOut } from '@/features/identity/useSignOut';
@@ -27,15 +27,15 @@ export function InstitutionPickerScreen(): ReactNode {
       title={t('picker.title')}
       width="mediumPage"
       withoutBack={orgId === null}
-      filters={
-        <Inline>
-          <AppText ink="quiet">{profile?.email}</AppText>
-          <TextButton icon="log-out-outline" label={t('identity:signOut')} onPress={signOut} />
-        </Inline>
-      }
+      accessory={<TextButton label={t('identity:signOut')} onPress={signOut} />}
       endpoint={orgsApi.list}
       lead={() => (
         <Stack>
+          {profile && (
+            <AppText variant="caption" ink="quiet">
+              {t('signedInAs', { email: profile.email })}
+            </AppText>
+          )}
           <ConfirmEmailBanner />
           <NoPasswordBanner />
           <WaitingInvitations />

@@ -44,8 +44,8 @@ function Accept({
       <>
         <Banner
           tone="warning"
-          title={t('invitation.otherAccount.title', { email: profile.email })}
-          message={t('invitation.otherAccount.message')}
+          title={t('signedInAs', { email: profile.email })}
+          message={t('invitation.otherAccount')}
         />
         <Button label={t('identity:signOut')} onPress={signOut} />
       </>

@@ -2,7 +2,8 @@ import { membersApi, type MemberStatus } from '@stewardry/contract/institution';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { anyOr, AppText, Avatar, Chips, ListScreen, SplitView } from '@/components';
+import { anyOr, Avatar, Chips, ListScreen, SplitView } from '@/components';
+import { useCan } from '@/hooks';
 import { MemberDetail } from './MemberDetail';
 import { MemberStatusPill } from './MemberStatusPill';
 import { useRoleName } from './useRoleName';
@@ -10,6 +11,7 @@ import { useRoleName } from './useRoleName';
 function MemberList(): ReactNode {
   const { t } = useTranslation(['institution', 'common']);
   const roleName = useRoleName();
+  const administers = useCan('administer');
   const [status, setStatus] = useState<MemberStatus | null>(null);
   const statuses = anyOr(t('member.filter.current'), ['invited', 'removed'] as const, (value) =>
     t(`member.filter.${value}`),
@@ -36,15 +38,6 @@ function MemberList(): ReactNode {
           slot: 'title',
           share: 1.5,
           cell: ({ name }) => name,
-          // An address has no space at which to wrap.
-          phoneCell: ({ name, email }) =>
-            name === email ? (
-              <AppText variant="strong" numberOfLines={1}>
-                {email}
-              </AppText>
-            ) : (
-              name
-            ),
         },
         { title: t('field.email'), share: 1.7, spare: true, cell: ({ email }) => email },
         { title: t('field.role'), slot: 'subtitle', cell: ({ role }) => roleName(role) },
@@ -62,7 +55,9 @@ function MemberList(): ReactNode {
         },
       ]}
       href={({ id }) => `/members/${id}`}
-      create={{ label: t('member.invite'), onPress: () => router.push('/members/new') }}
+      create={
+        administers && { label: t('member.invite'), onPress: () => router.push('/members/new') }
+      }
       empty={{
         icon: 'key-outline',
         title: t('member.empty.title'),

@@ -26,7 +26,7 @@ export function NotificationLine({ notification }: { notification: Notification 
         <Stack grow gap="xxs">
           <AppText variant={read ? 'body' : 'strong'}>{text}</AppText>
           <AppText variant="caption" ink="quiet">
-            {dotted(detail, format.ago(at))}
+            {dotted(format.ago(at), detail)}
           </AppText>
         </Stack>
       </Touchable>

@@ -9,6 +9,7 @@ import { useFormat } from '@/hooks';
 import { DepartmentFilter } from './DepartmentFilter';
 import { MonthGrid, type DayMark } from './MonthGrid';
 import { MonthStepper } from './MonthStepper';
+import { ATTENDANCE_LOOKS } from './statuses';
 import { useLeaveColumns } from './useLeaveColumns';
 import { useMonthFromAddress } from './useMonthFromAddress';
 import { useOverseesOthers } from './useOverseesOthers';
@@ -25,13 +26,14 @@ export function AwayScreen(): ReactNode {
   );
   const [day, setDay] = useState<Day>();
   const calendar = useApiQuery(leaveApi.awayByDay, { query: { month, departmentId } });
-  const columns = useLeaveColumns({ named: true, status: false });
+  const columns = useLeaveColumns({ named: overseesOthers, status: false });
 
   const days = calendar.data?.days ?? [];
   const mostAway = Math.max(...days.map(({ away }) => away));
   const markOf = (date: Day): DayMark | undefined => {
     const away = days.find((counted) => counted.date === date)?.away;
     if (!away) return undefined;
+    if (!overseesOthers) return { ...ATTENDANCE_LOOKS.leave, label: t('attendance.status.leave') };
     const tone = away === mostAway ? 'warning' : 'neutral';
     return { tone, icon: 'person', figure: away, label: t('away.count', { away }) };
   };

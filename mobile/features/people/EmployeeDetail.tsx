@@ -89,10 +89,11 @@ export function EmployeeDetail({ id }: { id: string }): ReactNode {
             <EmployeeFacts
               employee={employee}
               first={[
-                employee.memberId !== null && {
+                (employee.memberId !== null || keepsPeople) && {
                   label: t(employee.memberRemoved ? 'employee.formerMember' : 'employee.member'),
-                  value: employee.memberEmail,
-                  href: administers && `/members/${employee.memberId}`,
+                  value: employee.memberId ? employee.memberEmail : t('employee.member.none'),
+                  href:
+                    administers && employee.memberId !== null && `/members/${employee.memberId}`,
                 },
               ]}
             />

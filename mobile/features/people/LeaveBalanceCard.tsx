@@ -1,3 +1,4 @@
+import type { Day } from '@stewardry/contract';
 import { LEAVE_TYPES, leaveApi, type LeaveBalance } from '@stewardry/contract/people';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,10 +33,18 @@ function Allowance({ balance }: { balance: LeaveBalance }): ReactNode {
   );
 }
 
+interface LeaveBalanceCardProps {
+  employeeId: string;
+  /** A day of the year to show, if not this one. */
+  day?: Day;
+}
+
 /** The days of each type that are approved for a calendar year, and what is left of the allowance. */
-export function LeaveBalanceCard({ employeeId }: { employeeId: string }): ReactNode {
+export function LeaveBalanceCard({ employeeId, day }: LeaveBalanceCardProps): ReactNode {
   const { t } = useTranslation('people');
-  const [year, setYear] = useState(Number(useToday().slice(0, 4)));
+  const today = useToday();
+  const [stepped, setStepped] = useState(0);
+  const year = Number((day ?? today).slice(0, 4)) + stepped;
   const read = useApiQuery(leaveApi.balance, { params: { id: employeeId }, query: { year } });
   return (
     <Card patterned>
@@ -44,7 +53,7 @@ export function LeaveBalanceCard({ employeeId }: { employeeId: string }): ReactN
         <Stepper
           previousLabel={t('year.previous')}
           nextLabel={t('year.next')}
-          onStep={(by) => setYear(year + by)}
+          onStep={(by) => setStepped(stepped + by)}
         >
           <AppText variant="strong">{year}</AppText>
         </Stepper>

@@ -87,7 +87,12 @@ export function NewLeaveScreen(): ReactNode {
         hint={t('leave.reason.hint')}
         multiline
       />
-      {employeeId !== null && <LeaveBalanceCard employeeId={employeeId} />}
+      {employeeId !== null && (
+        <LeaveBalanceCard
+          employeeId={employeeId}
+          day={dates.ok ? dates.value.fromDate : undefined}
+        />
+      )}
     </FormScreen>
   );
 }

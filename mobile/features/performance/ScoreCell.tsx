@@ -2,8 +2,8 @@ import { check, problemText } from '@stewardry/contract';
 import { scoreValue, type TeamLine } from '@stewardry/contract/performance';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, FieldFrame, NumberInput, StatusPill, type ApiForm } from '@/components';
+import { StyleSheet, View } from 'react-native';
+import { AppText, FieldFrame, NumberInput, StatusPill, useRoom, type ApiForm } from '@/components';
 import { size, space } from '@/constants/theme';
 import { useFormat, useIsDesk } from '@/hooks';
 import { useLanguage } from '@/stores/preferences';
@@ -11,6 +11,8 @@ import { PercentPill } from './PercentPill';
 
 /** Only what differs from the saved scores, so that a save leaves other people's work alone. */
 export type ScoreEdits = { scores: { employeeId: string; value: string | null }[] };
+
+const SHORT_TARGET = 4;
 
 /** Rows are reused as the list scrolls, so give each cell a key of its own. */
 export function ScoreCell({
@@ -24,7 +26,7 @@ export function ScoreCell({
   const format = useFormat();
   const language = useLanguage();
   const isDesk = useIsDesk();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useRoom();
   const [typed, setTyped] = useState(
     () => (form.getValues('scores').find((edit) => edit.employeeId === line.id) ?? line).value,
   );
@@ -45,7 +47,13 @@ export function ScoreCell({
         <StatusPill tone="neutral" label={t('team.missing')} />
       )}
       {line.mayScore ? (
-        <View style={{ width: (error || isDesk ? size.field : size.emblem) * fontScale }}>
+        <View
+          style={{
+            width:
+              (error || isDesk || line.target.length > SHORT_TARGET ? size.field : size.emblem) *
+              fontScale,
+          }}
+        >
           <FieldFrame hideLabel label={label} error={error}>
             <NumberInput label={label} value={typed} onChange={change} invalid={Boolean(error)} />
           </FieldFrame>

@@ -60,7 +60,7 @@ function CountPage({ count }: { count: CountWithProgress }): ReactNode {
   const lookUp = useCodeLookup(setEntering);
   const { post, cancel } = useCountClosing(count);
   const mayEnter = useCan('stock.write') && allows(countTransitions, count.status, 'enter');
-  const filters = offered<CountLineFilter>([
+  const filters = offered<Exclude<CountLineFilter, 'counted'>>([
     mayEnter && 'uncounted',
     'differences',
     (count.recountLines > 0 || filter === 'recount') && 'recount',

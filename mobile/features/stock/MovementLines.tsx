@@ -3,6 +3,7 @@ import { itemsApi, warehouseChange, warehousesApi } from '@stewardry/contract/st
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useApiQuery } from '@/api';
 import {
   AppText,
@@ -16,6 +17,7 @@ import {
   type ApiForm,
   type GridColumn,
 } from '@/components';
+import { space } from '@/constants/theme';
 import { ScanButton } from '@/features/barcodes/ScanButton';
 import type { Scanned } from '@/features/barcodes/usePhotoScan';
 import { OpenOrderWarning } from '@/features/purchases/OpenOrderWarning';
@@ -74,7 +76,7 @@ function MovementLine({ form, index, ...grid }: MovementLineProps): ReactNode {
   const earlier = warehouseChange(kind, qtyAbove);
   const change = warehouseChange(kind, typedOrZero(qty));
   const note = itemId && warehouseId && (
-    <Stack grow gap="xxs">
+    <View style={styles.note}>
       <BeforeAndAfter itemId={itemId} warehouseId={warehouseId} change={change} earlier={earlier} />
       {kind === 'transfer' && toWarehouseId !== null && (
         <BeforeAndAfter
@@ -84,7 +86,7 @@ function MovementLine({ form, index, ...grid }: MovementLineProps): ReactNode {
           earlier={earlier.neg()}
         />
       )}
-    </Stack>
+    </View>
   );
   return (
     <>
@@ -156,3 +158,5 @@ export function MovementLines({ form }: { form: ApiForm<MovementValues> }): Reac
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ note: { flex: 1, gap: space.xxs, paddingVertical: space.sm } });

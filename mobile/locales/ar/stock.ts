@@ -128,7 +128,6 @@ export const stock: ArabicFor<typeof english> = {
   'count.differing_many': '{{lines}} فرقًا',
   'count.differing_other': '{{lines}} فرق',
   'count.filter.uncounted': 'لم يُعدّ',
-  'count.filter.counted': 'المعدود',
   'count.filter.differences': 'الفروق',
   'count.filter.recount': 'يُعاد عدّه',
   'count.book': 'الرصيد الدفتري',

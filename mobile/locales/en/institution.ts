@@ -32,8 +32,8 @@ export const institution = {
   'invitation.decline': 'Decline',
   'invitation.decline.title': 'Decline this invitation?',
   'invitation.decline.message': 'To join {{name}} later, you will need a new one.',
-  'invitation.otherAccount.title': 'You are signed in as {{email}}',
-  'invitation.otherAccount.message': 'Sign out, then continue with the invited address.',
+  signedInAs: 'You are signed in as {{email}}',
+  'invitation.otherAccount': 'Sign out, then continue with the invited address.',
   'invitation.gone.title': 'This link no longer works',
   'invitation.gone.message':
     'If you have already joined, just continue. Otherwise ask for a new invitation.',

@@ -117,7 +117,6 @@ export const stock = {
   'count.differing_one': '{{lines}} difference',
   'count.differing_other': '{{lines}} differences',
   'count.filter.uncounted': 'Not counted',
-  'count.filter.counted': 'Counted',
   'count.filter.differences': 'Differences',
   'count.filter.recount': 'Count again',
   'count.book': 'Expected',

@@ -28,7 +28,7 @@ export const people: ArabicFor<typeof english> = {
   'notice.approved': 'اعتمد {{by}} إجازتك',
   'notice.rejected': 'رفض {{by}} إجازتك',
   'notice.cancelled': 'ألغى {{by}} طلب إجازتك',
-  'notice.settled': 'أصبحت إجازة {{name}} {{status, message}}',
+  'notice.settled': 'إجازة {{name}} أصبحت {{status, message}}',
   'notice.corrected': 'صحّح {{by}} تواريخ إجازتك',
   'notice.leaver': 'أُنهيت خدمة {{name}} وما زال بإمكانه الدخول',
   'log.employeeAdded': 'أضاف الموظف {{name}}',
