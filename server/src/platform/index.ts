@@ -3,7 +3,7 @@ export * from './db/constraints';
 export * from './db/database';
 export * from './db/ids';
 export * from './db/paging';
-export { PLANNED_EACH_TIME } from './db/prepared-statements';
+export { PLANNED_EACH_TIME, uncounted } from './db/prepared-statements';
 export * from './db/search';
 export type * as Tables from './db/tables';
 export * from './gate';

@@ -108,7 +108,7 @@ test('a write that starts on what its caller last was is undone if that has chan
   expect((await admin.get('/warehouses')).items).toEqual([]);
 
   const promoted = await addMember('employee');
-  await promoted.get('/warehouses');
+  await promoted.get('/items');
   await admin.patch(`/members/${promoted.memberId}`, { role: 'storekeeper' });
   expect((await promoted.try.post('/warehouses', { name: 'Annex' })).status).toBe(201);
 });

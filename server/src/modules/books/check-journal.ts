@@ -2,7 +2,7 @@ import type { Day } from '@stewardry/contract';
 import { sql } from 'kysely';
 import { departmentName } from '#modules/institution';
 import type { OrgRecords } from '#platform';
-import { ENTRY_PREFIX } from './post-entries';
+import { ENTRY_PREFIX } from './write-entries';
 
 const MAX_LISTED = 100;
 

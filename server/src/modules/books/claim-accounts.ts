@@ -1,6 +1,6 @@
 import type { FieldProblem } from '@stewardry/contract';
 import { accountLabel, type AccountType } from '@stewardry/contract/books';
-import { invalid, isOneOf, type OrgContext } from '#platform';
+import { invalid, isOneOf, uncounted, type OrgContext } from '#platform';
 import { HAS_CHILDREN } from './accounts';
 import { shareBooks } from './settings';
 
@@ -24,7 +24,7 @@ export async function findAccounts(
     .select(['a.id', 'a.code', 'a.name', 'a.type', 'a.used', 'a.archived', 'a.cameArchived'])
     .select(HAS_CHILDREN.as('hasChildren'))
     .where('a.orgId', '=', org.id)
-    .where(isOneOf('a.id', [...new Set(ids)]))
+    .where((eb) => eb('a.id', '=', eb.fn.any(uncounted([...new Set(ids)]))))
     .execute();
   return new Map(accounts.map((account) => [account.id, account]));
 }

@@ -1,8 +1,7 @@
 import { readTypedNumber, type Page } from '@stewardry/contract';
-import type { Entry, EntryLine, EntrySummary, JournalQuery } from '@stewardry/contract/books';
+import type { EntrySummary, JournalQuery } from '@stewardry/contract/books';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { departmentName, memberName } from '#modules/institution';
-import { fetchPage, matchesByIndex, notFound, searchable, type OrgContext } from '#platform';
+import { fetchPage, matchesByIndex, searchable, type OrgContext } from '#platform';
 import { namesAccount } from './account-filter';
 import { FIRST_DAY, LAST_DAY } from './posted-sums';
 
@@ -63,43 +62,4 @@ export async function listEntries(
       ['e.id', 'uuid'],
     ],
   });
-}
-
-async function linesOf({ db, org }: OrgContext, entryId: string): Promise<EntryLine[]> {
-  const columns = sql`org_id, id, entry_id, line_no, account_id, department_id, debit, credit, memo`;
-  const { rows } = await sql<EntryLine>`
-    select l.id, l.entry_id, l.account_id, a.code as account_code, a.name as account_name,
-      l.debit, l.credit, l.memo, l.supplier_id, l.department_id,
-      ${departmentName('l.departmentId')} as department_name
-    from (
-      select ${columns}, supplier_id from journal_lines
-      union all
-      select ${columns}, null::uuid from journal_draft_lines
-    ) l
-    join accounts a on a.org_id = l.org_id and a.id = l.account_id
-    where l.org_id = ${org.id} and l.entry_id = ${entryId}
-    order by l.line_no`.execute(db);
-  return rows;
-}
-
-export async function getEntry(ctx: OrgContext, id: string, { lock = false } = {}): Promise<Entry> {
-  const header = ctx.db
-    .selectFrom('journalEntries as e')
-    .leftJoin('journalEntries as reversal', (join) =>
-      join
-        .onRef('reversal.orgId', '=', 'e.orgId')
-        .onRef('reversal.sourceId', '=', 'e.id')
-        .on('reversal.sourceType', '=', sql.lit('reversal')),
-    )
-    .select(SUMMARY_COLUMNS)
-    .select(['e.postedAt', 'reversal.id as reversalId', 'reversal.number as reversalNumber'])
-    .select(memberName<string | null>('e.postedBy').as('postedByName'))
-    .where('e.orgId', '=', ctx.org.id)
-    .where('e.id', '=', id)
-    .$if(lock, (query) => query.forNoKeyUpdate('e'));
-  const [entry, lines] = await Promise.all([
-    header.executeTakeFirstOrThrow(notFound),
-    linesOf(ctx, id),
-  ]);
-  return { ...entry, lines };
 }

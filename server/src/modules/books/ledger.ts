@@ -7,7 +7,7 @@ import {
 } from '@stewardry/contract/books';
 import { sql } from 'kysely';
 import { departmentName } from '#modules/institution';
-import { notFound, readCursor, writeCursor, type OrgContext } from '#platform';
+import { notFound, readCursor, uncounted, writeCursor, type OrgContext } from '#platform';
 import { accountsUnder } from './accounts';
 import { before, FIRST_DAY, inScope, LAST_DAY, sumsByAccount, type LineScope } from './posted-sums';
 
@@ -26,7 +26,7 @@ function placeOf(cursor: string): Place {
 /** Takes the first lines of each account from its index, and merges them. */
 async function linesAfter(
   ctx: OrgContext,
-  { accountIds, departmentId, from, to }: LineScope,
+  { accountIds = [], departmentId, from, to }: LineScope,
   place: Place | undefined,
   { count, latestFirst }: { count: number; latestFirst: boolean },
 ): Promise<StoredLine[]> {
@@ -42,7 +42,7 @@ async function linesAfter(
       l.debit, l.credit, l.account_id, a.code as account_code, a.name as account_name,
       ${departmentName('l.departmentId')} as department_name
     from (
-      select l.* from unnest(${accountIds}::uuid[]) as wanted (id), lateral (
+      select l.* from unnest(${uncounted(accountIds)}) as wanted (id), lateral (
         select * from journal_lines l
         where ${inScope(ctx, { departmentId })} and account_id = wanted.id
           and date between ${from ?? FIRST_DAY} and ${to ?? LAST_DAY} and ${afterPlace}

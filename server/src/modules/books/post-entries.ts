@@ -1,12 +1,9 @@
-import { takeNumber } from '#modules/institution';
 import { newId, type OrgContext, type Posting } from '#platform';
 import { markUsed } from './claim-accounts';
 import { vetEntries } from './vet-entries';
-import { writePosted, type NewEntry, type PostedEntry } from './write-entries';
+import { writePosted, type NewEntry, type NumberedEntry, type StoredEntry } from './write-entries';
 
-export const ENTRY_PREFIX = 'JE';
-
-export function asPosting({ id, date, sourceType, sourceId = null, lines }: PostedEntry): Posting {
+export function asPosting({ id, date, sourceType, sourceId = null, lines }: StoredEntry): Posting {
   return {
     entryId: id,
     date,
@@ -15,26 +12,14 @@ export function asPosting({ id, date, sourceType, sourceId = null, lines }: Post
   };
 }
 
-/**
- * Posts the entry, or throws `RowsRefused` with every problem. The caller writes the activity log.
- * Other postings wait for this one's number, so the hook and `next` travel in the writes' round trip.
- */
-export async function postEntryThen<Result>(
-  ctx: OrgContext,
-  entry: NewEntry,
-  next: (posted: PostedEntry) => Result | Promise<Result>,
-): Promise<Result> {
+/** Posts the entry, or throws `RowsRefused` with every problem. The caller writes the activity log. */
+export async function postEntry(ctx: OrgContext, given: NewEntry): Promise<NumberedEntry> {
+  const entry = { ...given, id: given.id ?? newId() };
   await markUsed(ctx, await vetEntries(ctx, [entry], 'posted'));
-  const number = await takeNumber(ctx, ENTRY_PREFIX, entry.date);
-  const posted = { ...entry, id: entry.id ?? newId(), number };
-  const [, , result] = await Promise.all([
-    writePosted(ctx, [posted]),
-    ctx.services.hooks.afterPosting(ctx, [asPosting(posted)]),
-    next(posted),
+  // The hook's first statement travels behind the write, so the counter is held no longer for it.
+  const [posted] = await Promise.all([
+    writePosted(ctx, entry),
+    ctx.services.hooks.afterPosting(ctx, [asPosting(entry)]),
   ]);
-  return result;
-}
-
-export function postEntry(ctx: OrgContext, entry: NewEntry): Promise<PostedEntry> {
-  return postEntryThen(ctx, entry, (posted) => posted);
+  return posted;
 }

@@ -7,10 +7,11 @@ import { sql } from 'kysely';
 import { comingNumbers, takeNumbers } from '#modules/institution';
 import { newId, type OrgContext } from '#platform';
 import { markUsed, type PostingAccount } from './claim-accounts';
-import { asPosting, ENTRY_PREFIX } from './post-entries';
+import { asPosting } from './post-entries';
 import { vetEntries } from './vet-entries';
 import {
   addToTotals,
+  ENTRY_PREFIX,
   writeWithoutTotals,
   type MonthSum,
   type NewEntry,

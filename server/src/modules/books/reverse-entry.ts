@@ -8,7 +8,7 @@ import {
 } from '@stewardry/contract/books';
 import { logActivity } from '#modules/institution';
 import { conflict, invalid, type OrgContext } from '#platform';
-import { getEntry } from './journal';
+import { getEntry } from './read-entry';
 import { postEntry } from './post-entries';
 import { shareBooks } from './settings';
 

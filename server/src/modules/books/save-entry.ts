@@ -1,38 +1,35 @@
+import { decimal } from '@stewardry/contract';
 import {
   entryAllows,
   entryChanges,
-  totalsOf,
   type Entry,
   type EntryAction,
   type EntryChanges,
   type EntryInput,
 } from '@stewardry/contract/books';
-import { logActivity } from '#modules/institution';
-import { checked, conflict, newId, nextVersion, type OrgContext } from '#platform';
-import { getEntry } from './journal';
-import { postEntryThen } from './post-entries';
+import { activityRow } from '#modules/institution';
+import { checked, conflict, newId, nextVersion, writeAtCommit, type OrgContext } from '#platform';
+import { getEntry } from './read-entry';
+import { postEntry } from './post-entries';
 import { vetEntries } from './vet-entries';
-import { clearDraftLines, writeDraft, type NewEntry, type PostedEntry } from './write-entries';
+import { clearDraftLines, writeDraft, type NewEntry } from './write-entries';
 
-async function logAndRead(
-  ctx: OrgContext,
-  { id, number, date, reference, lines }: PostedEntry,
-): Promise<Entry> {
-  const total = totalsOf(lines).debit.toFixed();
-  const [posted] = await Promise.all([
-    getEntry(ctx, id),
-    logActivity(ctx, 'books.log.posted', {
-      params: { number, total },
-      link: `/journal/${id}`,
-      after: { number, date, reference, total },
-    }),
-  ]);
+async function post(ctx: OrgContext, entry: NewEntry): Promise<Entry> {
+  const posted = await postEntry(ctx, entry);
+  const { id, number, date, reference } = posted;
+  const total = decimal(posted.total).toFixed();
+  const details = {
+    params: { number, total },
+    link: `/journal/${id}`,
+    after: { number, date, reference, total },
+  };
+  writeAtCommit(ctx.db, activityRow(ctx, 'books.log.posted', details));
   return posted;
 }
 
 async function keepAsDraft(ctx: OrgContext, { id = newId(), ...entry }: NewEntry): Promise<Entry> {
   await vetEntries(ctx, [entry], 'draft');
-  await writeDraft(ctx, { ...entry, id, number: null });
+  await writeDraft(ctx, { ...entry, id });
   return getEntry(ctx, id);
 }
 
@@ -40,9 +37,7 @@ export function saveEntry(
   ctx: OrgContext,
   { status, ...entry }: NewEntry & Pick<EntryInput, 'status'>,
 ): Promise<Entry> {
-  return status === 'posted'
-    ? postEntryThen(ctx, entry, (posted) => logAndRead(ctx, posted))
-    : keepAsDraft(ctx, entry);
+  return status === 'posted' ? post(ctx, entry) : keepAsDraft(ctx, entry);
 }
 
 async function lockDraft(ctx: OrgContext, id: string, action: EntryAction): Promise<Entry> {

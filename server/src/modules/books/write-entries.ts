@@ -1,7 +1,15 @@
 import { fixed, sum, type Day, type DecimalLike } from '@stewardry/contract';
-import { totalsOf, type Sides, type SourceKind, type SourceType } from '@stewardry/contract/books';
+import {
+  totalsOf,
+  type Entry,
+  type Sides,
+  type SourceKind,
+  type SourceType,
+} from '@stewardry/contract/books';
 import { sql, type RawBuilder } from 'kysely';
-import type { OrgContext } from '#platform';
+import { takingNumbers } from '#modules/institution';
+import { uncounted, type OrgContext } from '#platform';
+import { entryColumns } from './read-entry';
 
 export interface NewLine extends Sides {
   accountId: string;
@@ -28,21 +36,19 @@ export interface MonthSum extends Record<'accountId' | 'month' | 'debit' | 'cred
   departmentId: string | null;
 }
 
-export type PostedEntry = NewEntry & { id: string; number: string };
-type DraftEntry = NewEntry & { id: string; number: null };
-type StoredEntry = PostedEntry | DraftEntry;
+export type StoredEntry = NewEntry & { id: string; number?: string };
+export type PostedEntry = StoredEntry & { number: string };
+export type NumberedEntry = Entry & { number: string };
+
+export const ENTRY_PREFIX = 'JE';
 
 const SUMS_OF_ADDED = sql`
   select account_id, month, department_id, sum(debit) as debit, sum(credit) as credit
   from added group by 1, 2, 3`;
 
-function searchText(
-  { number, reference, sourceNumber, lines }: StoredEntry,
-  places: number,
-): string {
+function searchText({ reference, sourceNumber, lines }: StoredEntry, places: number): string {
   const amounts = lines.map(({ debit, credit }) => sum([debit ?? 0, credit ?? 0]));
   const parts = new Set([
-    number,
     reference,
     sourceNumber,
     ...lines.map(({ memo }) => memo),
@@ -51,20 +57,22 @@ function searchText(
   return [...parts].filter(Boolean).join(' ');
 }
 
-async function writeHeaders(
-  { db, org, member, now }: OrgContext,
+function addingHeaders(
+  { org, member, now }: OrgContext,
   entries: readonly StoredEntry[],
   status: 'draft' | 'posted',
-): Promise<void> {
+  numbers: RawBuilder<unknown> = sql`${entries.map(({ number }) => number)}::text[]`,
+): RawBuilder<unknown> {
   const [postedBy, postedAt] = status === 'posted' ? [member.id, now] : [null, null];
-  await sql`
+  return sql`
     insert into journal_entries as stored (org_id, status, posted_by, posted_at, id, number, date,
       reference, source_type, source_kind, source_id, source_number, line_count, total, search)
     select ${org.id}, ${status}, ${postedBy}, ${postedAt}, id, number, date,
-      reference, source_type, source_kind, source_id, source_number, line_count, total, lower(search)
+      reference, source_type, source_kind, source_id, source_number, line_count, total,
+      lower(concat_ws(' ', number, search))
     from unnest(
-      ${entries.map(({ id }) => id)}::uuid[],
-      ${entries.map(({ number }) => number)}::text[],
+      ${uncounted(entries.map(({ id }) => id))},
+      ${numbers},
       ${entries.map(({ date }) => date)}::date[],
       ${entries.map(({ reference }) => reference)}::text[],
       ${entries.map(({ sourceType }) => sourceType ?? 'manual')}::entry_source_type[],
@@ -79,8 +87,7 @@ async function writeHeaders(
     on conflict (org_id, id) do update set
       (status, posted_by, posted_at, number, date, reference, line_count, total, search, version) =
       (excluded.status, excluded.posted_by, excluded.posted_at, excluded.number, excluded.date,
-        excluded.reference, excluded.line_count, excluded.total, excluded.search, stored.version + 1)
-  `.execute(db);
+        excluded.reference, excluded.line_count, excluded.total, excluded.search, stored.version + 1)`;
 }
 
 function givenLines(entries: readonly StoredEntry[]): RawBuilder<unknown> {
@@ -89,7 +96,7 @@ function givenLines(entries: readonly StoredEntry[]): RawBuilder<unknown> {
   );
   const amount = (side: DecimalLike | null | undefined): string => String(side ?? 0);
   return sql`unnest(
-    ${rows.map(({ entry }) => entry.id)}::uuid[],
+    ${uncounted(rows.map(({ entry }) => entry.id))},
     ${rows.map(({ index }) => index + 1)}::integer[],
     ${rows.map(({ entry }) => entry.date)}::date[],
     ${rows.map(({ line }) => line.accountId)}::uuid[],
@@ -101,15 +108,18 @@ function givenLines(entries: readonly StoredEntry[]): RawBuilder<unknown> {
   ) as given (entry_id, line_no, date, account_id, department_id, supplier_id, debit, credit, memo)`;
 }
 
-/** Adds the lines, for a statement that goes on to read their `sums`. */
-function addingLines({ org }: OrgContext, entries: readonly PostedEntry[]): RawBuilder<unknown> {
+/** For a `with` clause: adds the entries, and names their `headers`, lines `added` and `sums`. */
+function addingEntries(
+  ctx: OrgContext,
+  entries: readonly StoredEntry[],
+  numbers?: RawBuilder<unknown>,
+): RawBuilder<unknown> {
   return sql`
-    with added as (
+    headers as (${addingHeaders(ctx, entries, 'posted', numbers)} returning *), added as (
       insert into journal_lines (org_id, entry_id, line_no, date, account_id, department_id,
         supplier_id, debit, credit, memo)
-      select ${org.id}, given.* from ${givenLines(entries)}
-      returning account_id, date_trunc('month', date::timestamp)::date as month,
-        department_id, debit, credit
+      select ${ctx.org.id}, given.* from ${givenLines(entries)}
+      returning *, date_trunc('month', date::timestamp)::date as month
     ), sums as (${SUMS_OF_ADDED})`;
 }
 
@@ -121,11 +131,14 @@ function addingSums({ org }: OrgContext): RawBuilder<unknown> {
     set debit = kept.debit + excluded.debit, credit = kept.credit + excluded.credit`;
 }
 
-export async function writePosted(ctx: OrgContext, entries: readonly PostedEntry[]): Promise<void> {
-  await Promise.all([
-    writeHeaders(ctx, entries, 'posted'),
-    sql`${addingLines(ctx, entries)} ${addingSums(ctx)}`.execute(ctx.db),
-  ]);
+/** Numbers and writes an entry in one statement, since other postings wait for its counter. */
+export async function writePosted(ctx: OrgContext, entry: StoredEntry): Promise<NumberedEntry> {
+  const { rows } = await sql<NumberedEntry>`
+    with ${takingNumbers(ctx, ENTRY_PREFIX, entry.date, 1)},
+      ${addingEntries(ctx, [entry], sql`array(table numbers)`)}, totalled as (${addingSums(ctx)})
+    select ${entryColumns(sql`added`)}, null as reversal_id, null as reversal_number
+    from headers e`.execute(ctx.db);
+  return rows[0] as NumberedEntry;
 }
 
 /** Locks no total. The caller hands the sums to `addToTotals` before it commits. */
@@ -133,10 +146,8 @@ export async function writeWithoutTotals(
   ctx: OrgContext,
   entries: readonly PostedEntry[],
 ): Promise<MonthSum[]> {
-  const [, { rows }] = await Promise.all([
-    writeHeaders(ctx, entries, 'posted'),
-    sql<MonthSum>`${addingLines(ctx, entries)} select * from sums`.execute(ctx.db),
-  ]);
+  const { rows } =
+    await sql<MonthSum>`with ${addingEntries(ctx, entries)} select * from sums`.execute(ctx.db);
   return rows;
 }
 
@@ -160,9 +171,9 @@ export async function clearDraftLines({ db, org }: OrgContext, entryId: string):
     .execute();
 }
 
-export async function writeDraft(ctx: OrgContext, draft: DraftEntry): Promise<void> {
+export async function writeDraft(ctx: OrgContext, draft: StoredEntry): Promise<void> {
   await Promise.all([
-    writeHeaders(ctx, [draft], 'draft'),
+    addingHeaders(ctx, [draft], 'draft').execute(ctx.db),
     sql`
       insert into journal_draft_lines
         (org_id, entry_id, line_no, account_id, department_id, debit, credit, memo)

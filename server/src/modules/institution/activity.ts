@@ -1,5 +1,6 @@
 import type { MessageKey, MessageParams } from '@stewardry/contract';
-import { newId, type PublicContext } from '#platform';
+import type { InsertQueryBuilder, InsertResult } from 'kysely';
+import { newId, type PublicContext, type Tables } from '#platform';
 
 type Actor = Pick<PublicContext, 'db' | 'now'> & { org: { id: string }; member: { id: string } };
 
@@ -11,25 +12,26 @@ interface ActivityDetails {
   after?: object;
 }
 
-/** Appends a sentence to the activity log. The first part of its key names the module. */
-export async function logActivity(
+/** The statement that appends a sentence to the log. The first part of its key names the module. */
+export function activityRow(
   { db, now, org, member }: Actor,
   sentence: MessageKey,
   { params = {}, link, before, after }: ActivityDetails,
-): Promise<void> {
-  await db
-    .insertInto('activity')
-    .values({
-      orgId: org.id,
-      id: newId(),
-      at: now,
-      memberId: member.id,
-      module: sentence.slice(0, sentence.indexOf('.')),
-      messageKey: sentence,
-      params: JSON.stringify(params),
-      link: link ?? null,
-      before: before ? JSON.stringify(before) : null,
-      after: after ? JSON.stringify(after) : null,
-    })
-    .execute();
+): InsertQueryBuilder<Tables.DB, 'activity', InsertResult> {
+  return db.insertInto('activity').values({
+    orgId: org.id,
+    id: newId(),
+    at: now,
+    memberId: member.id,
+    module: sentence.slice(0, sentence.indexOf('.')),
+    messageKey: sentence,
+    params: JSON.stringify(params),
+    link: link ?? null,
+    before: before ? JSON.stringify(before) : null,
+    after: after ? JSON.stringify(after) : null,
+  });
+}
+
+export async function logActivity(...row: Parameters<typeof activityRow>): Promise<void> {
+  await activityRow(...row).execute();
 }

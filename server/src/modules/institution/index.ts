@@ -1,4 +1,4 @@
-export { logActivity } from './activity';
+export { activityRow, logActivity } from './activity';
 export * from './approvers';
 export { linkMemberToEmployee } from './change-member';
 export * from './counts';

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 const MAX_STATEMENTS = 1000;
 const MAX_PARAMETERS = 150;
@@ -6,6 +6,11 @@ const UNKEPT = '/* planned each time */';
 
 /** Put anywhere in a statement whose best plan depends on its values. */
 export const PLANNED_EACH_TIME = sql.raw(UNKEPT);
+
+/** Ids that the planner can't count. Seeing only a few, it would plan anew at every call. */
+export function uncounted(ids: readonly string[]): RawBuilder<string[]> {
+  return sql`(select ${ids}::uuid[])::uuid[]`;
+}
 
 const names = new Map<string, string>();
 
