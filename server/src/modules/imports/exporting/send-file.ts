@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { translate, type MessageKey } from '@stewardry/contract';
 import {
   fileName,
@@ -25,10 +26,12 @@ export async function sendFile(
   reply.raw.setTimeout(STALLED_MS, () => reply.raw.destroy());
   const stream = Readable.from(chunks, { objectMode: false });
   const lastQueryEnded = new Promise((resolve) => stream.once('close', resolve));
-  await reply
+  void reply
     .type(format === 'csv' ? `${MEDIA_TYPES.csv}; charset=utf-8` : MEDIA_TYPES[format])
     .header('content-disposition', `attachment; filename="${fileName(title, today, format)}"`)
     .send(stream);
+  // Awaiting the reply itself would never end if the client goes away.
+  await finished(reply.raw).catch(() => undefined);
   stream.destroy();
   await lastQueryEnded;
 }

@@ -3,7 +3,7 @@ import { unzipSync, zipSync } from 'fflate';
 import { asBuffer, type SheetsFile, type Unreadable } from './sheet';
 import { cellsOf } from './workbook-cells';
 
-const MAX_UNPACKED_BYTES = 120 * 1024 * 1024;
+const MAX_UNPACKED_BYTES = 160 * 1024 * 1024;
 const XML_PART = /\.(xml|rels|vml)$/i;
 const ROW_END = Buffer.from('row>');
 const ENDS_A_VALUE = /<\/(?:\w+:)?(?:v|is)>/;

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
 import { plusDays } from '@stewardry/contract';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
@@ -88,4 +90,20 @@ test('an import numbers its entries again if others have taken more numbers than
   await importAround(admin, () => server.sql(takeMany, [id]));
   expect(await numbersOf(admin)).toEqual(countFrom(551, ENTRIES));
   expect(await trialBalance(admin)).toMatchObject({ 5400: '600.00/0.00' });
+});
+
+test('a download that its client gives up frees its turn and its connection', async () => {
+  const { admin, id } = await withChart(server);
+  const headers = { authorization: `Bearer ${admin.user.token}` };
+  await whileHolding('lock suppliers', async () => {
+    const downloads = ['suppliers/csv', 'suppliers/xlsx', 'archive'].map((path) =>
+      get(`${server.url}/orgs/${id}/exports/${path}`, { headers }),
+    );
+    await untilWaiting(downloads.length);
+    await Promise.all(downloads.map((download) => once(download.destroy(), 'error')));
+  });
+  expect(csvRows(await admin.get('/exports/accounts/csv'))).toHaveLength(4);
+  const open = `select from pg_stat_activity
+    where datname = current_database() and state = 'idle in transaction'`;
+  await expect.poll(() => server.sql(open), { timeout: 25_000 }).toHaveLength(0);
 });
