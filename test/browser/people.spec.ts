@@ -96,6 +96,29 @@ test('HR records the exceptions of a day and marks the rest present', async ({ p
   await expectAccessible(page);
 });
 
+test('on a 320 px phone the week strip keeps thumb-sized days, and opens any day', async ({
+  page,
+  institution: { admin },
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openAs(page, admin, '/attendance');
+  await row(page, 'Go to a day').click();
+  await row(sheet(page), / 15 /).click();
+  const day = page.getByRole('radiogroup', { name: 'Date' }).getByRole('radio', { checked: true });
+  await expect(day).toContainText('15');
+  expect((await day.boundingBox()).width).toBeGreaterThanOrEqual(44);
+});
+
+test("a typed date shows in the app's language, not the browser's", async ({
+  page,
+  institution: { admin },
+}) => {
+  await openAs(page, admin, '/employees/new', { language: 'ar' });
+  await input(page, 'تاريخ التعيين').fill('2021-03-04');
+  await input(page, 'تاريخ التعيين').blur();
+  await expect(text(page, '4 مارس 2021')).toBeVisible();
+});
+
 test('termination offers to remove the member', async ({ page, server }) => {
   const { admin, teacher } = await staffedCollege(server);
   await page.setViewportSize(DESK);

@@ -29,8 +29,8 @@ export function Chip({
   accessibleName,
 }: ChipProps): ReactNode {
   const surface = useSurface();
-  const subdued = use(Subdued);
   const onGround = use(Surface) === 'ground';
+  const subdued = use(Subdued) && onGround;
   const color = selected ? colors.ink : surface.text;
   return (
     <Touchable
@@ -38,14 +38,14 @@ export function Chip({
       aria-label={accessibleName}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, subdued && styles.subduedTarget]}
     >
       <View
         style={[
           styles.chip,
           { borderColor: surface.border },
           selected && styles.selected,
-          subdued && onGround && [styles.subdued, selected && styles.subduedSelected],
+          subdued && [styles.subdued, selected && styles.subduedSelected],
         ]}
       >
         <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
@@ -136,6 +136,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     backgroundColor: colors.skeleton,
   },
+  subduedTarget: { borderRadius: radius.input },
   subduedSelected: { backgroundColor: colors.card },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.sm },

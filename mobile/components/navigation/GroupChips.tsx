@@ -38,7 +38,7 @@ export function GroupChips({
 }): ReactNode {
   const { t } = useTranslation();
   const names = withoutOwnTab(useOrg(), group);
-  const third = Math.round((names.indexOf(current) / (names.length - 1)) * (THIRDS.length - 1));
+  const third = Math.floor(((names.indexOf(current) + 0.5) / names.length) * THIRDS.length);
   return (
     <ChipRow prominent reveal={THIRDS[third]}>
       <Chips

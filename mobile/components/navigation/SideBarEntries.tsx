@@ -90,7 +90,7 @@ export function SideBarEntries(): ReactNode {
 
 const styles = StyleSheet.create({
   entries: { paddingHorizontal: space.md, paddingVertical: space.xs },
-  group: { paddingTop: space.sm, paddingHorizontal: space.md },
+  group: { paddingTop: space.sm, paddingBottom: space.xxs, paddingHorizontal: space.md },
   entry: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -13,6 +13,7 @@ import {
   type RowProps,
 } from '@/components';
 import { SpreadsheetActions } from '@/components/list/SpreadsheetActions';
+import { usePeopleFormat } from '@/features/people/usePeopleFormat';
 import { useFormat } from '@/hooks';
 
 const LIVE_MS = 30_000;
@@ -20,6 +21,7 @@ const LIVE_MS = 30_000;
 function Queue({ requests, orders, leave }: Approvals): ReactNode {
   const { t } = useTranslation(['home', 'common', 'people']);
   const format = useFormat();
+  const { dates } = usePeopleFormat();
   const rows: Record<keyof Approvals, RowProps[]> = {
     requests: requests.map((request) => ({
       icon: 'document-text-outline',
@@ -45,10 +47,7 @@ function Queue({ requests, orders, leave }: Approvals): ReactNode {
     leave: leave.map((asked) => ({
       icon: 'calendar-outline',
       title: asked.employeeName,
-      subtitle: dotted(
-        t(`people:leave.type.${asked.type}`),
-        `${format.shortDay(asked.fromDate)} – ${format.shortDay(asked.toDate)}`,
-      ),
+      subtitle: dotted(t(`people:leave.type.${asked.type}`), dates(asked)),
       value: t('people:days', { count: asked.days }),
       badge: format.ago(asked.requestedAt),
       href: `/leave/${asked.id}`,

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, goTo, Touchable } from '@/components';
+import { AppText, Card, goTo, Touchable, useRoom } from '@/components';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useFormat, useIsDesk, useOrg } from '@/hooks';
 
@@ -52,6 +52,7 @@ export function KeyFigures({ overview, loading }: KeyFiguresProps): ReactNode {
   const { t } = useTranslation(['home', 'common']);
   const format = useFormat();
   const variant = useIsDesk() ? 'display' : 'heading';
+  const { narrow } = useRoom();
   const { role } = useOrg();
 
   const inDeficit = overview?.surplus?.startsWith('-') === true;
@@ -61,7 +62,8 @@ export function KeyFigures({ overview, loading }: KeyFiguresProps): ReactNode {
       return percent ? format.percent(Math.floor(Number(percent))) : UNKNOWN;
     }
     if (figure === 'surplus' || figure === 'owed' || figure === 'budgetLeft') {
-      const amount = overview?.[figure];
+      const amount =
+        figure === 'surplus' ? overview?.surplus?.replace('-', '') : overview?.[figure];
       return amount ? format.money(amount, 0) : UNKNOWN;
     }
     return overview ? format.quantity(overview.counts[figure] ?? 0) : UNKNOWN;
@@ -72,7 +74,7 @@ export function KeyFigures({ overview, loading }: KeyFiguresProps): ReactNode {
       <View style={styles.strip}>
         {FIGURES[role].map((figure) => (
           <Touchable key={figure} onPress={OPENS[figure]} style={styles.figure}>
-            <AppText variant="caption" ink="quiet" align="center">
+            <AppText variant={narrow ? 'tab' : 'caption'} ink="quiet" align="center">
               {t(figure === 'surplus' && inDeficit ? 'figure.deficit' : `figure.${figure}`)}
             </AppText>
             {loading ? (

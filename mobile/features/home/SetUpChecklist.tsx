@@ -31,7 +31,7 @@ export function SetUpChecklist({ counts }: Pick<Overview, 'counts'>): ReactNode 
       title={t('setUp.title', { done, all: steps.length })}
       action={{ label: t('setUp.hide'), onPress: hide }}
     >
-      <Meter parts={[{ share: done / steps.length, tone: 'brand' }]} />
+      <Meter parts={[{ share: done / steps.length, tone: 'warning' }]} />
       <RowCard>
         {left.map(([name]) => (
           <Row

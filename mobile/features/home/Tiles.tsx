@@ -42,23 +42,24 @@ interface TileProps {
   /** The count that it shows. */
   note: CountName | undefined;
   counts: Overview['counts'];
+  /** With its words beside the icon. */
+  wide: boolean;
 }
 
-function Tile({ name, note, counts }: TileProps): ReactNode {
+function Tile({ name, note, counts, wide }: TileProps): ReactNode {
   const { t } = useTranslation(['home', 'common']);
   const format = useFormat();
-  const isDesk = useIsDesk();
   const urgent = note !== undefined && NEEDS_ACTION.includes(note);
-  const calm = isDesk ? 'caption' : 'tab';
+  const calm = wide ? 'caption' : 'tab';
   return (
     <Card flush fill>
-      <Touchable onPress={() => goTo(name)} style={isDesk ? styles.deskTile : styles.tile}>
+      <Touchable onPress={() => goTo(name)} style={wide ? styles.wideTile : styles.tile}>
         <IconBadge
           name={`${DESTINATIONS[name].icon}-outline`}
-          size={isDesk ? size.badge : size.chip}
+          size={wide ? size.badge : size.chip}
         />
         <View style={styles.words}>
-          <AppText variant={isDesk ? 'strong' : 'label'}>{t(`common:nav.${name}`)}</AppText>
+          <AppText variant={wide ? 'strong' : 'label'}>{t(`common:nav.${name}`)}</AppText>
           <AppText variant={urgent ? 'pill' : calm} ink={urgent ? 'error' : 'quiet'}>
             {note
               ? t(`note.${note}`, { n: format.quantity(counts[note] ?? 0) })
@@ -81,7 +82,8 @@ export function Tiles({ counts = {}, children }: TilesProps): ReactNode {
   const window = useWindowDimensions();
   const [width, measure] = useWidth(Math.min(window.width - space.xxl, size.page));
   const tiles = TILES.filter(([name]) => mayOpen(org, name));
-  const narrowest = (useIsDesk() ? size.chart : size.tile + space.md) * window.fontScale;
+  const isDesk = useIsDesk();
+  const narrowest = (isDesk ? 2 * size.tile : size.tile + space.lg) * window.fontScale;
   const square = Math.ceil(Math.sqrt(tiles.length));
   const columns = Math.min(Math.max(Math.floor(width / narrowest), 1), square);
   const splits = Boolean(children) && tiles.length > columns * (LEADING_ROWS + 1);
@@ -89,9 +91,14 @@ export function Tiles({ counts = {}, children }: TilesProps): ReactNode {
 
   const grid = (shown: typeof tiles): ReactNode => (
     <View style={styles.grid}>
-      {shown.map(([name, ...notes]) => (
+      {shown.map(([name, ...notes], index) => (
         <View key={name} style={[styles.place, { width: `${100 / columns}%` }]}>
-          <Tile name={name} counts={counts} note={notes.find((count) => counts[count])} />
+          <Tile
+            name={name}
+            wide={isDesk || columns === 1 || (index === shown.length - 1 && index % columns === 0)}
+            counts={counts}
+            note={notes.find((count) => counts[count])}
+          />
         </View>
       ))}
     </View>
@@ -108,9 +115,9 @@ export function Tiles({ counts = {}, children }: TilesProps): ReactNode {
 const styles = StyleSheet.create({
   parts: { gap: space.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
-  place: { padding: space.xs },
+  place: { flexGrow: 1, padding: space.xs },
   tile: { flexGrow: 1, gap: space.xs, padding: space.sm + space.xxs, paddingEnd: space.xxs },
-  deskTile: {
+  wideTile: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',

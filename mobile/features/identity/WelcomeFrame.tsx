@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Inline, Mark, Screen } from '@/components';
+import { AppText, Inline, Mark, Screen, useRoom } from '@/components';
 import { size, space } from '@/constants/theme';
 import { LanguageChips } from './LanguageChips';
 
@@ -19,11 +19,12 @@ export function WelcomeFrame({
   lead,
   children,
 }: WelcomeFrameProps): ReactNode {
+  const { narrow } = useRoom();
   return (
     <Screen title={title} header={null} width="narrowPage">
       <View style={styles.middle}>
         <View style={styles.brand}>
-          <Mark size={size.tile} />
+          <Mark size={narrow ? size.button : size.tile} />
           <AppText role="heading" aria-level={1} variant="display" align="center">
             {heading}
           </AppText>

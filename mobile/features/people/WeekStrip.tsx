@@ -30,7 +30,7 @@ export function WeekStrip({ day: chosen, onChange }: WeekStripProps): ReactNode 
       : NEARBY.map((offset) => plusDays(chosen, offset));
   const title = dotted(
     chosen === today ? t('today') : format.day(chosen, 'EEE'),
-    format.day(chosen),
+    format.shortDay(chosen),
   );
   return (
     <View style={styles.strip} onLayout={measure}>

@@ -1,6 +1,6 @@
 import type { Leave } from '@stewardry/contract/people';
 import { useTranslation } from 'react-i18next';
-import { Avatar, IconBadge, type Column, type Offered } from '@/components';
+import { Avatar, IconBadge, useRoom, type Column, type Offered } from '@/components';
 import { LEAVE_ICONS, LeavePill } from './statuses';
 import { usePeopleFormat } from './usePeopleFormat';
 
@@ -12,8 +12,9 @@ export function useLeaveColumns(shown: {
   const { t } = useTranslation(['people', 'common']);
   const { dates } = usePeopleFormat();
   const { named } = shown;
+  const { narrow } = useRoom();
   return [
-    {
+    !narrow && {
       title: '',
       slot: 'leading',
       cell: ({ employeeName, type }) =>

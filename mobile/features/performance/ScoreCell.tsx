@@ -26,7 +26,7 @@ export function ScoreCell({
   const format = useFormat();
   const language = useLanguage();
   const isDesk = useIsDesk();
-  const { fontScale } = useRoom();
+  const { fontScale, narrow } = useRoom();
   const [typed, setTyped] = useState(
     () => (form.getValues('scores').find((edit) => edit.employeeId === line.id) ?? line).value,
   );
@@ -41,11 +41,13 @@ export function ScoreCell({
   const error = result && !result.ok ? problemText(language, result.problems[0]) : undefined;
   const label = t('score.of', { name: line.employeeName });
   return (
-    <View style={styles.cell}>
-      {result?.ok && <PercentPill value={result.value} target={line.target} />}
-      {!result && line.missing && !line.mayScore && (
-        <StatusPill tone="neutral" label={t('team.missing')} />
-      )}
+    <View style={narrow ? styles.stacked : styles.cell}>
+      <View style={[styles.verdict, isDesk && styles.verdictColumn]}>
+        {result?.ok && <PercentPill value={result.value} target={line.target} />}
+        {!result && line.missing && !line.mayScore && (
+          <StatusPill tone="neutral" label={t('team.missing')} />
+        )}
+      </View>
       {line.mayScore ? (
         <View
           style={{
@@ -69,5 +71,8 @@ export function ScoreCell({
 
 const styles = StyleSheet.create({
   cell: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: space.xxs },
+  verdict: { alignItems: 'flex-end' },
+  verdictColumn: { minWidth: size.tile },
   saved: { minWidth: size.badge },
 });

@@ -105,6 +105,7 @@ function TeamScores({ kpi }: { kpi: Kpi }): ReactNode {
           {
             title: t('team.result', { unit: kpi.unit }),
             slot: 'value',
+            share: 1.2,
             cell: (line) => (
               <ScoreCell key={[line.id, periodStart, line.value].join()} line={line} form={form} />
             ),

@@ -2,7 +2,15 @@ import { periodsSpanning, type Trend } from '@stewardry/contract/performance';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LineChartDotRenderProps } from 'react-native-chart-kit/v2';
-import { dotted, EdgeToEdgeRows, Inline, LineChartCard, Row, TextButton } from '@/components';
+import {
+  dotted,
+  EdgeToEdgeRows,
+  Inline,
+  LineChartCard,
+  Row,
+  TextButton,
+  useRoom,
+} from '@/components';
 import { LabelledDot } from '@/components/charts/LabelledDot';
 import { shortFigure } from '@/components/charts/chart-theme';
 import { useFormat } from '@/hooks';
@@ -11,7 +19,7 @@ import { useScoreFormat } from './useScoreFormat';
 
 const ON_TARGET = 100;
 const LISTED_AT_FIRST = 3;
-const MOST_LABELS = 6;
+const MOST_LABELS = { narrow: 4, wide: 6 };
 
 function percentLabel(percent: number): string {
   return `${shortFigure(percent)}%`;
@@ -20,11 +28,12 @@ function percentLabel(percent: number): string {
 /** Labels the latest point, and as many before it as there is room for. */
 function drawDot(
   points: readonly { value: number | null }[],
+  mostLabels: number,
   { x, y, value, dataIndex: index }: LineChartDotRenderProps,
 ): ReactNode {
   if (typeof value !== 'number') return null;
   const age = points.length - 1 - index;
-  const labelled = age % Math.ceil(points.length / MOST_LABELS) === 0;
+  const labelled = age % Math.ceil(points.length / mostLabels) === 0;
   const neighbours = (points[index - 1]?.value ?? value) + (points[index + 1]?.value ?? value);
   const inwards = age === 0 ? 'end' : 'start';
   return (
@@ -43,6 +52,7 @@ export function TrendCard({ trend }: { trend: Trend }): ReactNode {
   const { t } = useTranslation(['performance', 'common']);
   const format = useFormat();
   const { period, result } = useScoreFormat();
+  const mostLabels = useRoom().narrow ? MOST_LABELS.narrow : MOST_LABELS.wide;
   const [expanded, setExpanded] = useState(false);
   const percents = new Map(trend.scores.map((score) => [score.periodStart, Number(score.percent)]));
   const points = periodsSpanning([...percents.keys()], trend.period).map((start) => ({
@@ -56,7 +66,7 @@ export function TrendCard({ trend }: { trend: Trend }): ReactNode {
       points={points}
       level={{ label: t('kpi.target'), value: ON_TARGET }}
       formatValue={percentLabel}
-      renderDot={(dot) => drawDot(points, dot)}
+      renderDot={(dot) => drawDot(points, mostLabels, dot)}
     >
       <EdgeToEdgeRows>
         {listed.map((score) => (

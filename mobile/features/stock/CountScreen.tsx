@@ -81,6 +81,7 @@ function CountPage({ count }: { count: CountWithProgress }): ReactNode {
       <ListScreen
         key={reviews}
         title={t('count')}
+        width="page"
         endpoint={countsApi.lines}
         params={{ id: count.id }}
         query={{ filter }}

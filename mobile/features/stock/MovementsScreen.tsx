@@ -13,6 +13,7 @@ import {
   PeriodChip,
   RecordChip,
   SplitView,
+  useRoom,
 } from '@/components';
 import { useCan } from '@/hooks';
 import { MovementDetail } from './MovementDetail';
@@ -33,6 +34,7 @@ function MovementList(): ReactNode {
   const items = useItemSource({ goodsOnly: true });
   const warehouses = useWarehouseSource();
   const reportLinks = useReportLinks();
+  const { narrow } = useRoom();
   const mayMove = useCan('stock.write');
   const kinds = anyOr(t('movement.allKinds'), MOVEMENT_KINDS, (value) =>
     t(`movement.done.${value}`),
@@ -79,7 +81,7 @@ function MovementList(): ReactNode {
       filters={filters}
       filtered={Object.values(query).some(Boolean)}
       columns={[
-        {
+        !narrow && {
           title: '',
           slot: 'leading',
           cell: (row) => <IconBadge name={MOVEMENT_ICONS[row.kind]} />,

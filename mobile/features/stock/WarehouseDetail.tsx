@@ -101,8 +101,8 @@ export function WarehouseDetail({ id }: { id: string }): ReactNode {
           },
         ]}
         href={(holding) => `/items/${holding.id}`}
-        actions={[mayEdit && editCommand(t('common:edit'), () => setEditing(true))]}
         menu={[
+          mayEdit && editCommand(t('warehouse.edit'), () => setEditing(true)),
           counting,
           mayReadMovements && {
             icon: 'swap-horizontal-outline',

@@ -15,7 +15,6 @@ export const common: ArabicFor<typeof english> = {
   archive: 'أرشفة',
   restore: 'استعادة',
   archived: 'مؤرشف',
-  inUse: 'قيد الاستخدام',
   all: 'الكل',
   none: 'لا يوجد',
   more: 'إجراءات أخرى',

@@ -12,7 +12,6 @@ export const common = {
   archive: 'Archive',
   restore: 'Restore',
   archived: 'Archived',
-  inUse: 'In use',
   all: 'All',
   none: 'None',
   more: 'More actions',
