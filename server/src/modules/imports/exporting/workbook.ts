@@ -6,6 +6,7 @@ import { holdsNumbers, type ExportColumn, type ExportTable } from './export-tabl
 const MAX_STYLED_ROWS = 2000;
 const EXACT_DIGITS = 15;
 const SHEET_NAME_LENGTH = 31;
+const BOLD = { name: 'Calibri', size: 11, bold: true };
 const WIDTH = { least: 10, most: 50, margin: 3 };
 // A workbook reads `_x0041_` as a character's code, unless its first mark is itself written so.
 const LIKE_AN_ESCAPE = /_(?=x[\dA-F]{4}_)/gi;
@@ -61,7 +62,7 @@ function stylesOf(
     if (!kind && !depth) return;
     columns.forEach((column, index) => {
       const style: CellStyle = { numFmt: layout[index]?.numFmt };
-      if (kind) style.font = { bold: true };
+      if (kind) style.font = BOLD;
       if (holdsNumbers(column)) style.alignment = { horizontal: 'right' };
       else if (depth && index === 0) style.alignment = { horizontal: 'left', indent: depth };
       styles.set(`${row},${index}`, { style });

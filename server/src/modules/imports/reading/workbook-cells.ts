@@ -12,6 +12,8 @@ const formatter = SSF as {
 const ISO_DAY = 'yyyy-mm-dd';
 // 1,010 and 4.01E+12 only dress a number, whose own digits are then the better code.
 const ONLY_DRESSES = /^(general|@|0)$|[#0],[#0]|E[+-]0/i;
+// The formatter would write this tag, as in [$-2010000]0000 for Arabic digits, as a dollar sign.
+const LOCALE_TAG = /\[\$-[^\]]*\]/g;
 
 type Reading = [cell: Cell, shown?: string];
 
@@ -35,7 +37,7 @@ function cellReader(date1904: boolean): (cell: CellObject | undefined) => Readin
     if (cell?.t === 'e') return [utils.format_cell(cell) || '#VALUE!'];
     if (cell?.v === undefined || cell.t === 'z') return [cell?.f ? UNCALCULATED : ''];
     if (typeof cell.v !== 'number') return [tidy(String(cell.v))];
-    const pattern = String(cell.z ?? 'General');
+    const pattern = String(cell.z ?? 'General').replace(LOCALE_TAG, '');
     const read = numberReaders.get(pattern) ?? numberReader(pattern, date1904);
     numberReaders.set(pattern, read);
     return read(cell.v);
