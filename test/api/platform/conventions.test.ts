@@ -84,6 +84,8 @@ test('in a long list, two letters find the start of a word, and three any part',
   expect(await Promise.all(['ZE', 'fe', 'عل', 'ebr', '10', 'eb', 'name'].map(found))).toEqual([
     1, 1, 1, 1, 1, 0, 0,
   ]);
+  await admin.post('/accounts', { code: '7200', name: 'Smart-TV (HR/QA)', type: 'expense' });
+  expect(await Promise.all(['smart tv', 'hr', 'qa'].map(found))).toEqual([1, 1, 1]);
 });
 
 test('a write that starts on what its caller last was is undone if that has changed', async () => {

@@ -8,8 +8,7 @@ type Searchable = {
 }[keyof DB];
 
 const ONE_OR_TWO_LETTERS = /^[\p{Script=Latin}\p{Script=Arabic}]{1,2}$/u;
-// The activity log's values stand in quotation marks.
-const WORD_STARTS = ['', '% ', '%"'];
+const BEFORE_A_WORD = [' ', '"', '(', '/', '-'];
 
 function wordsOf(q: Words): string[] {
   return q ? q.split(/\s+/).map((word) => word.replace(/[\\%_]/g, '\\$&')) : [];
@@ -34,21 +33,27 @@ export function searchable<Name extends Searchable>(table: Name, q: Words): RawB
   return sql`${sql.table(q ? `${table}Searched` : table)}`;
 }
 
+function isLike(column: string, pattern: string): RawBuilder<SqlBool> {
+  return sql`${sql.ref(column)} like lower(${pattern}) ${PLANNED_EACH_TIME}`;
+}
+
+function beginsAWord(column: string, letters: string): RawBuilder<SqlBool> {
+  const starts = ['', ...BEFORE_A_WORD.map((mark) => `%${mark}`)];
+  const patterns = starts.map((start) => isLike(column, `${start}${letters}%`));
+  // Only LIKE can use the index, but the planner expects some rows of each pattern, and would
+  // read the table in order. The same test as one expression tells it how rare a match is.
+  const expression = `(^|[${BEFORE_A_WORD.join('')}])${letters}`;
+  return sql`(${sql.join(patterns, sql` or `)}) and ${sql.ref(column)} ~ lower(${expression})`;
+}
+
 /**
  * As `matches`, but the planner sees the words, and looks a rare one up instead of reading in order.
  * One or two letters find the words that begin with them, which is all that the index knows.
  */
 export function matchesByIndex(column: string, q: Words): RawBuilder<SqlBool> {
-  const isLike = (pattern: string): RawBuilder<SqlBool> =>
-    sql`${sql.ref(column)} like lower(${pattern}) ${PLANNED_EACH_TIME}`;
-  const beginsAWord = (letters: string): RawBuilder<SqlBool> =>
-    sql`(${sql.join(
-      WORD_STARTS.map((start) => isLike(`${start}${letters}%`)),
-      sql` or `,
-    )})`;
   return allOf(
     wordsOf(q).map((word) =>
-      ONE_OR_TWO_LETTERS.test(word) ? beginsAWord(word) : isLike(`%${word}%`),
+      ONE_OR_TWO_LETTERS.test(word) ? beginsAWord(column, word) : isLike(column, `%${word}%`),
     ),
   );
 }
