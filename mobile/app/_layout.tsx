@@ -7,10 +7,9 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
-import { enableScreens } from 'react-native-screens';
 import { persistOptions, queryClient } from '@/api/cache';
 import { useConnectionWatch } from '@/api/reachability';
 import { Directed } from '@/components/layout/Directed';
@@ -25,8 +24,6 @@ import { useSession } from '@/stores/session';
 export { CrashScreen as ErrorBoundary } from '@/features/home/CrashScreen';
 
 void SplashScreen.preventAutoHideAsync();
-// In a browser this takes the tabs that are out of view away from the keyboard's reach.
-if (Platform.OS === 'web') enableScreens();
 
 /** The one guard: sign in, then choose an institution, then work in it. */
 function GuardedRoutes(): ReactNode {

@@ -52,6 +52,42 @@ test('the keyboard takes rows as they show, a new one and later pages too', asyn
   expect(await rows.count()).toBeLessThan(25);
 });
 
+test('a list that was left is out of reach, and shows a change on return', async ({
+  page,
+  institution: { admin },
+}) => {
+  await admin.post('/suppliers', { name: 'Delta Paper' });
+  await openAs(page, admin, '/suppliers');
+  const row = page.locator('button', { hasText: 'Delta Paper' });
+  await row.focus();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(row).toBeHidden();
+  await row.focus();
+  await expect(row).not.toBeFocused();
+
+  await admin.post('/suppliers', { name: 'Alpha Ink' });
+  await page.goBack();
+  await expect(page.getByRole('button', { name: /Ink|Paper/ })).toHaveText([/Alpha/, /Delta/]);
+});
+
+test("a swipe offers a row's shortcut, and doesn't open the row", async ({ page, server }) => {
+  const { admin, bank, rent, post } = await openBooks(server);
+  const { id } = await post(rent, bank, 30);
+  await openAs(page, admin, '/journal');
+  const row = page.getByRole('button', { name: 'JE-' });
+  await row.hover();
+  const { x, y, height } = await row.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x, y + height / 2, { steps: 10 });
+  await button(page, 'Copy').waitFor();
+  await page.mouse.up();
+  await expect(page).toHaveURL('/journal');
+  await button(page, 'Copy').click();
+  await expect(page).toHaveURL(`/journal/new?copy=${id}`);
+  await page.goBack();
+  await expect(page).toHaveURL('/journal');
+});
+
 test("removing a form's line leaves the others as they were typed", async ({ page, server }) => {
   const { admin } = await openBooks(server);
   await openAs(page, admin, '/journal/new');

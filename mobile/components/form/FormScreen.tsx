@@ -2,7 +2,10 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { use, useEffect, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
 import { useWarningOnClose } from '@/device/page';
+import { useIsDesk } from '@/hooks';
 import { Button } from '../controls/Button';
 import type { Command } from '../controls/command';
 import { Banner } from '../feedback/Banner';
@@ -67,12 +70,15 @@ export function FormScreen<Values extends FieldValues>({
   children,
   ...screen
 }: FormButtonsProps<Values> & ScreenProps): ReactNode {
+  const isWide = useIsDesk() && screen.width === 'widePage';
   const buttons = (
-    <>
-      {footer}
-      <MarkedFieldsNote form={form} />
-      <FormButtons {...{ form, submit, secondary }} />
-    </>
+    <View style={isWide ? styles.sideBySide : styles.stacked}>
+      {footer ? <View style={[styles.stacked, isWide && styles.fill]}>{footer}</View> : null}
+      <View style={[styles.stacked, isWide && styles.buttons]}>
+        <MarkedFieldsNote form={form} />
+        <FormButtons {...{ form, submit, secondary }} />
+      </View>
+    </View>
   );
   return (
     <Screen {...screen} footer={buttons}>
@@ -100,3 +106,15 @@ export function SheetForm<Values extends FieldValues>({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  stacked: { gap: space.sm },
+  sideBySide: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.xl,
+  },
+  fill: { flex: 1 },
+  buttons: { width: '35%' },
+});

@@ -7,6 +7,7 @@ import { IconButton } from '../controls/IconButton';
 import { TextButton } from '../controls/TextButton';
 import { Card } from '../layout/Card';
 import { Inline, Stack } from '../layout/Stack';
+import { useRoom } from '../layout/useRoom';
 import { AppText, TextOrNode } from '../text/AppText';
 import { LineStack } from './LineStack';
 
@@ -78,6 +79,7 @@ interface GridLineProps {
 export function GridLine({ columns, index, cells, note, onRemove }: GridLineProps): ReactNode {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
+  const { largeText } = useRoom();
   const line = index + 1;
   const fields = columns.map(({ title, share = 1, half }, column) => {
     const label = t('line.field', { label: title, line });
@@ -89,11 +91,9 @@ export function GridLine({ columns, index, cells, note, onRemove }: GridLineProp
       hideLabel: true,
     });
     if (!content && !isDesk) return null;
+    const onPhone = half && !largeText ? styles.half : styles.whole;
     return (
-      <View
-        key={title}
-        style={isDesk ? [styles.cell, { flex: share }] : half ? styles.half : styles.whole}
-      >
+      <View key={title} style={isDesk ? [styles.cell, { flex: share }] : onPhone}>
         {content}
       </View>
     );

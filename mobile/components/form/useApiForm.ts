@@ -41,7 +41,7 @@ interface ApiFormOptions<E extends Endpoint, Values> extends ActionOptions<E> {
 
 export interface ApiForm<Values extends FieldValues> extends Pick<
   UseFormReturn<Values>,
-  'control' | 'getValues' | 'setValue' | 'setFocus' | 'reset'
+  'control' | 'getValues' | 'setValue' | 'setFocus' | 'reset' | 'subscribe' | 'getFieldState'
 > {
   submit: () => void;
   pending: boolean;
@@ -118,9 +118,10 @@ export function useApiForm<E extends Endpoint, Values extends FieldValues>(
     })();
   }
 
-  const { control, getValues, setValue, setFocus, reset } = form;
+  const { control, getValues, setValue, setFocus, reset, subscribe, getFieldState } = form;
   return {
-    ...{ control, getValues, setValue, setFocus, reset, problem, shownFields, submit },
+    ...{ control, getValues, setValue, setFocus, reset, subscribe, getFieldState },
+    ...{ problem, shownFields, submit },
     pending: action.pending,
     isSaved: () => savedValues.current === JSON.stringify(getValues()),
   };

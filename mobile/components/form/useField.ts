@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import type { ApiForm } from './useApiForm';
 
 export interface FieldProps<Values extends FieldValues> {
-  form: Pick<ApiForm<Values>, 'control' | 'shownFields'>;
+  form: Pick<ApiForm<Values>, 'control' | 'shownFields' | 'subscribe' | 'getFieldState'>;
   name: FieldPath<Values>;
   label: string;
   /** For a cell of a grid, whose column already has a title. Screen readers still get the label. */
@@ -24,8 +24,15 @@ export function useField<Value, Values extends FieldValues>({
   form,
   name,
 }: Pick<FieldProps<Values>, 'form' | 'name'>): Field<Value> {
-  const { control, shownFields } = form;
-  const { field, fieldState } = useController({ control, name });
+  const { control, shownFields, subscribe, getFieldState } = form;
+  const { field } = useController({ control, name });
+  // The controller's own `fieldState` would redraw every field whenever a line is added.
+  const watchError = useCallback(
+    (callback: () => void) =>
+      subscribe({ name, exact: true, formState: { errors: true }, callback }),
+    [subscribe, name],
+  );
+  const error = useSyncExternalStore(watchError, () => getFieldState(name).error?.message);
   useEffect(() => {
     shownFields.add(name);
     return () => void shownFields.delete(name);
@@ -33,7 +40,7 @@ export function useField<Value, Values extends FieldValues>({
   return {
     value: field.value ?? null,
     onChange: field.onChange,
-    error: fieldState.error?.message,
+    error,
     focusTarget: field.ref,
   };
 }

@@ -45,6 +45,7 @@ interface SliceProps<Item> extends Pick<
 /** One record's part of the card. */
 function Slice<Item>(props: SliceProps<Item>): ReactNode {
   const { item, columns, asTable, first, last, selected, href, openBeside } = props;
+  const open = openBeside && href?.(item) ? () => openBeside(idOf(item)) : openerOf(props, item);
   return (
     <Surface value="card">
       <View style={[styles.slice, first && styles.first, last && styles.last]}>
@@ -53,13 +54,13 @@ function Slice<Item>(props: SliceProps<Item>): ReactNode {
           key={props.swipeActions && idOf(item)}
           commands={asTable ? [] : offered(props.swipeActions?.(item))}
         >
-          <RecordRow
-            {...{ item, columns, asTable, selected }}
-            strong={props.isStrong?.(item)}
-            onPress={
-              openBeside && href?.(item) ? () => openBeside(idOf(item)) : openerOf(props, item)
-            }
-          />
+          {(swiped) => (
+            <RecordRow
+              {...{ item, columns, asTable, selected }}
+              strong={props.isStrong?.(item)}
+              onPress={open && (() => swiped || open())}
+            />
+          )}
         </SwipeActions>
         {!last && <RowDivider />}
       </View>
@@ -105,7 +106,7 @@ const styles = StyleSheet.create({
   lead: { gap: space.md, paddingBottom: space.md },
   tail: { gap: space.md, paddingBottom: space.sm },
   afterRows: { paddingTop: space.md },
-  // The list places rows only to within a pixel, so each reaches one pixel into the next.
+  // A phone's list places rows only to within a pixel, so each reaches one pixel into the next.
   // Reused rows paint in any order, which would hide a divider at a row's top.
   slice: {
     marginBottom: -size.hairline,

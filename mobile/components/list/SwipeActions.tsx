@@ -12,12 +12,13 @@ export function SwipeActions({
   children,
 }: {
   commands: readonly Command[];
-  children: ReactNode;
+  /** Told whether the row is swiped aside: a mouse ends its swipe with a click, which is no press. */
+  children: (swiped: boolean) => ReactNode;
 }): ReactNode {
   // Closed, the buttons aren't there at all, so that no keyboard or screen reader lands on them.
   const [revealed, setRevealed] = useState(false);
   const rightToLeft = useRightToLeft();
-  if (commands.length === 0) return children;
+  if (commands.length === 0) return children(false);
   const renderActions: SwipeableProps['renderRightActions'] = (_progress, _offset, swipeable) => (
     <Directed style={[styles.actions, { width: commands.length * size.field }]}>
       {revealed &&
@@ -45,7 +46,7 @@ export function SwipeActions({
         renderLeftActions={rightToLeft ? renderActions : undefined}
         renderRightActions={rightToLeft ? undefined : renderActions}
       >
-        <Directed style={revealed && styles.held}>{children}</Directed>
+        <Directed style={revealed && styles.held}>{children(revealed)}</Directed>
       </Swipeable>
     </Directed>
   );

@@ -18,7 +18,7 @@ import { useAccountSource } from './useAccountSource';
 
 export type LinesForm = Pick<
   ApiForm<EntryValues>,
-  'control' | 'shownFields' | 'getValues' | 'setValue' | 'setFocus'
+  'control' | 'shownFields' | 'getValues' | 'setValue' | 'setFocus' | 'subscribe' | 'getFieldState'
 >;
 
 interface EntryLineFieldsProps {
@@ -39,10 +39,8 @@ function LineFields(props: EntryLineFieldsProps): ReactNode {
   const departments = useDepartmentSource();
   const [initial] = useState(() => ({ ...form.getValues(`lines.${index}`) }));
   const [expanded, setExpanded] = useState(Boolean(initial.departmentId) || initial.memo !== '');
-  const [accountId, departmentId] = useWatch({
-    control: form.control,
-    name: [`lines.${index}.accountId`, `lines.${index}.departmentId`],
-  });
+  const accountId = useWatch({ control: form.control, name: `lines.${index}.accountId` });
+  const departmentId = useWatch({ control: form.control, name: `lines.${index}.departmentId` });
   const isDivided = accountId !== null && dividedAccounts.has(accountId);
   const showsAll = isDesk || expanded || isDivided;
   const enterKey = isDesk ? { blurOnSubmit: false, onSubmitEditing: () => onEnter(index) } : {};

@@ -35,21 +35,16 @@ function BalancingOffer({
 }
 
 /** Takes the form's parts one by one: they never change, so typing redraws no other line. */
-export function EntryLines({
-  control,
-  shownFields,
-  getValues,
-  setValue,
-  setFocus,
-}: LinesForm): ReactNode {
+export function EntryLines(parts: LinesForm): ReactNode {
+  const { control, shownFields, getValues, setValue, setFocus, subscribe, getFieldState } = parts;
   const { t } = useTranslation(['books', 'common']);
   const isDesk = useIsDesk();
   const { currency } = useOrg();
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
   const dividedAccounts = useDividedAccounts(useWatch({ control, name: 'date' }));
   const form = useMemo(
-    () => ({ control, shownFields, getValues, setValue, setFocus }),
-    [control, shownFields, getValues, setValue, setFocus],
+    () => ({ control, shownFields, getValues, setValue, setFocus, subscribe, getFieldState }),
+    [control, shownFields, getValues, setValue, setFocus, subscribe, getFieldState],
   );
   const columns = useColumns();
 

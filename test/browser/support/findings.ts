@@ -33,6 +33,7 @@ export function cutOffSideways(page) {
     for (let node; (node = walk.nextNode());) {
       const isText = node instanceof Text;
       if (isText ? node.data.trim() === '' : !node.matches('input, textarea, button')) continue;
+      if (!(isText ? node.parentElement : node).checkVisibility()) continue;
       words.selectNode(node);
       const box = (isText ? words : node).getBoundingClientRect();
       if (isCutOff(box, node.parentElement))

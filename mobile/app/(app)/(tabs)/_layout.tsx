@@ -1,6 +1,8 @@
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 import { TabBar } from '@/components/navigation/TabBar';
+import { TabPage } from '@/components/navigation/TabPage';
+import { colors } from '@/constants/theme';
 import { useIsDesk } from '@/hooks';
 
 export default function TabsLayout(): ReactNode {
@@ -8,7 +10,8 @@ export default function TabsLayout(): ReactNode {
   return (
     <Tabs
       backBehavior="fullHistory"
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.clear } }}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       tabBar={() => !isDesk && <TabBar />}
     >
       <Tabs.Screen name="index" />
