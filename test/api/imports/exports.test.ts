@@ -108,6 +108,15 @@ test('in a workbook numbers and dates are typed, and codes and formulas are text
   expect(item.slice(0, 4)).toEqual(['007', '@home kit', 'each', '0015839000060']);
 });
 
+test('a workbook keeps as text what looks like an error, and what XML has no letter for', async () => {
+  const other = (await createInstitution(server)).admin;
+  const names = ['#N/A', 'Acme\uFFFF'];
+  for (const name of names) await other.post('/suppliers', { name });
+  const book = await other.get('/exports/suppliers/xlsx');
+  expect(workbookRows(book).map(([name]) => name)).toEqual(['Name', ...names]);
+  expect(Buffer.concat(Object.values(unzipSync(book))).includes('\uFFFF')).toBe(false);
+});
+
 test('in a CSV file text like a formula is guarded, and a negative number is not', async () => {
   expect(csvRows(await admin.get('/exports/journal/csv'))[0].Reference).toBe("'=1+1");
   expect(csvRows(await admin.get('/exports/accounts/csv'))[0]).toMatchObject({

@@ -4,7 +4,7 @@ import { plusDays } from '@stewardry/contract';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { testServer } from '../../support/server';
-import { csvRows, imported, trialBalance, withChart } from './support';
+import { csvRows, imported, sendFile, trialBalance, withChart } from './support';
 
 const server = testServer();
 
@@ -59,7 +59,7 @@ test("a journal's preview takes no lock that a posting needs", async () => {
   expect(await whileHolding(lock, preview)).toMatchObject({ created: ENTRIES });
 });
 
-test('others post during an import, even behind a change of the chart, and no number is skipped', async () => {
+test('others post during an import, even behind a change of chart or currency, and no number is skipped', async () => {
   const { admin } = await withChart(server);
   await imported(admin, 'budget', 'year,account,amount\n2026,5400,605');
   const [bank, , , cost] = (await admin.get('/accounts')).items;
@@ -67,14 +67,16 @@ test('others post during an import, even behind a change of the chart, and no nu
     { accountId: cost.id, debit: '7' },
     { accountId: bank.id, credit: '7' },
   ];
-  let renaming;
+  let renaming, changing;
   await importAround(admin, async () => {
     renaming = admin.patch(`/accounts/${bank.id}`, { name: 'Main bank' });
-    await untilWaiting(2);
+    changing = admin.try.patch('', { currency: 'EUR' });
+    await untilWaiting(3);
     const typed = { date: '2026-07-01', reference: 'Typed', status: 'posted', lines };
     expect((await admin.post('/journal', typed)).number).toBe('JE-2026-0001');
   });
   expect((await renaming).name).toBe('Main bank');
+  expect((await changing).body.code).toBe('institution.currencyFrozen');
   expect((await numbersOf(admin)).sort((a, b) => a - b)).toEqual(countFrom(1, ENTRIES + 1));
   expect(await trialBalance(admin)).toMatchObject({ 5400: '607.00/0.00' });
   expect(await server.sql('select alerted from budget_lines')).toEqual([{ alerted: 'over' }]);
@@ -106,4 +108,16 @@ test('a download that its client gives up frees its turn and its connection', as
   const open = `select from pg_stat_activity
     where datname = current_database() and state = 'idle in transaction'`;
   await expect.poll(() => server.sql(open), { timeout: 25_000 }).toHaveLength(0);
+});
+
+test('books that are locked as an import begins refuse it by its rows', async () => {
+  const { admin, id } = await withChart(server);
+  const closing = `select pg_advisory_xact_lock_shared(hashtextextended('long posting ${id}', 0))`;
+  let importing;
+  await whileHolding(closing, async () => {
+    importing = sendFile(admin, 'journal', LONG_JOURNAL);
+    await untilWaiting(1);
+    await server.sql("insert into books_settings values ($1, '2026-01-01')", [id]);
+  });
+  expect((await importing).body.problems).toMatchObject([{ row: 2 }, { row: 4 }, { row: 6 }]);
 });

@@ -1,5 +1,5 @@
 import type { DocumentRow } from '@stewardry/contract';
-import type { CellStyle, CellValue, ColumnDef } from 'hucre';
+import type { Cell, CellStyle, CellValue, ColumnDef } from 'hucre';
 import { writeXlsx, writeXlsxStream } from 'hucre/xlsx';
 import { holdsNumbers, type ExportColumn, type ExportTable } from './export-table';
 
@@ -9,7 +9,9 @@ const SHEET_NAME_LENGTH = 31;
 const BOLD = { name: 'Calibri', size: 11, bold: true };
 const WIDTH = { least: 10, most: 50, margin: 3 };
 // A workbook reads `_x0041_` as a character's code, unless its first mark is itself written so.
-const LIKE_AN_ESCAPE = /_(?=x[\dA-F]{4}_)/gi;
+// XML can hold the two other characters in no other way.
+const WRITTEN_AS_CODE = /_(?=x[\dA-F]{4}_)|[\uFFFE\uFFFF]/gi;
+const LIKE_AN_ERROR = /^#[A-Z0/_]+[!?]?$/;
 
 interface WorkbookLook {
   title: string;
@@ -22,13 +24,17 @@ function fitsANumberCell(value: string): boolean {
   return Number.isFinite(Number(value)) && value.replace(/\.0+$|\D/g, '').length <= EXACT_DIGITS;
 }
 
+function asCode(character: string): string {
+  return `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`;
+}
+
 function valuesOf(columns: readonly ExportColumn[], { cells }: DocumentRow): CellValue[] {
   return columns.map((column, index) => {
     const cell = cells[index];
     if (!cell) return null;
     if (column.kind === 'day' && /^\d{4}-\d\d-\d\d$/.test(cell)) return new Date(`${cell}T00:00Z`);
     if (holdsNumbers(column) && fitsANumberCell(cell)) return Number(cell);
-    return cell.replace(LIKE_AN_ESCAPE, '_x005F_');
+    return cell.replace(WRITTEN_AS_CODE, asCode);
   });
 }
 
@@ -56,16 +62,19 @@ function stylesOf(
   layout: readonly ColumnDef[],
   columns: readonly ExportColumn[],
   rows: readonly DocumentRow[],
-): Map<string, { style: CellStyle }> {
-  const styles = new Map<string, { style: CellStyle }>();
-  rows.forEach(({ kind, depth }, row) => {
-    if (!kind && !depth) return;
+): Map<string, Partial<Cell>> {
+  const styles = new Map<string, Partial<Cell>>();
+  rows.forEach(({ kind, depth, cells }, row) => {
     columns.forEach((column, index) => {
+      const text = cells[index];
+      // Given as a plain value, a text such as `#N/A` would be written as an error.
+      const richText = text && LIKE_AN_ERROR.test(text) ? [{ text }] : undefined;
+      if (!kind && !depth && !richText) return;
       const style: CellStyle = { numFmt: layout[index]?.numFmt };
       if (kind) style.font = BOLD;
       if (holdsNumbers(column)) style.alignment = { horizontal: 'right' };
       else if (depth && index === 0) style.alignment = { horizontal: 'left', indent: depth };
-      styles.set(`${row},${index}`, { style });
+      styles.set(`${row},${index}`, { style, richText });
     });
   });
   return styles;

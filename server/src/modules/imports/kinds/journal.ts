@@ -40,12 +40,12 @@ async function saveEntries(
   const trial = options.dryRun
     ? run
     : { ...run, options: { dryRun: true }, advance: () => undefined };
+  if (!options.dryRun) await holdOffChartChanges(ctx);
   for (const status of ['posted', 'draft'] as const) {
     await saveInBatches(trial, withStatus(status), (inputs) => vetEntries(ctx, inputs, status));
   }
   if (options.dryRun || findings.problemCount > 0) return;
 
-  await holdOffChartChanges(ctx);
   for (const { input, rows } of withStatus('draft')) {
     await saveEntry(ctx, input);
     advance(rows.length);
