@@ -1,4 +1,4 @@
-import { button, expect, input, openAs, sheet, test, text } from './support/app';
+import { button, expect, expectAccessible, input, openAs, sheet, test, text } from './support/app';
 
 test('offline, cached lists show under a banner and Save is disabled', async ({
   page,
@@ -35,4 +35,24 @@ test('an unreachable server counts as offline, also after a reload', async ({
   await page.reload();
   await expect(text(page, "You're offline — changes can't be saved")).toBeVisible();
   await expect(text(page, 'Science')).toBeVisible();
+});
+
+test('a list that cannot be read again says so above its older copy', async ({
+  page,
+  institution,
+}) => {
+  await institution.admin.post('/departments', { name: 'Science' });
+  await openAs(page, institution.admin, '/departments');
+  await page.waitForFunction(() => localStorage.getItem('stewardry.cache')?.includes('Science'));
+
+  await page.route(/\/orgs\/.*\/departments/, (route) => route.fulfill({ status: 500, json: {} }));
+  await page.reload();
+  const warning = text(page, 'Some of this may be missing or out of date');
+  await expect(warning).toBeVisible();
+  await expect(text(page, 'Science')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(warning).toBeHidden();
 });

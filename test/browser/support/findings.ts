@@ -36,7 +36,7 @@ export function cutOffSideways(page) {
       if (!(isText ? node.parentElement : node).checkVisibility()) continue;
       words.selectNode(node);
       const box = (isText ? words : node).getBoundingClientRect();
-      if (isCutOff(box, node.parentElement))
+      if (node.parentElement.checkVisibility() && isCutOff(box, node.parentElement))
         found.push(`cut off: ${node.ariaLabel ?? node.textContent}`);
     }
     return found;
