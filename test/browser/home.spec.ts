@@ -52,3 +52,16 @@ test("Home's search opens what it finds", async ({ page, institution: { admin } 
   await page.getByRole('button', { name: 'Oakleaf Books' }).click();
   await expect(page).toHaveURL(`/suppliers/${supplier.id}`);
 });
+
+test('checking the books shows its result, which is still there after a reload', async ({
+  page,
+  institution,
+}) => {
+  await openAs(page, institution.admin, '/reports/check');
+  await expect(text(page, 'Not checked yet')).toBeVisible();
+  await button(page, 'Check now').click();
+  await expect(text(page, 'Everything agrees')).toBeVisible();
+  await page.reload();
+  await expect(text(page, 'Entry numbers run without a gap')).toBeVisible();
+  await expectAccessible(page);
+});

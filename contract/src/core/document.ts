@@ -34,7 +34,9 @@ export function documentPage(frame: DocumentFrame, content: Html): Html {
           }
         </style>
       </head>
-      <body style="max-width:760px;margin:0 auto;color:${INK};font:13px/1.45 system-ui,sans-serif">
+      <body
+        style="max-width:760px;margin:0 auto;padding:12px;color:${INK};font:13px/1.45 system-ui,sans-serif"
+      >
         <div style="border-bottom:3px solid ${GREEN};padding-bottom:10px">
           <div style="font-size:16px;font-weight:700;color:${GREEN}">${institution.name}</div>
           <div style="color:${QUIET};white-space:pre-line"><bdi>${institution.address}</bdi></div>

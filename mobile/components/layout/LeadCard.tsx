@@ -22,9 +22,11 @@ function LeadFigure({ figure, unit }: { figure: string; unit?: string }): ReactN
       maxFontSizeMultiplier={1}
       style={[styles.figure, { fontSize }]}
     >
-      {figure}
+      {unit === undefined ? figure : `${figure} `}
       {unit !== undefined && (
-        <AppText variant="strong" ink="link" maxFontSizeMultiplier={1.5}>{` ${unit}`}</AppText>
+        <AppText variant="strong" ink="link" maxFontSizeMultiplier={1.5}>
+          {unit}
+        </AppText>
       )}
     </AppText>
   );

@@ -46,6 +46,7 @@ export function ActivityScreen(): ReactNode {
         destination="activity"
         endpoint={activityApi.list}
         query={{ memberId, module, ...period }}
+        searchHint={t('activity.search')}
         filters={filters}
         filtered={Boolean(memberId ?? module ?? period)}
         columns={[

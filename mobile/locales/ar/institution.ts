@@ -88,6 +88,7 @@ export const institution: ArabicFor<typeof english> = {
   'member.stepDown.title': 'التخلي عن دور المسؤول؟',
   'member.stepDown.message': 'لن يعيد إليك هذا الدور إلا مسؤول آخر.',
   'member.stepDown.confirm': 'تغيير دوري',
+  'activity.search': 'اسم أو رقم في السجل',
   'activity.what': 'ما حدث',
   'activity.person': 'الشخص',
   'activity.module': 'الوحدة',

@@ -88,6 +88,7 @@ export const institution = {
   'member.stepDown.title': 'Stop being an administrator?',
   'member.stepDown.message': 'Only another administrator can give the role back.',
   'member.stepDown.confirm': 'Change my role',
+  'activity.search': 'A name or number in the log',
   'activity.what': 'What happened',
   'activity.person': 'Person',
   'activity.module': 'Module',

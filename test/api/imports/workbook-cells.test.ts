@@ -104,8 +104,9 @@ test('only filled rows count towards the limit', async () => {
   expect((await trial('suppliers', padded('<row><c s="0"/></row>'))).created).toBe(1);
 });
 
-test('a blank option is an absent one', async () => {
-  const blanks = { dryRun: '', again: '', headerRow: '', encoding: '', dateOrder: '' };
+test('a blank option is an absent one, but a blank dryRun saves nothing', async () => {
+  const blanks = { again: '', headerRow: '', encoding: '', dateOrder: '' };
+  await expect(imported(admin, 'suppliers', 'name\nNut', { dryRun: '' })).rejects.toThrow('dryRun');
   await imported(admin, 'suppliers', 'name\nBolt', blanks);
   expect((await admin.get('/suppliers')).items).toMatchObject([{ name: 'Bolt' }]);
 });

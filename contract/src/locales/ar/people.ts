@@ -18,6 +18,7 @@ export const people: ArabicFor<typeof english> = {
   notApproved: 'هذه الإجازة {{status, message}}. لا تُصحَّح إلا الإجازة المعتمدة.',
   sameDates: 'هذه هي التواريخ الحالية نفسها. غيّر أحدها على الأقل.',
   timesNeedPresence: 'لا يُسجَّل وقتا الحضور والانصراف إلا لمن كان حاضرًا.',
+  oneDay: '{{fromDate, day}}',
   dates: 'من {{fromDate, day}} إلى {{toDate, day}}',
   'status.pending': 'قيد الانتظار',
   'status.approved': 'معتمدة',

@@ -15,6 +15,7 @@ export const people = {
   notApproved: 'This leave is {{status, message}}. Only approved leave can be corrected.',
   sameDates: 'These are the dates it already has. Change at least one.',
   timesNeedPresence: 'Only someone who was present has check-in and check-out times.',
+  oneDay: '{{fromDate, day}}',
   dates: '{{fromDate, day}} to {{toDate, day}}',
   'status.pending': 'pending',
   'status.approved': 'approved',

@@ -32,6 +32,15 @@ function requireImporter({ member }: OrgContext, kind: ImportKind): void {
   if (!can(member.role, IMPORTS[kind].permission)) throw forbidden();
 }
 
+/** A bare `?dryRun` may be meant either way, and an import can't be undone. */
+function refuseBlankDryRun({ dryRun }: { dryRun?: string }): void {
+  if (dryRun !== '') return;
+  throw new Refusal(400, 'common.notAChoice', {
+    field: 'dryRun',
+    params: { choices: 'true, false' },
+  });
+}
+
 async function readFile(
   ctx: OrgContext,
   kind: ImportKind,
@@ -54,6 +63,7 @@ async function readFile(
 export async function receiveImport(exchange: Exchange<typeof importsApi.run>): Promise<void> {
   const { caller, kind, options } = await exchange.transact('read', (ctx, { params, query }) => {
     requireImporter(ctx, params.kind);
+    refuseBlankDryRun(exchange.request.query as { dryRun?: string });
     return { caller: ctx, kind: params.kind, options: query };
   });
   const bytes = (await readUpload(exchange, MAX_IMPORT_BYTES))?.bytes;

@@ -14,12 +14,9 @@ export async function announceLeave(
 ): Promise<void> {
   const { id, employeeName: name, fromDate, toDate, status } = leave;
   const params = { name, fromDate, toDate, by: ctx.user.name, status: `people.status.${status}` };
+  const detail = fromDate === toDate ? 'people.oneDay' : 'people.dates';
   const tell = (memberIds: string[], text: MessageKey): Promise<void> =>
-    notify(
-      ctx,
-      { memberIds, exceptCaller: true },
-      { text, detail: 'people.dates', params, link: `/leave/${id}` },
-    );
+    notify(ctx, { memberIds, exceptCaller: true }, { text, detail, params, link: `/leave/${id}` });
 
   if (memberId) await tell([memberId], texts.employee);
   if (!texts.approvers) return;

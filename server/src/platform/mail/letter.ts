@@ -2,7 +2,7 @@ import { documentPage, html, type Language } from '@stewardry/contract';
 import type { Mail } from './mailer';
 
 const BUTTON =
-  'display:inline-block;padding:12px 24px;border-radius:24px;background:#DABC4E;color:#16241B;font-weight:700;text-decoration:none';
+  'display:inline-block;padding:12px 24px;border-radius:24px;background:#DABC4E;color:#16241B;font-size:16px;font-weight:700;text-decoration:none';
 const CODE =
   'display:inline-block;padding:12px 20px;border-radius:12px;background:#F5EFD3;font-size:30px;font-weight:700;letter-spacing:6px';
 
