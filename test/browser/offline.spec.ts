@@ -37,11 +37,12 @@ test('an unreachable server counts as offline, also after a reload', async ({
   await expect(text(page, 'Science')).toBeVisible();
 });
 
-test('a list that cannot be read again says so above its older copy', async ({
+test('a long list that cannot be read again says so above its older copy', async ({
   page,
   institution,
 }) => {
-  await institution.admin.post('/departments', { name: 'Science' });
+  for (let number = 0; number < 60; number += 1)
+    await institution.admin.post('/departments', { name: `Science ${number}` });
   await openAs(page, institution.admin, '/departments');
   await page.waitForFunction(() => localStorage.getItem('stewardry.cache')?.includes('Science'));
 

@@ -14,7 +14,7 @@ import { EmptyState } from './EmptyState';
 type Query<Data> = Pick<
   UseQueryResult<Data>,
   'data' | 'error' | 'isFetching' | 'isFetchedAfterMount'
->;
+> & { hasNextPage?: boolean };
 
 export function Skeleton(): ReactNode {
   const { t } = useTranslation();
@@ -28,9 +28,10 @@ export function Skeleton(): ReactNode {
   );
 }
 
-function Failed({ error }: { error: Error }): ReactNode {
+function Failed({ query: { error, hasNextPage } }: { query: Query<unknown> }): ReactNode {
   const { t } = useTranslation();
-  useShowsFailure(useIsFocused());
+  // At the foot of a long list it is out of sight, so the banner is still needed.
+  useShowsFailure(useIsFocused() && !hasNextPage);
   return (
     <EmptyState
       icon="alert-outline"
@@ -54,7 +55,7 @@ export function Pending({ query }: { query: Query<unknown> }): ReactNode {
       />
     );
   }
-  return query.error && !query.isFetching ? <Failed error={query.error} /> : <Skeleton />;
+  return query.error && !query.isFetching ? <Failed query={query} /> : <Skeleton />;
 }
 
 interface LoadedProps<Data> {
