@@ -54,6 +54,6 @@ test('a long list that cannot be read again says so above its older copy', async
   await expectAccessible(page);
 
   await page.unrouteAll();
-  await button(page, 'Retry').click();
+  await button(page.getByRole('alert'), 'Retry').click();
   await expect(warning).toBeHidden();
 });

@@ -116,9 +116,10 @@ test('the device stores no salary, and drops a record that is refused later', as
 test('a toast stands above the keyboard', async () => {
   const keyboard = (event) =>
     act(() => void DeviceEventEmitter.emit(event, { endCoordinates: { height: 336 } }));
-  const api = await fillDepartmentForm();
+  const api = await openApp('/suppliers/new');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Acme');
   keyboard('keyboardDidShow');
-  api.failNext('timeout', SAVE);
+  api.failNext('timeout', 'POST /suppliers');
   await press('Save');
   const place = StyleSheet.flatten(screen.UNSAFE_getByType(Snackbar).props.wrapperStyle);
   keyboard('keyboardDidHide');
