@@ -78,7 +78,9 @@ export function RecordList<Item>(props: RecordListProps<Item>): ReactNode {
   const split = use(SplitContext);
   const beside = split?.pane === 'list' ? split : null;
   const openId = beside?.openId;
-  const isNarrowed = asTable && openId !== undefined;
+  // Where no column goes, opening a record redraws only its own row.
+  const isNarrowed =
+    asTable && openId !== undefined && offered(props.columns).some(({ spare }) => spare);
   const columns = offered(props.columns).filter(({ spare }) => !(spare && isNarrowed));
 
   return (
