@@ -1,4 +1,4 @@
-const ARABIC = /[\u0600-\u06FF]/;
+export const ARABIC = /[\u0600-\u06FF]/;
 const LATIN = /[a-z]/i;
 const RIGHT_TO_LEFT_MARK = '\u200F';
 

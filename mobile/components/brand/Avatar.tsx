@@ -4,10 +4,12 @@ import { colors, radius, size as sizes } from '@/constants/theme';
 import { AppText } from '../text/AppText';
 
 const PUNCTUATION = /[!-/:-@[-`{-~–—«»“”]/g;
+// Most Arabic family names and institutions begin with it.
+const ARABIC_ARTICLE = /^ال(?=..)/;
 
 function initials(name: string): string {
   const words = name.replace(PUNCTUATION, '').trim().split(/\s+/);
-  const letters = words.map((word) => [...word][0] ?? '');
+  const letters = words.map((word) => [...word.replace(ARABIC_ARTICLE, '')][0] ?? '');
   // The non-joiner keeps Arabic initials from reading as a word.
   return letters.slice(0, 2).join('\u200C').toUpperCase();
 }

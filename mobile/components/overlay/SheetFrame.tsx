@@ -73,7 +73,7 @@ export function SheetFrame({
           </Surface>
         </Directed>
       </AboveKeyboard>
-      {above}
+      <Directed style={styles.above}>{above}</Directed>
     </ReactNativeModal>
   );
 }
@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
   modal: { margin: 0 },
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   place: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  above: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   middle: { justifyContent: 'center' },
   panel: {
     width: '100%',

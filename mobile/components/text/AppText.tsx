@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { fontFamilies, typeScale, type TextVariant } from '@/constants/theme';
 import { textEdge } from '@/device/page';
-import { fromTheRight, PART_SEPARATOR } from '@/locales/direction';
+import { ARABIC, fromTheRight, PART_SEPARATOR } from '@/locales/direction';
 import { useRightToLeft } from '@/stores/preferences';
 import { breakWell } from './breakWell';
 import { useSurface } from './surface';
@@ -52,7 +52,9 @@ export function AppText({
   children,
   ...text
 }: AppTextProps): ReactNode {
-  const lettering = useLettering({ variant, figure, align });
+  // Urbanist has no Arabic, and the figures' typeface has.
+  const holdsArabic = typeof children === 'string' && ARABIC.test(children);
+  const lettering = useLettering({ variant, figure: figure === true || holdsArabic, align });
   const surface = useSurface();
   const rightToLeft = useRightToLeft();
   return (

@@ -4,7 +4,8 @@ import { DOCUMENT_NUMBER, dottedParts } from './line-breaks';
 
 const UNBROKEN: CSSProperties = { whiteSpace: 'nowrap' };
 const WHOLE_IF_IT_FITS: CSSProperties = { display: 'inline-block', maxWidth: '100%' };
-const MARKED = new RegExp(`${DOCUMENT_NUMBER.source}|(?=@)`);
+// A part's dot stays with its last word.
+const MARKED = new RegExp(`(${DOCUMENT_NUMBER.source}| ·$)|(?=@)`);
 
 function markWords(text: string): ReactNode {
   const pieces = text.split(MARKED);

@@ -1,7 +1,7 @@
 import { PART_SEPARATOR } from '@/locales/direction';
 
 /** `PO-2027-0042`, which would otherwise break at its hyphens. */
-export const DOCUMENT_NUMBER = /(\b[A-Z]{2,3}-\d{4}-\d{4,8}\b)/g;
+export const DOCUMENT_NUMBER = /\b[A-Z]{2,3}-\d{4}-\d{4,8}\b/g;
 
 /** The parts of a dotted line, each with the dot that follows it. Spaces join them again. */
 export function dottedParts(text: string): string[] {

@@ -2,6 +2,7 @@ export type * from './context';
 export * from './db/constraints';
 export * from './db/database';
 export * from './db/ids';
+export * from './db/joined-search';
 export * from './db/paging';
 export { PLANNED_EACH_TIME, uncounted } from './db/prepared-statements';
 export * from './db/search';

@@ -9,6 +9,7 @@ import type {
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { fetchPage, matches, notFound, type OrgContext, type Tables } from '#platform';
 import { BY_NAME, employeesOf, WHO } from './employee-queries';
+import { ofMatchingEmployee } from './employee-search';
 import { workedBetween } from './employment';
 
 type WithAttendance = Tables.DB & { e: Tables.Employees; a: Tables.Attendance };
@@ -30,8 +31,13 @@ function attendanceRows(
     .select(['a.id', 'a.employeeId', 'a.date', 'a.status', ...WHO, ...SHIFT]);
 }
 
-export function listAttendance(ctx: OrgContext, query: AttendanceQuery): Promise<Page<Attendance>> {
-  let rows = attendanceRows(ctx, query.departmentId).where(matches('e.search', query.q));
+export async function listAttendance(
+  ctx: OrgContext,
+  query: AttendanceQuery,
+): Promise<Page<Attendance>> {
+  let rows = attendanceRows(ctx, query.departmentId).where(
+    await ofMatchingEmployee(ctx, 'a.employeeId', query.q),
+  );
   if (query.employeeId) rows = rows.where('a.employeeId', '=', query.employeeId);
   if (query.date) rows = rows.where('a.date', '=', query.date);
   if (query.from) rows = rows.where('a.date', '>=', query.from);

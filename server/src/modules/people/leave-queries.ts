@@ -2,7 +2,8 @@ import { MAX_PAGE_SIZE, monthEnd, monthStart, type Page } from '@stewardry/contr
 import type { AwayByDay, AwayQuery, Leave, LeaveQuery } from '@stewardry/contract/people';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { memberName } from '#modules/institution';
-import { fetchPage, forbidden, matches, notFound, type OrgContext, type Tables } from '#platform';
+import { fetchPage, forbidden, notFound, type OrgContext, type Tables } from '#platform';
+import { ofMatchingEmployee } from './employee-search';
 import { employeesOf, WHO } from './employee-queries';
 import { decidableLeave } from './leave-approvers';
 import { employeeScope } from './visibility';
@@ -49,7 +50,7 @@ export async function listLeave(ctx: OrgContext, query: LeaveQuery): Promise<Pag
     .selectAll('l')
     .select(COLUMNS)
     .where(visible)
-    .where(matches('e.search', query.q));
+    .where(await ofMatchingEmployee(ctx, 'l.employeeId', query.q));
   if (query.mine) leave = leave.where('l.employeeId', '=', ctx.member.employeeId);
   if (query.employeeId) leave = leave.where('l.employeeId', '=', query.employeeId);
   if (query.status) leave = leave.where('l.status', '=', sql.lit(query.status));

@@ -2,12 +2,9 @@ import type { Page } from '@stewardry/contract';
 import type { Movement, MovementQuery } from '@stewardry/contract/stock';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { departmentName, memberName } from '#modules/institution';
-import { fetchPage, isOneOf, matches, notFound, type OrgContext, type Tables } from '#platform';
+import { fetchPage, namesAMatch, notFound, type OrgContext, type Tables } from '#platform';
 import { movedBetween } from './days';
 import { warehouseName } from './warehouse-queries';
-
-/** Up to this many items' movements are fetched and sorted. With more, the newest soon match. */
-const FEW_ITEMS = 100;
 
 function ofItem(column: 'name' | 'sku' | 'unit' | 'search'): RawBuilder<string> {
   return sql`(select ${sql.ref(column)} from items where org_id = m.org_id and id = m.item_id)`;
@@ -40,17 +37,9 @@ const COLUMNS = [
 ] as const;
 
 /** Movements of the items that match, or if none does, of the document with that number. */
-async function searchFor({ db, org }: OrgContext, q: string): Promise<RawBuilder<SqlBool>> {
-  const items = await db
-    .selectFrom('items')
-    .select('id')
-    .where('orgId', '=', org.id)
-    .where(matches('search', q))
-    .limit(FEW_ITEMS + 1)
-    .execute();
-  const ids = items.map(({ id }) => id);
-  if (ids.length === 0) return sql`m.ref_number = ${q.toUpperCase()}`;
-  return ids.length > FEW_ITEMS ? matches(ofItem('search'), q) : isOneOf('m.itemId', ids);
+async function searchFor(ctx: OrgContext, q: string): Promise<RawBuilder<SqlBool>> {
+  const item = { table: 'items', by: 'm.itemId', search: ofItem('search') } as const;
+  return (await namesAMatch(ctx, item, q)) ?? sql`m.ref_number = ${q.toUpperCase()}`;
 }
 
 export async function listMovements(
