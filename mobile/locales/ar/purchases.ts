@@ -10,7 +10,7 @@ export const purchases: ArabicFor<typeof english> = {
   expenseAccount: 'حساب المصروف',
   items: 'الأصناف',
   details: 'التفاصيل',
-  timeline: 'التسلسل الزمني',
+  timeline: 'السجل الزمني',
   note: 'ملاحظة (اختيارية)',
   saveDraft: 'حفظ المسودة',
   recordedBy: 'سجّله',

@@ -14,12 +14,10 @@ import {
   withoutRepeats,
 } from './matched-records';
 
-const accountByCode = accountInput
-  .omit({ parentId: true })
-  .extend({
-    parentCode: field.optional(accountInput.shape.code),
-    archived: z.boolean().optional(),
-  });
+const accountByCode = accountInput.omit({ parentId: true }).extend({
+  parentCode: field.optional(accountInput.shape.code),
+  archived: z.boolean().optional(),
+});
 
 /** A heading that is nobody's parent would become an account that takes postings. */
 function withoutHeadings({ findings }: ImportRun, rows: readonly Row[]): Row[] {
