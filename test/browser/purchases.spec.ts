@@ -160,6 +160,10 @@ test('a request approved without an account is checked against the budget when i
   await expect(sheet(page)).toContainText('$400.00');
   await button(sheet(page), 'Cancel').click();
   await expect(status(page, 'Draft')).toBeVisible();
+
+  await button(page, 'Send order').click();
+  await button(sheet(page), 'Send order').click();
+  await expect(status(page, 'Sent')).toBeVisible();
 });
 
 test('a partly received order is closed short, and one unit is returned', async ({

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { DOCUMENT_NUMBER, dottedParts } from './line-breaks';
+import { DOCUMENT_NUMBER, dottedParts, LONGEST_WHOLE_PART } from './line-breaks';
 
 const WORD_JOINER = '\u2060';
 const ZERO_WIDTH_SPACE = '\u200B';
 const NO_BREAK_SPACE = '\u00A0';
-// A longer part might not fit a line, and a phone would then cut it within a word.
-const LONGEST_WHOLE_PART = 18;
 
 function keepShortPartWhole(part: string): string {
   return part.length > LONGEST_WHOLE_PART ? part : part.replaceAll(' ', NO_BREAK_SPACE);

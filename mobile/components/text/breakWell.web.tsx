@@ -1,6 +1,6 @@
 // Markup in place of a phone's invisible characters, which would be copied along with the text.
 import { Fragment, type CSSProperties, type ReactNode } from 'react';
-import { DOCUMENT_NUMBER, dottedParts } from './line-breaks';
+import { DOCUMENT_NUMBER, dottedParts, LONGEST_WHOLE_PART } from './line-breaks';
 
 const UNBROKEN: CSSProperties = { whiteSpace: 'nowrap' };
 const WHOLE_IF_IT_FITS: CSSProperties = { display: 'inline-block', maxWidth: '100%' };
@@ -28,7 +28,9 @@ export function breakWell(text: string, isCut: boolean): ReactNode {
   return parts.map((part, index) => (
     <Fragment key={index}>
       {index > 0 && ' '}
-      <span style={WHOLE_IF_IT_FITS}>{markWords(part)}</span>
+      <span style={part.length > LONGEST_WHOLE_PART ? undefined : WHOLE_IF_IT_FITS}>
+        {markWords(part)}
+      </span>
     </Fragment>
   ));
 }

@@ -5,17 +5,26 @@ import { describeFailure, useCall } from '@/api';
 import { useFormat } from '@/hooks';
 import { askToConfirm } from '@/stores/overlays';
 
-/** Gives true at once for a purchase that fits, and otherwise asks whether to go ahead. */
-export function useOverBudgetQuestion(): (subject: PurchaseSubject) => Promise<boolean> {
+type Question = Parameters<typeof askToConfirm>[0];
+
+/** Asks whether to go ahead if the purchase doesn't fit. A step's `own` question becomes part of that. */
+export function useOverBudgetQuestion(): (
+  subject: PurchaseSubject,
+  own?: Question,
+) => Promise<boolean> {
   const { t } = useTranslation('budget');
   const format = useFormat();
   const call = useCall();
-  const ask = (title: string, message: string): Promise<boolean> =>
-    askToConfirm({ title, message, confirmLabel: t('afford.goAhead') });
-  return (query) =>
-    call(affordabilityApi.check, { query }).then(
+  return (query, own) => {
+    const ask = (title: string, warning: string): Promise<boolean> =>
+      askToConfirm({
+        title,
+        message: own ? `${warning}\n\n${own.message}` : warning,
+        confirmLabel: own?.confirmLabel ?? t('afford.goAhead'),
+      });
+    return call(affordabilityApi.check, { query }).then(
       ({ verdict, line }) => {
-        if (verdict !== 'over' || !line) return true;
+        if (verdict !== 'over' || !line) return own ? askToConfirm(own) : true;
         const excess = format.money(decimal(line.available).neg());
         return ask(
           t('afford.over.title'),
@@ -24,4 +33,5 @@ export function useOverBudgetQuestion(): (subject: PurchaseSubject) => Promise<b
       },
       (error: unknown) => ask(t('afford.noAccount.title'), describeFailure(error)),
     );
+  };
 }

@@ -25,21 +25,13 @@ function standingOf(
   return decimal(paid).gt(0) ? 'partly' : 'unpaid';
 }
 
-function Figure({
-  label,
-  value,
-  align,
-}: {
-  label: string;
-  value: string;
-  align?: 'center' | 'end';
-}): ReactNode {
+function Figure({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <Stack gap="xxs">
-      <AppText variant="caption" ink="quiet" align={align}>
+      <AppText variant="caption" ink="quiet">
         {label}
       </AppText>
-      <AppText variant="strong" figure align={align}>
+      <AppText variant="strong" figure>
         {value}
       </AppText>
     </Stack>
@@ -64,21 +56,16 @@ export function SettlementCard({
     <Card>
       <Inline spread>
         <Figure label={t('ordered')} value={format.amount(ordered)} />
-        <Figure label={t('received')} value={format.amount(received)} align="center" />
+        <Figure label={t('received')} value={format.amount(received)} />
         <Figure
           label={t('invoiced')}
           value={invoiced ? format.amount(invoiced) : t('notInvoiced')}
-          align="end"
         />
       </Inline>
       <Meter parts={[{ share: posted ? share : 0, tone: 'good' }]} />
       <Inline spread>
         <Figure label={t('paid')} value={format.amount(paid)} />
-        <Figure
-          label={t(owed.lt(0) ? 'dueBack' : 'toPay')}
-          value={format.amount(owed.abs())}
-          align="end"
-        />
+        <Figure label={t(owed.lt(0) ? 'dueBack' : 'toPay')} value={format.amount(owed.abs())} />
       </Inline>
       <Inline spread>
         <StatusPill label={t(`standing.${standing}`)} {...STANDINGS[standing]} />

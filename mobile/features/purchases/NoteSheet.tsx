@@ -16,6 +16,7 @@ interface NoteSheetProps {
   /** Sent along with the note. */
   body?: object;
   confirm?: () => Promise<boolean>;
+  savedMessage?: string;
   onClose: () => void;
 }
 
@@ -28,6 +29,7 @@ export function NoteSheet({
   submit,
   body,
   confirm,
+  savedMessage,
   onClose,
 }: NoteSheetProps): ReactNode {
   const { t } = useTranslation('purchases');
@@ -35,6 +37,7 @@ export function NoteSheet({
     params: { id },
     defaults: { ...body, note: '' },
     confirm,
+    savedMessage,
     onSaved: onClose,
   });
   return (

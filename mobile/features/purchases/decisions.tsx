@@ -18,13 +18,18 @@ interface DecisionProps {
 export function RejectButton({
   kind,
   document: { id, number },
-  grow,
-}: DecisionProps & { grow?: boolean }): ReactNode {
+  afterApproval,
+}: DecisionProps & { afterApproval?: boolean }): ReactNode {
   const { t } = useTranslation('purchases');
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button writes secondary grow={grow} label={t('reject')} onPress={() => setOpen(true)} />
+      <Button
+        writes
+        secondary
+        label={t(afterApproval ? 'reject.afterAll' : 'reject')}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <NoteSheet
           endpoint={APIS[kind].reject}
@@ -52,7 +57,8 @@ export function ApproveButtons({
 }: ApproveProps): ReactNode {
   const { t } = useTranslation('purchases');
   const [open, setOpen] = useState(false);
-  const approve = useAction(APIS[kind].approve, { savedMessage: t('approve.done', { number }) });
+  const savedMessage = t('approve.done', { number });
+  const approve = useAction(APIS[kind].approve, { savedMessage });
   const askIfOverBudget = useOverBudgetQuestion();
   const confirm = (): Promise<boolean> =>
     askIfOverBudget(kind === 'order' ? { orderId: id } : { requestId: id, expenseAccountId });
@@ -77,6 +83,7 @@ export function ApproveButtons({
           submit={{ label: t('approve') }}
           body={{ expenseAccountId, version }}
           confirm={confirm}
+          savedMessage={savedMessage}
           onClose={() => setOpen(false)}
         />
       )}

@@ -101,7 +101,7 @@ export function useRequestCommands(
     footer: (main !== undefined || mayDecide) && (
       <Inline>
         {mayDecide && (
-          <RejectButton kind="request" document={request} grow={!main && !mayApprove} />
+          <RejectButton kind="request" document={request} afterApproval={!mayApprove} />
         )}
         {mayApprove && (
           <ApproveButtons kind="request" document={request} expenseAccountId={chosenAccountId} />

@@ -4,7 +4,6 @@ import { useAction } from '@/api';
 import type { Command } from '@/components';
 import { useOverBudgetQuestion } from '@/features/budget/useOverBudgetQuestion';
 import { useOrg } from '@/hooks';
-import { askToConfirm } from '@/stores/overlays';
 
 /** Sends a draft, after asking about the budget and saying where the order will go. */
 export function useSendOrder(order: Order): Command {
@@ -21,14 +20,12 @@ export function useSendOrder(order: Order): Command {
     return supplierEmail ? t('send.byMail', { email: supplierEmail }) : t('send.byHand');
   };
   const onPress = async (): Promise<void> => {
-    const confirmed =
-      (await askIfOverBudget({ orderId: id })) &&
-      (await askToConfirm({
-        title: t('send.title', { number }),
-        message: consequence(),
-        confirmLabel: label,
-      }));
-    if (confirmed) send.run({ params: { id } });
+    const question = {
+      title: t('send.title', { number }),
+      message: consequence(),
+      confirmLabel: label,
+    };
+    if (await askIfOverBudget({ orderId: id }, question)) send.run({ params: { id } });
   };
   return { label, pending: send.pending, onPress };
 }

@@ -82,6 +82,7 @@ export const purchases: ArabicFor<typeof english> = {
   'approve.order': 'سيُرسل الأمر فورًا. يرى مسؤول المشتريات ملاحظتك ولا يراها المورّد.',
   'approve.done': 'تمت الموافقة على {{number}}',
   reject: 'رفض',
+  'reject.afterAll': 'سحب الموافقة',
   'reject.title': 'رفض {{number}}؟',
   'reject.request': 'سيُبلَّغ مقدّم الطلب مع ملاحظتك، ويمكنه نسخ الطلب ليطلب من جديد.',
   'reject.order': 'يبقى الأمر مسودة، ويُبلَّغ مسؤول المشتريات مع ملاحظتك.',

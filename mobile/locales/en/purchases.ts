@@ -79,6 +79,7 @@ export const purchases = {
   'approve.order': "The order goes out at once. The buyer sees your note; the supplier doesn't.",
   'approve.done': '{{number}} is approved',
   reject: 'Reject',
+  'reject.afterAll': 'Reject after all',
   'reject.title': 'Reject {{number}}?',
   'reject.request': 'The requester is told, with your note, and can copy the request to ask again.',
   'reject.order': 'The order stays a draft. The buyer is told, with your note.',

@@ -114,9 +114,7 @@ test('a month adds up per employee and department, from minutes and within its d
 
 test('attendance and leave are searched by their employee', async () => {
   for (const name of ['Nadia Quill', 'Omar Reed']) {
-    const employeeId = await hire(name);
-    await record(employeeId, { checkIn: '08:00' });
-    await grantLeave(employeeId, '2027-04-01', '2027-04-01');
+    await grantLeave(await hire(name), '2027-04-01', '2027-04-01');
   }
   for (const list of ['attendance', 'leave']) {
     const { items } = await admin.get(`/${list}?q=QUILL`);
