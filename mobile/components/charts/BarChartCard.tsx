@@ -40,7 +40,7 @@ export function BarChartCard({ title, series, groups, children }: BarChartCardPr
       theme={chartTheme}
       legend={false}
       yTickCount={3}
-      barWidthRatio={0.82}
+      barWidthRatio={Math.min(0.82, (groups.length * size.field) / width)}
       barGapRatio={0.04}
       labelStrategy={width / groups.length >= size.raisedTab ? 'show' : 'auto'}
       accessibilityLabel={title}

@@ -13,7 +13,7 @@ import { SplitContext, useLeaveScreen } from './SplitView';
 import { useRoom } from './useRoom';
 
 // In characters. A phone sets a longer title smaller, to keep it on one line.
-const LONG_TITLE = { narrow: 14, usual: 19 };
+const LONG_TITLE = 19;
 
 export interface HeaderActions {
   /** Icon buttons, such as Edit. */
@@ -44,7 +44,7 @@ export function ScreenHeader({
   const inPane = use(SplitContext)?.pane === 'detail';
   const leave = useLeaveScreen();
   const { narrow } = useRoom();
-  const isLong = !isDesk && title.length > LONG_TITLE[narrow ? 'narrow' : 'usual'];
+  const isTight = !isDesk && (title.length > LONG_TITLE || (narrow && canLeave));
   return (
     <View style={styles.header}>
       {canLeave && !inPane && (
@@ -55,7 +55,7 @@ export function ScreenHeader({
       <AppText
         role="heading"
         aria-level={inPane ? 2 : 1}
-        variant={inPane || isLong ? 'heading' : 'title'}
+        variant={inPane || isTight ? 'heading' : 'title'}
         numberOfLines={2}
         style={styles.title}
       >

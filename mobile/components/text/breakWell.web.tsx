@@ -28,9 +28,11 @@ export function breakWell(text: string, isCut: boolean): ReactNode {
   return parts.map((part, index) => (
     <Fragment key={index}>
       {index > 0 && ' '}
-      <span style={part.length > LONGEST_WHOLE_PART ? undefined : WHOLE_IF_IT_FITS}>
-        {markWords(part)}
-      </span>
+      {part.length > LONGEST_WHOLE_PART ? (
+        markWords(part)
+      ) : (
+        <span style={WHOLE_IF_IT_FITS}>{markWords(part)}</span>
+      )}
     </Fragment>
   ));
 }

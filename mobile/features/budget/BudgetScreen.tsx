@@ -44,7 +44,12 @@ function BudgetOfYear(): ReactNode {
   };
   const close = (): void => setSheet(undefined);
 
-  const yearChip = <FiscalYearChip value={fiscalYear} onChange={setFiscalYear} />;
+  const showYear = (chosen: number): void => {
+    setFiscalYear(chosen);
+    setTyped('');
+    setAtRisk(false);
+  };
+  const yearChip = <FiscalYearChip value={fiscalYear} onChange={showYear} />;
   const empty = (
     <EmptyState
       icon="pie-chart-outline"

@@ -23,7 +23,7 @@ function SupplierList(): ReactNode {
           title: t('contactName'),
           slot: 'subtitle',
           cell: ({ contactName }) => contactName,
-          phoneCell: ({ email, contactName }) => email ?? contactName,
+          phoneCell: ({ email, contactName }) => contactName ?? email,
         },
         { title: t('email'), share: 1.8, cell: ({ email }) => email },
         { title: t('taxNumber'), spare: true, cell: ({ taxNumber }) => taxNumber },
