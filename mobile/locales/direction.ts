@@ -9,6 +9,11 @@ export function isolateLatin(text: string): string {
   return LATIN.test(text) && !ARABIC.test(text) ? `\u2066${text}\u2069` : text;
 }
 
+/** Keeps an Arabic word from turning round the figures beside it. */
+export function isolateArabic(text: string): string {
+  return ARABIC.test(text) ? `\u200E\u2067${text}\u2069` : text;
+}
+
 /** Makes a line read from the right, although it may start with a Latin name or a number. */
 export function fromTheRight(text: string): string {
   const parts = text.split(PART_SEPARATOR);

@@ -24,8 +24,17 @@ export function cutOffSideways(page) {
       return isCutOff({ left, right, width }, parent.parentElement);
     }
 
+    // Word by word, since the space at the end of a wrapped line hangs outside its box.
+    function wordBoxes(text) {
+      const word = new Range();
+      return [...text.data.matchAll(/\S+/g)].map(({ 0: letters, index }) => {
+        word.setStart(text, index);
+        word.setEnd(text, index + letters.length);
+        return word.getBoundingClientRect();
+      });
+    }
+
     const found = [];
-    const words = new Range();
     const walk = document.createTreeWalker(
       document.body,
       NodeFilter.SHOW_ELEMENT | NodeFilter.SHOW_TEXT,
@@ -34,9 +43,9 @@ export function cutOffSideways(page) {
       const isText = node instanceof Text;
       if (isText ? node.data.trim() === '' : !node.matches('input, textarea, button')) continue;
       if (!(isText ? node.parentElement : node).checkVisibility()) continue;
-      words.selectNode(node);
-      const box = (isText ? words : node).getBoundingClientRect();
-      if (node.parentElement.checkVisibility() && isCutOff(box, node.parentElement))
+      const boxes = isText ? wordBoxes(node) : [node.getBoundingClientRect()];
+      const parent = node.parentElement;
+      if (parent.checkVisibility() && boxes.some((box) => isCutOff(box, parent)))
         found.push(`cut off: ${node.ariaLabel ?? node.textContent}`);
     }
     return found;
