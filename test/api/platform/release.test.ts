@@ -61,9 +61,9 @@ test('two servers migrate an empty database together, and stop cleanly', async (
   expect(servers.map(({ child }) => child.exitCode)).toEqual([0, 0]);
 });
 
-test('a backup made by release 1.0 opens whole', async () => {
+test.each(['migration-014', 'release-1.0'])('a backup made at %s opens whole', async (made) => {
   const url = await database();
-  await queryOnce(url, gunzipSync(readFileSync('test/fixtures/release-1.0.sql.gz')).toString());
+  await queryOnce(url, gunzipSync(readFileSync(`test/fixtures/${made}.sql.gz`)).toString());
   const { login, check, replies } = JSON.parse(
     readFileSync('test/fixtures/release-1.0.json', 'utf8'),
   );
